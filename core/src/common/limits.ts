@@ -1,0 +1,25 @@
+/** Limits that both the app's forms and the API enforce. Lengths count graphemes. */
+export const LIMITS = {
+  titleLength: 120,
+  descriptionLength: 1000,
+  nameLength: 120,
+  unitLength: 40,
+  noteLength: 300,
+  stepTextLength: 1000,
+  messageLength: 4000,
+  promptLength: 500,
+  urlLength: 2048,
+  minServings: 1,
+  maxServings: 50,
+  quantity: 1_000_000,
+  /** Thirty days, which covers curing and fermenting. */
+  durationMin: 43_200,
+  ingredientCount: 100,
+  stepCount: 60,
+  messageCount: 500,
+  excludedFoodCount: 30,
+  pantryItemCount: 30,
+  dailyRequestCount: 50,
+  videoDurationSec: 600,
+  activeTimerCount: 10,
+} as const;

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from '../common/primitives.ts';
+import { recipeSchema } from './recipe.ts';
+
+/** The body of `PUT /recipes/:id`. The path gives the id and the session gives the owner. */
+export const recipeWriteSchema = recipeSchema.omit({ id: true, ownerId: true }).extend({
+  /** A draft to remove in the same transaction. */
+  replacesDraftId: idSchema.optional(),
+});
+export type RecipeWrite = z.infer<typeof recipeWriteSchema>;
+
+export const tombstoneSchema = z.object({ id: idSchema, deletedAt: timestampSchema });
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+/** One page of `GET /recipes?since=`. */
+export const recipeChangesSchema = z.object({
+  recipes: z.array(recipeSchema),
+  deleted: z.array(tombstoneSchema),
+  /** Opaque; the `since` of the next request. */
+  cursor: z.string(),
+  more: z.boolean(),
+});
+export type RecipeChanges = z.infer<typeof recipeChangesSchema>;
+
+/** Every response carries the server's clock, in epoch milliseconds, so that phones can correct theirs. */
+export const SERVER_TIME_HEADER = 'x-server-time';

@@ -1,0 +1,6 @@
+/** Secure storage for the session token. */
+export interface TokenVault {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
