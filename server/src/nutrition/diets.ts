@@ -1,0 +1,48 @@
+import type { Diet } from '@tamarindo/core';
+
+import { isKindOf } from './food-index.ts';
+import {
+  DAIRY_TAGS,
+  FOOD_TAGS,
+  type FoodTag,
+  hasAnyTag,
+  NON_VEGAN_TAGS,
+  NON_VEGETARIAN_TAGS,
+  NUT_TAGS,
+} from './food-tags.ts';
+import type { Contents } from './modifiers.ts';
+import { splitIntoWords } from './name-words.ts';
+import { parseFoodName } from './parse-food-name.ts';
+
+const FORBIDDEN_TAGS: Record<Diet, readonly FoodTag[]> = {
+  vegetarian: NON_VEGETARIAN_TAGS,
+  vegan: NON_VEGAN_TAGS,
+  'gluten-free': ['gluten'],
+  'dairy-free': DAIRY_TAGS,
+  'nut-free': NUT_TAGS,
+};
+
+/** Returns the tags of all foods in `name`. With an unknown word, every tag is possible. */
+export function getContents(name: string): Contents {
+  const { foods, unknownWords } = parseFoodName(splitIntoWords(name));
+  const isKnown = foods.length > 0 && unknownWords.length === 0;
+  // In "chorizo sausage" the specific row settles what the general row leaves open.
+  const specificFoods = foods.filter(
+    (food) => !foods.some((other) => other.name !== food.name && isKindOf(other, food)),
+  );
+  return {
+    tags: foods.flatMap((food) => food.tags),
+    possibleTags: isKnown ? specificFoods.flatMap((food) => food.possibleTags) : FOOD_TAGS,
+  };
+}
+
+export function areTagsAllowed(tags: readonly FoodTag[], diet: Diet): boolean {
+  return !hasAnyTag(tags, FORBIDDEN_TAGS[diet]);
+}
+
+/** Returns null if the table does not know the food, or if the answer depends on the brand. */
+export function isFoodAllowed(name: string, diet: Diet): boolean | null {
+  const { tags, possibleTags } = getContents(name);
+  if (!areTagsAllowed(tags, diet)) return false;
+  return areTagsAllowed(possibleTags, diet) ? true : null;
+}

@@ -1,0 +1,96 @@
+import { CONNECTORS } from './descriptors.ts';
+import { getContents } from './diets.ts';
+import { findFood } from './find-food.ts';
+import { getKeywords, isMadeWith } from './food-index.ts';
+import {
+  DAIRY_TAGS,
+  FOOD_TAGS,
+  type FoodTag,
+  hasAnyTag,
+  MEAT_TAGS,
+  NON_VEGAN_TAGS,
+  NUT_TAGS,
+  SEAFOOD_TAGS,
+} from './food-tags.ts';
+import { splitIntoWords } from './name-words.ts';
+import { parseFoodName, splitIntoClauses } from './parse-food-name.ts';
+
+interface TaggedIngredient {
+  food: string;
+  modelTags: readonly FoodTag[];
+}
+
+const FILLER_WORDS = new Set(['all', 'any', 'added', 'product', 'food']);
+
+/** Exclusions that mean a class of foods, as `splitIntoWords` spells them. */
+const TAGS_BY_CLASS_NAME = new Map<string, readonly FoodTag[]>([
+  ...FOOD_TAGS.map((tag) => [tag.toLowerCase(), [tag]] as const),
+  ...Object.entries<readonly FoodTag[]>({
+    animal: NON_VEGAN_TAGS,
+    meat: MEAT_TAGS,
+    'red meat': ['beef', 'pork', 'lamb', 'otherMeat'],
+    // Most gelatin is made from pigs.
+    pork: ['pork', 'gelatin'],
+    gelatine: ['gelatin'],
+    seafood: SEAFOOD_TAGS,
+    crustacean: ['shellfish'],
+    mollusc: ['shellfish'],
+    mollusk: ['shellfish'],
+    dairy: DAIRY_TAGS,
+    milk: DAIRY_TAGS,
+    'cow milk': DAIRY_TAGS,
+    lactose: DAIRY_TAGS,
+    wheat: ['gluten'],
+    nut: NUT_TAGS,
+    'tree nut': ['treeNut'],
+    groundnut: ['peanut'],
+    soybean: ['soy'],
+    'sesame seed': ['sesame'],
+    fungi: ['mushroom'],
+    allium: ['onion', 'garlic'],
+    spicy: ['chili'],
+    'chili pepper': ['chili'],
+    'hot pepper': ['chili'],
+    maize: ['corn'],
+  }),
+]);
+
+function findClassTags(words: readonly string[]): readonly FoodTag[] | undefined {
+  return TAGS_BY_CLASS_NAME.get(words.filter((word) => !FILLER_WORDS.has(word)).join(' '));
+}
+
+function containsAnyTag(ingredient: TaggedIngredient, excludedTags: readonly FoodTag[]): boolean {
+  const { tags, possibleTags } = getContents(ingredient.food);
+  const acceptedModelTags = ingredient.modelTags.filter((tag) => possibleTags.includes(tag));
+  return hasAnyTag([...tags, ...acceptedModelTags], excludedTags);
+}
+
+function containsSingleFood(
+  ingredient: TaggedIngredient,
+  excludedWords: readonly string[],
+): boolean {
+  const words = splitIntoWords(ingredient.food);
+  const isNamed =
+    getKeywords(excludedWords).length > 0 && excludedWords.every((word) => words.includes(word));
+  const excludedFood = findFood(excludedWords.join(' '));
+  if (!excludedFood) return isNamed;
+  if (parseFoodName(words).foods.some((food) => isMadeWith(food, excludedFood))) return true;
+
+  // A shared tag tells "walnut oil", which has walnuts, from "butter beans", which have no butter.
+  return isNamed && containsAnyTag(ingredient, excludedFood.tags ?? []);
+}
+
+/**
+ * True if `ingredient` is or contains `excludedFood`, a plain English name of a food or a class
+ * of foods. `modelTags` count only for what the table cannot tell.
+ */
+export function containsExcludedFood(ingredient: TaggedIngredient, excludedFood: string): boolean {
+  const words = splitIntoWords(excludedFood);
+  const isList = parseFoodName(words).foods.length !== 1 || !findFood(excludedFood);
+  return (isList ? splitIntoClauses(words, CONNECTORS) : [words]).some((clause) => {
+    const classTags = findClassTags(clause);
+    return classTags
+      ? containsAnyTag(ingredient, classTags)
+      : containsSingleFood(ingredient, clause);
+  });
+}

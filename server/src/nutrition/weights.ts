@@ -1,0 +1,56 @@
+import type { Food, PortionUnit } from './food.ts';
+import { splitIntoWords } from './name-words.ts';
+
+type Portions = Pick<Food, 'unitGrams' | 'edibleShare'>;
+
+const CUP_ML = 240;
+const CUPS_PER_HANDFUL = 0.4;
+
+const GRAMS_BY_MASS_UNIT = new Map(Object.entries({ g: 1, kg: 1000, oz: 28.35, lb: 453.6 }));
+
+// prettier-ignore
+const ML_BY_VOLUME_UNIT = new Map(Object.entries({
+  ml: 1, cl: 10, dl: 100, l: 1000, floz: 30, cup: CUP_ML, tbsp: 15, tsp: 5, pint: 2 * CUP_ML,
+  quart: 4 * CUP_ML, gallon: 16 * CUP_ML, handful: CUPS_PER_HANDFUL * CUP_ML, pinch: 0.3, dash: 0.6,
+  drop: 0.05, splash: 10, drizzle: 10, knob: 15, dollop: 30, scoop: 120, glass: 200,
+}));
+
+/** Units that weigh about the same for any food whose row has no figure of its own. */
+const DEFAULT_GRAMS_BY_UNIT = new Map(
+  Object.entries({ clove: 3, sprig: 1, leaf: 2, can: 400, bunch: 100 }),
+);
+
+const FACTOR_BY_SIZE = new Map(
+  Object.entries({ mini: 0.4, baby: 0.3, small: 0.7, medium: 1, large: 1.35, big: 1.35 }),
+);
+
+// prettier-ignore
+const PIECE_UNITS = new Set([
+  '', 'piece', 'whole', 'each', 'ear', 'fillet', 'link', 'rib', 'bulb', 'cube', 'stalk', 'stick',
+  'head', 'sheet', ...FACTOR_BY_SIZE.keys(),
+]);
+
+function getPieceGrams({ unitGrams }: Portions, words: readonly string[]): number | null {
+  const size = words.find((word) => FACTOR_BY_SIZE.has(word)) ?? 'medium';
+  if (size === 'large' && unitGrams?.large) return unitGrams.large;
+  return unitGrams?.piece ? unitGrams.piece * (FACTOR_BY_SIZE.get(size) ?? 1) : null;
+}
+
+/**
+ * Returns the edible grams in one `unit` of a food, or null if `portions` has no weight for it.
+ * A null `unit` counts pieces, whose size `name` may give ("large onion").
+ */
+export function getUnitGrams(portions: Portions, unit: string | null, name: string): number | null {
+  const unitKey = splitIntoWords(unit ?? '').join('');
+  const { unitGrams = {}, edibleShare = 1 } = portions;
+
+  const massGrams = GRAMS_BY_MASS_UNIT.get(unitKey);
+  if (massGrams) return massGrams * edibleShare;
+
+  const volumeMl = ML_BY_VOLUME_UNIT.get(unitKey);
+  if (volumeMl) return unitGrams.cup ? (volumeMl / CUP_ML) * unitGrams.cup : null;
+
+  if (Object.hasOwn(unitGrams, unitKey)) return unitGrams[unitKey as PortionUnit] ?? null;
+  if (PIECE_UNITS.has(unitKey)) return getPieceGrams(portions, [unitKey, ...splitIntoWords(name)]);
+  return DEFAULT_GRAMS_BY_UNIT.get(unitKey) ?? null;
+}
