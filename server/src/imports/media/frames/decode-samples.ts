@@ -1,0 +1,83 @@
+import { LIMITS } from '@tamarindo/core';
+
+import { buildInputArguments, type MediaOptions, streamProcessOutput } from '../ffmpeg.ts';
+import type { VideoInfo } from '../probe-video.ts';
+import { readBlocks } from '../read-blocks.ts';
+import { fitSize, type GrayImage, type Size } from './gray-image.ts';
+import { SAMPLES_PER_SECOND, SAMPLES_PER_SNAPSHOT } from './sampling.ts';
+import { buildSnapshotArguments } from './snapshots.ts';
+
+/** The strokes of the smallest legible text are still one pixel wide at this size. */
+const SAMPLE_PIXELS = 360 * 640;
+const SNAPSHOT_PIXELS = 576 * 1024;
+/** From this rate up, the reference frames alone are dense enough to sample. */
+const MIN_FRAME_RATE_TO_SKIP = 23;
+
+/**
+ * Decodes the video once. Yields its samples, and writes its snapshots to `snapshotDirectory`,
+ * because seeking back to the selected frames afterwards would cost more than a second decode.
+ */
+export async function* decodeSamples(
+  video: VideoInfo,
+  snapshotDirectory: string,
+  options: MediaOptions,
+): AsyncGenerator<GrayImage> {
+  const { width, height } = fitSize(video, SAMPLE_PIXELS);
+  const output = streamProcessOutput(
+    options.ffmpegPath,
+    [
+      // Frames that no other frame depends on are about half of a typical H.264 stream.
+      ['-skip_frame', canSkipFrames(video) ? 'noref' : 'default'],
+      // The declared duration may be false, so the limit applies to the decoded timestamps.
+      ['-t', String(LIMITS.videoDurationSec)],
+      buildInputArguments(video.path),
+      ['-filter_complex_threads', '1'],
+      ['-filter_complex', buildFilterGraph(video, { width, height })],
+      [
+        '-map',
+        '[samples]',
+        '-fps_mode',
+        'passthrough',
+        '-threads',
+        '1',
+        '-f',
+        'rawvideo',
+        'pipe:1',
+      ],
+      ['-map', '[snapshots]', '-fps_mode', 'passthrough'],
+      buildSnapshotArguments(snapshotDirectory),
+    ].flat(),
+    options.signal,
+  );
+  for await (const pixels of readBlocks(output, width * height)) yield { width, height, pixels };
+}
+
+function canSkipFrames(video: VideoInfo): boolean {
+  return video.frameRate >= MIN_FRAME_RATE_TO_SKIP;
+}
+
+function buildFilterGraph(video: VideoInfo, sampleSize: Size): string {
+  const snapshotSize = fitSize(video, SNAPSHOT_PIXELS);
+  const timingFilters = [
+    // A slide show or screen recording has long gaps between frames, which repeats fill.
+    canSkipFrames(video) ? 'null' : `fps=${Math.max(video.frameRate, SAMPLES_PER_SECOND)}:round=up`,
+    // The first frame of each sampling period. Unlike fps, select keeps the frame's own timestamp.
+    `select='isnan(prev_selected_t)+gt(floor(t*${SAMPLES_PER_SECOND}),floor(prev_selected_t*${SAMPLES_PER_SECOND}))'`,
+  ];
+  const sampleFilters = [
+    // Nearest-neighbour scaling does not blend a thin stroke with the moving scene behind it.
+    `scale=${sampleSize.width}:${sampleSize.height}:flags=neighbor`,
+    'format=gray',
+  ];
+  const snapshotFilters = [
+    `select='not(mod(n,${SAMPLES_PER_SNAPSHOT}))'`,
+    `scale=${snapshotSize.width}:${snapshotSize.height}:flags=bilinear`,
+    'format=yuvj420p',
+    'setsar=1',
+  ];
+  return [
+    `[0:V:0]${timingFilters.join(',')},split[small][large]`,
+    `[small]${sampleFilters.join(',')}[samples]`,
+    `[large]${snapshotFilters.join(',')}[snapshots]`,
+  ].join(';');
+}

@@ -1,0 +1,18 @@
+/** Returns 0 for no values. */
+export function getMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
+}
+
+/** Returns the value that `fraction` of the values lie below, or 0 for no values. */
+export function getQuantile(values: ArrayLike<number>, fraction: number): number {
+  return new Float64Array(values).sort()[Math.floor(values.length * fraction)] ?? 0;
+}
+
+export function getMedian(values: ArrayLike<number>): number {
+  return getQuantile(values, 0.5);
+}
+
+/** Returns the items at most `radius` indexes from `index`, including the item at `index`. */
+export function sliceAround<Item>(items: Item[], index: number, radius: number): Item[] {
+  return items.slice(Math.max(0, index - radius), index + radius + 1);
+}
