@@ -1,6 +1,7 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import i18next from 'eslint-plugin-i18next';
-import { defineConfig, globalIgnores } from 'eslint/config';
+import importSort from 'eslint-plugin-simple-import-sort';
 import tseslint from 'typescript-eslint';
 
 /** The app's layers, highest first. A layer imports only from the layers after it. */
@@ -50,8 +51,10 @@ export default defineConfig(
   { files: ['mobile/**', 'dev/preview/**'], extends: [expoConfig] },
   tseslint.configs.recommended,
   {
+    plugins: { 'import-sort': importSort },
     rules: {
       eqeqeq: 'error',
+      'import-sort/imports': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': [
         'error',

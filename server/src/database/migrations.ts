@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+
+import { StartupError } from '../settings.ts';
+import { createQueueLogger } from '../worker/queue-logger.ts';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+export function createConnectionError(error: NodeJS.ErrnoException): StartupError {
+  return new StartupError(
+    `Cannot connect to PostgreSQL (${error.message || error.code}). ` +
+      'Start it, or set DATABASE_URL to postgres://USER:PASSWORD@HOST/DATABASE.',
+  );
+}
+
+/** Applies our migrations and the queue's. An advisory lock serialises servers that start together. */
+export async function applyMigrations(pool: pg.Pool, logger: Logger): Promise<void> {
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw createConnectionError(error);
+  });
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('tamarindo.migrations'))`);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await runMigrations({ pgPool: pool, logger: createQueueLogger(logger) });
+  } finally {
+    // Closing the connection releases the lock.
+    client.release(true);
+  }
+}

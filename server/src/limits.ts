@@ -1,0 +1,19 @@
+import { LIMITS } from '@tamarindo/core';
+
+export const DEFAULT_SERVER_LIMITS = {
+  codeLifetimeSec: 10 * 60,
+  attemptsPerCode: 5,
+  codesPerAddressPerHour: 5,
+  codesPerClientPerHour: 60,
+  wrongCodesPerAddressPerDay: 20,
+  requestsPerUserPerMinute: 6000,
+  aiRequestsPerUserPerDay: LIMITS.dailyRequestCount as number,
+  /** Refunds of requests that failed after a paid call was made. */
+  paidRefundsPerUserPerDay: 5,
+  recipesPerUser: 10_000,
+  runningImportsPerUser: 10,
+  changesPerPage: 100,
+  bodyBytes: 2 * 1024 * 1024,
+};
+
+export type ServerLimits = typeof DEFAULT_SERVER_LIMITS;

@@ -1,0 +1,106 @@
+import type { Quota } from '@tamarindo/core';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+
+import { lockUser } from '../accounts/users.ts';
+import type { ServerContext } from '../context.ts';
+import type { Database } from '../database/database.ts';
+import { ApiError } from '../http/api-error.ts';
+import { consumeRateLimit, type RateLimit, refundRateLimit } from '../rate-limits/rate-limits.ts';
+import { calculateResetTime } from './reset-time.ts';
+import { dailyQuotas } from './tables.ts';
+
+/** `database` may be a transaction, so that a count commits together with what it pays for. */
+type QuotaContext = Pick<ServerContext, 'database' | 'limits' | 'settings'>;
+type DailyQuotaRow = typeof dailyQuotas.$inferSelect;
+
+interface Requester {
+  userId: string;
+  timeZone: string;
+}
+
+interface Refund {
+  userId: string;
+  /** The `resetAt` that `reserveRequest` returned. A request from an earlier day is not refunded. */
+  resetAt: string;
+  wasPaidCallMade: boolean;
+}
+
+function getServiceLimit({ settings }: QuotaContext): RateLimit {
+  return {
+    name: 'AI requests per day for all users',
+    subject: 'service',
+    maxCount: settings.AI_DAILY_CAP,
+    windowSec: 24 * 60 * 60,
+    errorCode: 'service_limit',
+  };
+}
+
+/** Returns the stored row while its day lasts, else the unsaved row of a new day. */
+async function getCurrentRow(
+  database: Database,
+  { userId, timeZone }: Requester,
+): Promise<DailyQuotaRow> {
+  const now = new Date();
+  const [row] = await database.select().from(dailyQuotas).where(eq(dailyQuotas.ownerId, userId));
+  if (row && row.resetAt > now) return row;
+  const resetAt = calculateResetTime(now, timeZone, row?.resetAt);
+  return { ownerId: userId, requestCount: 0, paidRefundCount: 0, resetAt };
+}
+
+function convertToQuota(row: DailyQuotaRow, limit: number): Quota {
+  const remaining = Math.max(limit - row.requestCount, 0);
+  return { limit, remaining, resetAt: row.resetAt.toISOString() };
+}
+
+export async function getQuota(context: QuotaContext, requester: Requester): Promise<Quota> {
+  const row = await getCurrentRow(context.database, requester);
+  return convertToQuota(row, context.limits.aiRequestsPerUserPerDay);
+}
+
+/** Counts one AI request, or throws a 429 when the user's or the service's limit is reached. */
+export async function reserveRequest(context: QuotaContext, requester: Requester): Promise<Quota> {
+  const limit = context.limits.aiRequestsPerUserPerDay;
+
+  return context.database.transaction(async (transaction) => {
+    await lockUser(transaction, requester.userId);
+    const currentRow = await getCurrentRow(transaction, requester);
+    if (currentRow.requestCount >= limit) {
+      const message = `The limit of ${limit} AI requests per day is reached`;
+      throw new ApiError('daily_limit', message, currentRow.resetAt);
+    }
+
+    const row = { ...currentRow, requestCount: currentRow.requestCount + 1 };
+    await transaction
+      .insert(dailyQuotas)
+      .values(row)
+      .onConflictDoUpdate({ target: dailyQuotas.ownerId, set: row });
+    await consumeRateLimit(transaction, getServiceLimit(context));
+    return convertToQuota(row, limit);
+  });
+}
+
+/** Gives a failed request back: always when it cost nothing, a few times a day when it did. */
+export async function refundRequest(
+  context: QuotaContext,
+  { userId, resetAt, wasPaidCallMade }: Refund,
+): Promise<void> {
+  const hasPaidRefundLeft = lt(
+    dailyQuotas.paidRefundCount,
+    context.limits.paidRefundsPerUserPerDay,
+  );
+  await context.database
+    .update(dailyQuotas)
+    .set({
+      requestCount: sql`${dailyQuotas.requestCount} - 1`,
+      paidRefundCount: sql`${dailyQuotas.paidRefundCount} + ${wasPaidCallMade ? 1 : 0}`,
+    })
+    .where(
+      and(
+        eq(dailyQuotas.ownerId, userId),
+        eq(dailyQuotas.resetAt, new Date(resetAt)),
+        gt(dailyQuotas.requestCount, 0),
+        wasPaidCallMade ? hasPaidRefundLeft : undefined,
+      ),
+    );
+  if (!wasPaidCallMade) await refundRateLimit(context.database, getServiceLimit(context));
+}

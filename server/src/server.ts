@@ -1,0 +1,45 @@
+import type { Logger } from 'pino';
+
+import type { ServerContext } from './context.ts';
+import { createDatabase, createPool } from './database/database.ts';
+import { applyMigrations } from './database/migrations.ts';
+import { createApi } from './http/api.ts';
+import { DEFAULT_SERVER_LIMITS, type ServerLimits } from './limits.ts';
+import { createLogger } from './logger.ts';
+import type { Services } from './services.ts';
+import type { Settings } from './settings.ts';
+import { startWorker } from './worker/worker.ts';
+
+export interface ServerOptions {
+  settings: Settings;
+  services: Services;
+  limits?: Partial<ServerLimits>;
+  logger?: Logger;
+}
+
+export interface RunningServer {
+  context: ServerContext;
+  close(): Promise<void>;
+}
+
+/** Migrates the database, then starts the API, the worker or both, as `settings.ROLE` says. */
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { settings, services, logger = createLogger(settings.LOG_LEVEL) } = options;
+  const limits = { ...DEFAULT_SERVER_LIMITS, ...options.limits };
+
+  const pool = createPool(settings.DATABASE_URL, logger);
+  await applyMigrations(pool, logger);
+  const context = { settings, limits, services, logger, database: createDatabase(pool) };
+
+  const api = settings.ROLE === 'worker' ? null : await createApi(context);
+  await api?.listen({ host: settings.HOST, port: settings.PORT });
+  const worker = settings.ROLE === 'api' ? null : await startWorker(context, pool);
+
+  return {
+    context,
+    async close() {
+      await Promise.all([api?.close(), worker?.stop()]);
+      await pool.end();
+    },
+  };
+}
