@@ -1,1 +1,2 @@
 export * from './import-job.ts';
+export * from './instagram-link.ts';
