@@ -33,7 +33,7 @@ const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 
 const SHARE_PATH = /^\/share\/((?:(?:p|reels?|tv)\/)?(?!(?:p|reels?|tv)$)[\w-]{1,64})$/i;
 const POST_PATH =
-  /^(?:\/[\w.]{1,30})??\/(?:reels\/videos|reels?|p|tv|video|post)\/(?!videos$)([\w-]{1,64})(?:\/|$)/i;
+  /^(?:\/[\w.]{1,30})??\/(?:reels\/videos|reels?|p|tv|video|post)\/(?!(?:videos|audio)(?:\/|$))([\w-]{1,64})(?:\/|$)/i;
 const AUDIO_PATH = /^\/reels?\/audio(?:\/|$)/i;
 const STORY_PATH = /^\/(?:stories|s)\//i;
 const PROFILE_PATH =

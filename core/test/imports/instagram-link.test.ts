@@ -93,15 +93,22 @@ describe('parseInstagramLink', () => {
   });
 
   it('parses its own canonical URL to the same link', () => {
-    const pathArbitrary = fc
-      .array(fc.oneof(fc.constantFrom('reel', 'reels', 'p', 'share', 'videos'), fc.webSegment()))
-      .map((segments) => segments.join('/'));
+    const segmentArbitrary = fc.constantFrom(
+      'reel',
+      'reels',
+      'p',
+      'share',
+      'videos',
+      'audio',
+      CODE,
+    );
     fc.assert(
-      fc.property(pathArbitrary, (path) => {
-        const link = parseInstagramLink(`${ORIGIN}/${path}`);
+      fc.property(fc.array(segmentArbitrary, { minLength: 2, maxLength: 4 }), (segments) => {
+        const link = parseInstagramLink(`${ORIGIN}/${segments.join('/')}`);
         fc.pre(link.isValid);
         expect(parseInstagramLink(link.url)).toEqual(link);
       }),
+      { numRuns: 2000 },
     );
   });
 });
