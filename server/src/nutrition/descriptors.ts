@@ -24,7 +24,11 @@ export const DESCRIPTORS = createWordSet(`
   juiced separated divided packed cut split soaked rehydrated thawed defrosted chilled cooled warmed
   blanched toasted roasted grilled broiled baked poached charred seared wilted smoked unsmoked cured
   uncooked raw boiling sprouted rolled milled granulated powdered desiccated prepared reserved removed
-  strained filtered salted unsalted fire sun freeze stone steel oven
+  strained filtered salted unsalted fire sun freeze stone steel oven pan air pre par parboiled
+  parcooked unbaked uncured unroasted unshelled unblanched spiralized spiralised riced segmented
+  scored tenderized spatchcocked frenched jointed podded sieved blended whipped brewed candied
+  crystallized caramelized brined blistered blackened simmered fermented ripened spooned leveled
+  levelled dissolved concentrated condensed expeller hand
 
   finely roughly coarsely thinly thickly freshly lightly firmly loosely well very slightly fully
   small medium large big jumbo extra mini baby little giant size sized bite thin thick fine coarse
@@ -35,13 +39,21 @@ export const DESCRIPTORS = createWordSet(`
   mild sharp strong sweet tart dark pale virgin refined unrefined unbleached bleached enriched
   unflavored unwaxed unseasoned pasteurized boneless skinless seedless wild farmed caught instant quick
   mixed assorted any optional neutral flat curly waxy floury starchy heirloom liquid edible
+  cool tepid real original favorite favourite premium high grade fancy super superfine wide juicy
+  clear colored coloured rainbow multicolored blond blonde unfiltered unsulphured unsulfured pouring
+  flavored flavor flavour flavorless tasting fruity loose leafy refrigerated ready made additional
+  other some each total just only approximately double single active winter summer garden field
 
   red green yellow white black brown purple golden pink
   italian french spanish german japanese korean chinese brazilian mexican greek thai english
-  american asian indian turkish portuguese european atlantic pacific style
+  american asian indian turkish portuguese european atlantic pacific style british irish scottish
+  dutch belgian swiss danish norwegian polish hungarian austrian bavarian sicilian calabrian tuscan
+  basque mediterranean moroccan lebanese persian vietnamese cantonese shanghai taiwanese hawaiian
+  alaskan california peruvian madagascar
 
   slice piece chunk cube strip wedge sprig leaf stalk stem floret spear head bunch bulb root pod
   kernel flake shaving crumble segment sheet stick block fillet tip thread strand pinch dash handful
+  section ribbon matchstick baton dice square rectangle quarter portion part cap top bud tendril
   of the a for to into as at about plus more taste needed serving serve garnish dusting greasing
   drizzling brushing sprinkling frying deep cooking
 `);

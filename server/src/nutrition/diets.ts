@@ -28,7 +28,7 @@ export function getContents(name: string): Contents {
   const isKnown = foods.length > 0 && unknownWords.length === 0;
   // In "chorizo sausage" the specific row settles what the general row leaves open.
   const specificFoods = foods.filter(
-    (food) => !foods.some((other) => other.name !== food.name && isKindOf(other, food)),
+    (food) => !foods.some((other) => isKindOf(other, food) && !isKindOf(food, other)),
   );
   return {
     tags: foods.flatMap((food) => food.tags),

@@ -1,6 +1,6 @@
 import { CONNECTORS } from './descriptors.ts';
-import { getKeywords, isKindOf } from './food-index.ts';
 import type { Food } from './food.ts';
+import { getKeywords, isKindOf } from './food-index.ts';
 import { splitIntoWords } from './name-words.ts';
 import { parseFoodName, splitIntoClauses } from './parse-food-name.ts';
 

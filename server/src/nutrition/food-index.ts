@@ -49,11 +49,19 @@ export function findEntry(
     .sort((first, second) => getSpecificity(second) - getSpecificity(first))[0];
 }
 
-/** Returns the row for the state that `qualifiers` name (cooked, canned), or else `food`. */
-export function selectState(food: Food, qualifiers: readonly string[]): Food {
+/**
+ * Finds the row for `food` in the state that `qualifiers` name (cooked, canned), or that of a
+ * more general food: cooked orzo is cooked pasta.
+ */
+export function findStateRow(food: Food, qualifiers: readonly string[]): Food | undefined {
   const words = splitIntoWords(food.name);
-  const stateWords = qualifiers.filter((word) => STATE_WORDS.has(word));
-  return findEntry(getKeywords(words), [...words, ...stateWords])?.food ?? food;
+  const stateWords = qualifiers.filter((word) => STATE_WORDS.has(word) && !words.includes(word));
+  if (stateWords.length === 0) return undefined;
+
+  const stateRow = findEntry(getKeywords(words), [...words, ...stateWords])?.food;
+  if (stateRow !== food) return stateRow;
+  const generalFood = FOODS_BY_NAME.get(food.kindOf ?? '');
+  return generalFood && findStateRow(generalFood, stateWords);
 }
 
 function followLinks(food: Food, getLinks: (food: Food) => (string | undefined)[]): string[] {
@@ -61,9 +69,16 @@ function followLinks(food: Food, getLinks: (food: Food) => (string | undefined)[
   return [food.name, ...linkedFoods.flatMap((linkedFood) => followLinks(linkedFood, getLinks))];
 }
 
-/** True if `food` is `generalFood` or a kind of it. */
+function removeStateWords(name: string): string {
+  return splitIntoWords(name)
+    .filter((word) => !STATE_WORDS.has(word))
+    .join(' ');
+}
+
+/** True if `food` is `generalFood` or a kind of it, in any state. */
 export function isKindOf(food: Food, generalFood: Food): boolean {
-  return followLinks(food, ({ kindOf }) => [kindOf]).includes(generalFood.name);
+  const names = followLinks(food, ({ kindOf }) => [kindOf]);
+  return names.map(removeStateWords).includes(removeStateWords(generalFood.name));
 }
 
 /** True if `food` is `component`, a kind of it, or made with either. */

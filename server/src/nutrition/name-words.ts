@@ -21,7 +21,8 @@ const PHRASE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
 const SYNONYMS = new Map(Object.entries({
   chilli: 'chili', chile: 'chili', chilly: 'chili', chily: 'chili', yoghurt: 'yogurt',
   tinned: 'canned', dry: 'dried', dehydrated: 'dried', boiled: 'cooked', steamed: 'cooked',
-  leftover: 'cooked', precooked: 'cooked', skim: 'nonfat', skimmed: 'nonfat', lite: 'light',
+  leftover: 'cooked', precooked: 'cooked', prepared: 'cooked', miniature: 'mini', sundried: 'dried',
+  skim: 'nonfat', skimmed: 'nonfat', lite: 'light',
   broth: 'stock', soya: 'soy', filet: 'fillet', bbq: 'barbecue', flavoured: 'flavored',
   meatless: 'vegetarian', meatfree: 'vegetarian', eggless: 'eggfree', gf: 'glutenfree',
 }));

@@ -1,7 +1,13 @@
 import { CONNECTORS, CUT_WORDS } from './descriptors.ts';
-import { findEntry, getKeywords, type IndexEntry, isQualifier, selectState } from './food-index.ts';
-import { hasAnyTag, MEAT_TAGS, SEAFOOD_TAGS } from './food-tags.ts';
 import type { Food } from './food.ts';
+import {
+  findEntry,
+  findStateRow,
+  getKeywords,
+  type IndexEntry,
+  isQualifier,
+} from './food-index.ts';
+import { hasAnyTag, MEAT_TAGS, SEAFOOD_TAGS } from './food-tags.ts';
 import { applyModifiers, type Contents } from './modifiers.ts';
 
 const MAX_KEYWORDS_PER_NAME = 5;
@@ -32,9 +38,10 @@ function findLongestMatch(keywords: string[], qualifiers: string[]): Match | nul
 }
 
 function resolveEntry(entry: IndexEntry, qualifiers: string[]): Food & Contents {
-  const food = selectState(entry.food, qualifiers);
-  const { tags = [], possibleTags = [] } = entry.food;
+  const { name, tags = [], possibleTags = [] } = entry.food;
   const unusedQualifiers = qualifiers.filter((word) => !entry.qualifiers.includes(word));
+  const stateRow = findStateRow(entry.food, unusedQualifiers);
+  const food = stateRow ? { ...stateRow, kindOf: name } : entry.food;
   return { ...food, ...applyModifiers({ tags, possibleTags }, unusedQualifiers) };
 }
 

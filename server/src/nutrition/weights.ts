@@ -17,7 +17,7 @@ const ML_BY_VOLUME_UNIT = new Map(Object.entries({
 
 /** Units that weigh about the same for any food whose row has no figure of its own. */
 const DEFAULT_GRAMS_BY_UNIT = new Map(
-  Object.entries({ clove: 3, sprig: 1, leaf: 2, can: 400, bunch: 100 }),
+  Object.entries({ clove: 3, sprig: 1, leaf: 2, floret: 12, wedge: 10, can: 400, bunch: 100 }),
 );
 
 const FACTOR_BY_SIZE = new Map(
@@ -26,9 +26,12 @@ const FACTOR_BY_SIZE = new Map(
 
 // prettier-ignore
 const PIECE_UNITS = new Set([
-  '', 'piece', 'whole', 'each', 'ear', 'fillet', 'link', 'rib', 'bulb', 'cube', 'stalk', 'stick',
+  'piece', 'whole', 'each', 'ear', 'fillet', 'link', 'rib', 'bulb', 'cube', 'stalk', 'stick',
   'head', 'sheet', ...FACTOR_BY_SIZE.keys(),
 ]);
+
+/** Units that a name gives in place of a unit: "7 lettuce leaves" are not 7 lettuces. */
+const PART_UNITS = new Set(['leaf', 'slice', 'floret', 'wedge', 'sprig']);
 
 function getPieceGrams({ unitGrams }: Portions, words: readonly string[]): number | null {
   const size = words.find((word) => FACTOR_BY_SIZE.has(word)) ?? 'medium';
@@ -41,7 +44,10 @@ function getPieceGrams({ unitGrams }: Portions, words: readonly string[]): numbe
  * A null `unit` counts pieces, whose size `name` may give ("large onion").
  */
 export function getUnitGrams(portions: Portions, unit: string | null, name: string): number | null {
-  const unitKey = splitIntoWords(unit ?? '').join('');
+  const nameWords = splitIntoWords(name);
+  const unitKey = unit
+    ? splitIntoWords(unit).join('')
+    : (nameWords.find((word) => PART_UNITS.has(word)) ?? 'piece');
   const { unitGrams = {}, edibleShare = 1 } = portions;
 
   const massGrams = GRAMS_BY_MASS_UNIT.get(unitKey);
@@ -51,6 +57,6 @@ export function getUnitGrams(portions: Portions, unit: string | null, name: stri
   if (volumeMl) return unitGrams.cup ? (volumeMl / CUP_ML) * unitGrams.cup : null;
 
   if (Object.hasOwn(unitGrams, unitKey)) return unitGrams[unitKey as PortionUnit] ?? null;
-  if (PIECE_UNITS.has(unitKey)) return getPieceGrams(portions, [unitKey, ...splitIntoWords(name)]);
+  if (PIECE_UNITS.has(unitKey)) return getPieceGrams(portions, [unitKey, ...nameWords]);
   return DEFAULT_GRAMS_BY_UNIT.get(unitKey) ?? null;
 }

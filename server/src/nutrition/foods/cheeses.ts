@@ -26,7 +26,6 @@ export const CHEESES: readonly Food[] = [
   },
   {
     name: 'low-fat cheddar',
-    aliases: ['low-fat cheese', 'low-fat cheese blend', 'light cheese'],
     tags: ['dairy', 'cheese'],
     kindOf: 'cheddar',
     per100g: { kcal: 250, proteinG: 26, carbsG: 2.5, fatG: 15 },
@@ -311,5 +310,13 @@ export const CHEESES: readonly Food[] = [
     kindOf: 'cheese',
     per100g: { kcal: 366, proteinG: 18.1, carbsG: 4.8, fatG: 30.7 },
     unitGrams: { cup: 113, slice: 21 },
+  },
+  {
+    name: 'low-fat cheese',
+    aliases: ['light cheese'],
+    tags: ['dairy', 'cheese'],
+    kindOf: 'cheese',
+    per100g: { kcal: 250, proteinG: 24, carbsG: 3, fatG: 15.5 },
+    unitGrams: { cup: 113, slice: 21, piece: 28 },
   },
 ];

@@ -88,6 +88,7 @@ export const CURED_MEATS: readonly Food[] = [
       'sausage link',
       'andouillette',
       'cotechino',
+      'link sausage',
     ],
     tags: ['pork'],
     possibleTags: ['gluten'],
