@@ -14,7 +14,9 @@ import {
 
 import packageJson from '../../package.json' with { type: 'json' };
 import { registerAccountRoutes, registerSignInRoutes } from '../accounts/routes.ts';
+import { registerAssistantRoutes } from '../assistant/routes.ts';
 import type { ServerContext } from '../context.ts';
+import { registerImportRoutes } from '../imports/routes.ts';
 import { registerNutritionRoutes } from '../nutrition/routes.ts';
 import { registerPictureRoutes } from '../pictures/routes.ts';
 import { registerQuotaRoutes } from '../quota/routes.ts';
@@ -73,6 +75,8 @@ export async function createApi(context: ServerContext): Promise<Router> {
     registerAccountRoutes(signedInApi, context);
     registerRecipeRoutes(signedInApi, context);
     registerPictureRoutes(signedInApi, context);
+    registerImportRoutes(signedInApi, context);
+    registerAssistantRoutes(signedInApi, context);
     registerNutritionRoutes(signedInApi);
     registerQuotaRoutes(signedInApi, context);
     registerUsageRoutes(signedInApi, context);

@@ -1,0 +1,57 @@
+import {
+  DEFAULT_LANGUAGE,
+  type Diet,
+  findLanguage,
+  type Language,
+  type Wishes,
+} from '@tamarindo/core';
+
+import { containsExcludedFood } from '../nutrition/index.ts';
+
+const ALLERGEN_DIETS: Diet[] = ['gluten-free', 'dairy-free', 'nut-free'];
+
+/** The classes that food labels must declare, each with one food that belongs to it. */
+const EXAMPLE_BY_ALLERGEN = {
+  gluten: 'wheat flour',
+  dairy: 'milk',
+  egg: 'egg',
+  peanut: 'peanuts',
+  'tree nuts': 'almonds',
+  soy: 'tofu',
+  sesame: 'sesame seeds',
+  fish: 'salmon',
+  shellfish: 'shrimp',
+  mustard: 'mustard',
+  celery: 'celery',
+};
+
+const REMINDER_BY_LANGUAGE: Record<Language, string> = {
+  en: 'Check the labels for allergens, as brands differ.',
+  es: 'Revisa los alérgenos en las etiquetas, porque varían según la marca.',
+  fr: 'Vérifiez les allergènes sur les étiquettes : ils varient selon les marques.',
+  de: 'Prüfe die Etiketten auf Allergene, denn jede Marke ist anders.',
+  it: 'Controlla gli allergeni in etichetta: cambiano da una marca all’altra.',
+  pt: 'Confira os alérgenos nos rótulos, pois variam conforme a marca.',
+  ja: '商品によって異なるため、アレルギー表示を確認してください。',
+  ko: '제품마다 다르니 알레르기 표시를 꼭 확인하세요.',
+  zh: '不同品牌的配料不同，请查看标签上的过敏原信息。',
+};
+
+/** "Cashews" belong to an allergen class, and "seafood" includes one. */
+function isAllergen(excludedFood: string): boolean {
+  return Object.entries(EXAMPLE_BY_ALLERGEN).some(
+    ([allergen, example]) =>
+      containsExcludedFood({ food: excludedFood, modelTags: [] }, allergen) ||
+      containsExcludedFood({ food: example, modelTags: [] }, excludedFood),
+  );
+}
+
+/** Returns the "check the labels" line if any of `wishes` concerns an allergen. */
+export function getLabelReminder(wishes: Wishes, languageTag: string): string | null {
+  const hasAllergenWish =
+    wishes.diets.some((diet) => ALLERGEN_DIETS.includes(diet)) ||
+    wishes.excludedFoods.some(isAllergen);
+  return hasAllergenWish
+    ? REMINDER_BY_LANGUAGE[findLanguage(languageTag) ?? DEFAULT_LANGUAGE]
+    : null;
+}
