@@ -61,8 +61,9 @@ function parsePath(path: string): InstagramLink {
   return refuseLink(PROFILE_PATH.test(path) ? 'profile' : 'not_a_post');
 }
 
-function parseLink(link: string): InstagramLink {
-  const [, scheme = 'https', authority = '', path = ''] = LINK_PARTS.exec(link) ?? [];
+/** Checks one URL that stands alone. `parseInstagramLink` finds one in text. */
+export function parseInstagramUrl(url: string): InstagramLink {
+  const [, scheme = 'https', authority = '', path = ''] = LINK_PARTS.exec(url) ?? [];
   // The whole authority must match, so a user name or a port is refused too.
   if (!INSTAGRAM_HOST.test(authority)) return refuseLink('other_site');
   if (scheme.toLowerCase() !== 'https') return refuseLink('not_https');
@@ -72,7 +73,9 @@ function parseLink(link: string): InstagramLink {
 
 /** Finds the first link to an Instagram post in pasted or shared text, or says why there is none. */
 export function parseInstagramLink(text: string): InstagramLink {
-  const links = (text.replace(INVISIBLE_CHARACTERS, '').match(LINK_IN_TEXT) ?? []).map(parseLink);
+  const links = (text.replace(INVISIBLE_CHARACTERS, '').match(LINK_IN_TEXT) ?? []).map(
+    parseInstagramUrl,
+  );
   return (
     links.find((link) => link.isValid) ??
     links.find((link) => !link.isValid && link.problem !== 'other_site') ??

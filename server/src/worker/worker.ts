@@ -2,22 +2,58 @@ import { run } from 'graphile-worker';
 import type pg from 'pg';
 
 import type { ServerContext } from '../context.ts';
-import { deleteExpiredRows } from './clean-up.ts';
+import { IMPORT_TASK_NAME, importPayloadSchema } from '../imports/jobs/queue.ts';
+import { recoverJobs } from '../imports/jobs/recover-jobs.ts';
+import { runJob } from '../imports/jobs/run-job.ts';
+import { DEFAULT_JOB_TIMINGS } from '../imports/jobs/timings.ts';
+import { deleteDeadQueueEntries, deleteExpiredRows } from './clean-up.ts';
 import { createQueueLogger } from './queue-logger.ts';
+import { repeatTask, type Stoppable } from './repeat-task.ts';
 
-const CONCURRENCY = 4;
+const IMPORT_CONCURRENCY = 4;
 
-interface Worker {
-  stop(): Promise<void>;
-}
+/** Imports, clean-up and recovery each run on their own, so that a backlog delays only imports. */
+export async function startWorker(
+  context: ServerContext,
+  pool: pg.Pool,
+  timings = DEFAULT_JOB_TIMINGS,
+): Promise<Stoppable> {
+  const { database, logger } = context;
+  const queueOptions = { pgPool: pool, noHandleSignals: true, logger: createQueueLogger(logger) };
+  const shutdownController = new AbortController();
+  const jobOptions = { timings, shutdownSignal: shutdownController.signal };
 
-export async function startWorker(context: ServerContext, pool: pg.Pool): Promise<Worker> {
-  return run({
-    pgPool: pool,
-    concurrency: CONCURRENCY,
-    noHandleSignals: true,
-    logger: createQueueLogger(context.logger),
-    taskList: { clean_up: () => deleteExpiredRows(context.database) },
-    crontab: '17 * * * * clean_up ?max=1',
+  const importRunner = await run({
+    ...queueOptions,
+    concurrency: IMPORT_CONCURRENCY,
+    parsedCronItems: [],
+    taskList: {
+      [IMPORT_TASK_NAME]: (payload) =>
+        runJob(context, importPayloadSchema.parse(payload).jobId, jobOptions),
+    },
   });
+  const cleanUpRunner = await run({
+    ...queueOptions,
+    concurrency: 1,
+    crontab: '17 * * * * clean_up ?max=1',
+    taskList: {
+      async clean_up() {
+        await deleteExpiredRows(database);
+        await deleteDeadQueueEntries(queueOptions);
+      },
+    },
+  });
+  const recovery = repeatTask(() => recoverJobs(context, timings.leaseTimeoutMs), {
+    intervalMs: timings.recoveryIntervalMs,
+    onError: (err) => logger.error({ err }, 'Import recovery failed'),
+  });
+
+  return {
+    async stop() {
+      // The runner stops taking jobs first, so that it does not take those that it hands back.
+      const stopping = Promise.all([importRunner.stop(), cleanUpRunner.stop(), recovery.stop()]);
+      shutdownController.abort();
+      await stopping;
+    },
+  };
 }

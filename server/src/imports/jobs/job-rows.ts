@@ -1,0 +1,42 @@
+import { type ImportJob, importJobSchema, type ImportStatus } from '@tamarindo/core';
+import { and, desc, eq, inArray, lt, ne, type SQL, sql } from 'drizzle-orm';
+
+import type { Database } from '../../database/database.ts';
+import { type ImportJobRow, importJobs } from '../tables.ts';
+
+const ENDED_STATUSES: ImportStatus[] = ['done', 'failed'];
+
+export function isRunning(job: ImportJobRow): boolean {
+  return !ENDED_STATUSES.includes(job.status);
+}
+
+export function convertJobRow(job: ImportJobRow): ImportJob {
+  return importJobSchema.parse({ ...job, createdAt: job.createdAt.toISOString() });
+}
+
+export function matchJob(ownerId: string, jobId: string): SQL | undefined {
+  return and(eq(importJobs.ownerId, ownerId), eq(importJobs.id, jobId));
+}
+
+export async function findJob(
+  database: Database,
+  ownerId: string,
+  jobId: string,
+): Promise<ImportJobRow | undefined> {
+  const [job] = await database.select().from(importJobs).where(matchJob(ownerId, jobId));
+  return job;
+}
+
+/** Returns the running and failed jobs, newest first. */
+export function listOpenJobs(database: Database, ownerId: string): Promise<ImportJobRow[]> {
+  return database
+    .select()
+    .from(importJobs)
+    .where(and(eq(importJobs.ownerId, ownerId), ne(importJobs.status, 'done')))
+    .orderBy(desc(importJobs.createdAt));
+}
+
+export async function deleteOldJobs(database: Database): Promise<void> {
+  const isOld = lt(importJobs.heartbeatAt, sql`now() - interval '30 days'`);
+  await database.delete(importJobs).where(and(inArray(importJobs.status, ENDED_STATUSES), isOld));
+}

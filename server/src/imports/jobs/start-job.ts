@@ -1,0 +1,62 @@
+import { inArray } from 'drizzle-orm';
+
+import { lockUser } from '../../accounts/users.ts';
+import type { ServerContext } from '../../context.ts';
+import { getSingleRow } from '../../database/database.ts';
+import { ApiError } from '../../http/api-error.ts';
+import { reserveRequest } from '../../quota/quota.ts';
+import { consumeRateLimit } from '../../rate-limits/rate-limits.ts';
+import { type ImportJobRow, importJobs } from '../tables.ts';
+import { isRunning, listOpenJobs } from './job-rows.ts';
+import { enqueueJob } from './queue.ts';
+
+/** Refunded imports cost no quota, but they do use up Instagram's rate limit for this server. */
+const MAX_IMPORTS_PER_USER_PER_HOUR = 120;
+
+interface ImportRequest {
+  userId: string;
+  timeZone: string;
+  /** A canonical post or share URL. */
+  url: string;
+  language: string;
+}
+
+/** Queues an import. A running job for the same post is returned instead; a failed one is replaced. */
+export function startJob(context: ServerContext, request: ImportRequest): Promise<ImportJobRow> {
+  const { userId, url, language } = request;
+  const maxRunningCount = context.limits.runningImportsPerUser;
+
+  return context.database.transaction(async (transaction) => {
+    await lockUser(transaction, userId);
+    const openJobs = await listOpenJobs(transaction, userId);
+    const samePostJobs = openJobs.filter((job) => job.url === url || job.postUrl === url);
+    const runningJob = samePostJobs.find(isRunning);
+    if (runningJob) return runningJob;
+
+    const quota = await reserveRequest({ ...context, database: transaction }, request);
+    const runningCount = openJobs.filter(isRunning).length;
+    if (runningCount >= maxRunningCount) {
+      throw new ApiError(
+        'import_limit',
+        `The limit of ${maxRunningCount} running imports is reached`,
+      );
+    }
+    await consumeRateLimit(transaction, {
+      name: 'imports per hour',
+      subject: userId,
+      maxCount: MAX_IMPORTS_PER_USER_PER_HOUR,
+      windowSec: 60 * 60,
+    });
+
+    const failedJobIds = samePostJobs.map(({ id }) => id);
+    await transaction.delete(importJobs).where(inArray(importJobs.id, failedJobIds));
+    const job = await transaction
+      .insert(importJobs)
+      .values({ ownerId: userId, url, language, quotaResetAt: new Date(quota.resetAt) })
+      .returning()
+      .then(getSingleRow);
+    // One user's batch waits behind another user's first import.
+    await enqueueJob(transaction, job.id, runningCount);
+    return job;
+  });
+}

@@ -1,0 +1,37 @@
+import pMap from 'p-map';
+
+import { AiError, type Transcriber } from '../../ai/index.ts';
+import type { ImportRun, Speech, SpeechSegment } from '../import-runner.ts';
+import type { AudioSegment } from '../media/index.ts';
+import { cleanTranscript } from './clean-transcript.ts';
+
+const CONCURRENCY = 8;
+/** Each failure has been retried already, so this many mean an outage and the rest is not sent. */
+const MAX_FAILURE_COUNT = 3;
+
+/** Transcribes the segments in parallel. A failing service gives the outcome `failed`, not an error. */
+export async function transcribeSpeech(
+  transcriber: Transcriber,
+  audioSegments: AudioSegment[],
+  { signal, trackPaidCall }: Pick<ImportRun, 'signal' | 'trackPaidCall'>,
+): Promise<Speech> {
+  let failureCount = 0;
+
+  async function transcribeSegment({ startSec, file }: AudioSegment): Promise<SpeechSegment[]> {
+    if (signal.aborted || failureCount >= MAX_FAILURE_COUNT) return [];
+    try {
+      const text = cleanTranscript(await trackPaidCall(() => transcriber.transcribe(file, signal)));
+      return text ? [{ startSec, text }] : [];
+    } catch (error) {
+      if (!(error instanceof AiError)) throw error;
+      failureCount += 1;
+      return [];
+    }
+  }
+
+  const results = await pMap(audioSegments, transcribeSegment, { concurrency: CONCURRENCY });
+  signal.throwIfAborted();
+  const segments = results.flat();
+  if (failureCount > 0) return { outcome: 'failed', segments };
+  return { outcome: segments.length > 0 ? 'heard' : 'none', segments };
+}
