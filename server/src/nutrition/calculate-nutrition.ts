@@ -15,6 +15,9 @@ interface WeighedIngredient {
 /** The share of a recipe's weight, water aside, that may be left out as unknown. */
 const MAX_UNKNOWN_WEIGHT_SHARE = 0.1;
 
+/** Beyond this share, ingredients without an amount are more than seasoning "to taste". */
+const MAX_UNMEASURED_COUNT_SHARE = 2 / 3;
+
 /** Only for judging whether an unknown ingredient is small enough to leave out. */
 const GUESSED_UNIT_GRAMS = 100;
 const GUESSED_PORTIONS = { unitGrams: { cup: 200, slice: 25, package: 300 } };
@@ -62,6 +65,11 @@ function sumGrams(ingredients: readonly WeighedIngredient[]): number {
 
 /** Works out one serving from the food table. Returns null if too much of the recipe is unknown. */
 export function calculateNutrition(request: NutritionRequest): Nutrition | null {
+  const unmeasuredCount = request.ingredients.filter(
+    ({ quantity, grams }) => quantity === null && grams === null,
+  ).length;
+  if (unmeasuredCount > request.ingredients.length * MAX_UNMEASURED_COUNT_SHARE) return null;
+
   const ingredients = request.ingredients
     .map(weighIngredient)
     .filter(({ per100g }) => per100g?.kcal !== 0);

@@ -9,12 +9,14 @@ export const STATE_WORDS = createWordSet(
   'cooked canned dried ground lowfat nonfat light lean unsweetened sweetened',
 );
 
+export const COLOR_WORDS = createWordSet('red green yellow white black brown purple golden pink');
+
 /**
  * Words that add no ingredient. They are ignored, unless a name in the table has them ("green
  * bean"); there they match in any order. A word that can hide an ingredient must not be listed.
  */
 export const DESCRIPTORS = createWordSet(`
-  ${[...STATE_WORDS].join(' ')}
+  ${[...STATE_WORDS, ...COLOR_WORDS].join(' ')}
 
   chopped diced minced sliced grated shredded crushed cubed halved quartered julienned torn shaved
   crumbled flaked slivered mashed pureed puree beaten whisked sifted melted softened peeled unpeeled
@@ -26,25 +28,26 @@ export const DESCRIPTORS = createWordSet(`
   uncooked raw boiling sprouted rolled milled granulated powdered desiccated prepared reserved removed
   strained filtered salted unsalted fire sun freeze stone steel oven pan air pre par parboiled
   parcooked unbaked uncured unroasted unshelled unblanched spiralized spiralised riced segmented
-  scored tenderized spatchcocked frenched jointed podded sieved blended whipped brewed candied
-  crystallized caramelized brined blistered blackened simmered fermented ripened spooned leveled
+  scored tenderized spatchcocked frenched jointed podded sieved blended brewed rubbed unwrapped
+  crystallized brined blistered steeped simmered fermented ripened spooned leveled
   levelled dissolved concentrated condensed expeller hand
 
   finely roughly coarsely thinly thickly freshly lightly firmly loosely well very slightly fully
   small medium large big jumbo extra mini baby little giant size sized bite thin thick fine coarse
   long short heaped heaping level generous scant whole half inch cm mm
   fresh frozen jarred bottled ripe overripe unripe young mature aged stale day old new cold warm hot
-  lukewarm room temperature soft hard firm semi tender crisp crunchy chunky smooth runny flaky crusty
+  lukewarm room temperature soft hard firm semi tender crunchy chunky smooth runny flaky crusty
   plain natural organic pure regular standard classic traditional homemade good best quality
-  mild sharp strong sweet tart dark pale virgin refined unrefined unbleached bleached enriched
+  mild sharp strong sweet dark pale virgin refined unrefined unbleached bleached enriched
   unflavored unwaxed unseasoned pasteurized boneless skinless seedless wild farmed caught instant quick
   mixed assorted any optional neutral flat curly waxy floury starchy heirloom liquid edible
   cool tepid real original favorite favourite premium high grade fancy super superfine wide juicy
   clear colored coloured rainbow multicolored blond blonde unfiltered unsulphured unsulfured pouring
   flavored flavor flavour flavorless tasting fruity loose leafy refrigerated ready made additional
   other some each total just only approximately double single active winter summer garden field
+  tiny petite hearty culinary infused weight flavourless table australian argentine
+  solid bulk shaped freshwater grown local seasonal undyed uncut your choice preferred
 
-  red green yellow white black brown purple golden pink
   italian french spanish german japanese korean chinese brazilian mexican greek thai english
   american asian indian turkish portuguese european atlantic pacific style british irish scottish
   dutch belgian swiss danish norwegian polish hungarian austrian bavarian sicilian calabrian tuscan
@@ -52,9 +55,10 @@ export const DESCRIPTORS = createWordSet(`
   alaskan california peruvian madagascar
 
   slice piece chunk cube strip wedge sprig leaf stalk stem floret spear head bunch bulb root pod
-  kernel flake shaving crumble segment sheet stick block fillet tip thread strand pinch dash handful
-  section ribbon matchstick baton dice square rectangle quarter portion part cap top bud tendril
-  of the a for to into as at about plus more taste needed serving serve garnish dusting greasing
+  kernel flake shaving segment sheet stick block fillet tip thread strand pinch dash handful
+  section ribbon matchstick baton dice rectangle quarter portion part cap top bud tendril
+  flesh bit sliver crown needle nub brick granule
+  of the a but for to into as at about plus more taste needed serving serve garnish dusting greasing
   drizzling brushing sprinkling frying deep cooking
 `);
 

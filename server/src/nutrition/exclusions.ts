@@ -1,4 +1,4 @@
-import { CONNECTORS } from './descriptors.ts';
+import { COLOR_WORDS, CONNECTORS } from './descriptors.ts';
 import { getContents } from './diets.ts';
 import { findFood } from './find-food.ts';
 import { getKeywords, isMadeWith } from './food-index.ts';
@@ -74,10 +74,17 @@ function containsSingleFood(
     getKeywords(excludedWords).length > 0 && excludedWords.every((word) => words.includes(word));
   const excludedFood = findFood(excludedWords.join(' '));
   if (!excludedFood) return isNamed;
-  if (parseFoodName(words).foods.some((food) => isMadeWith(food, excludedFood))) return true;
 
-  // A shared tag tells "walnut oil", which has walnuts, from "butter beans", which have no butter.
-  return isNamed && containsAnyTag(ingredient, excludedFood.tags ?? []);
+  // A color narrows the exclusion to one row: "white rice" does not exclude brown rice.
+  const isNarrowed = excludedWords.some((word) => COLOR_WORDS.has(word));
+  const isLinked = parseFoodName(words).foods.some((food) =>
+    isNarrowed ? food.name === excludedFood.name : isMadeWith(food, excludedFood),
+  );
+  const excludedTags = excludedFood.tags ?? [];
+  if (excludedTags.length === 0) return isLinked;
+
+  // The tags tell "walnut milk", which has walnuts, from "butter beans" and "vegan butter".
+  return (isLinked || isNamed) && containsAnyTag(ingredient, excludedTags);
 }
 
 /**

@@ -33,5 +33,8 @@ export function findFood(name: string): Food | null {
     .filter((word) => !CONNECTORS.has(word))
     .slice(1)
     .slice(-1);
-  return findSingleFood([...firstAlternative, ...sharedWords]) ?? findSingleFood(firstAlternative);
+  const completedWords = [...firstAlternative, ...sharedWords];
+  const { foods, unknownWords } = parseFoodName(completedWords);
+  const isTableName = foods.length === 1 && unknownWords.length === 0;
+  return findSingleFood(isTableName ? completedWords : firstAlternative);
 }

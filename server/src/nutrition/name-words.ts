@@ -1,9 +1,16 @@
 /** Phrases that act as one word, or as none. They apply in order, to lower-case text. */
 const PHRASE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(no (salt|sodium) added|no added salt|(low|lower|reduced|less|no) (sodium|salt))\b/g, ''],
-  [/\b((salt|sodium|cage|lactose) free|free range|(grass|corn) fed|(oil|water) packed)\b/g, ''],
+  [
+    /\b((salt|sodium|cage|lactose|calorie|alumini?um|nitrate) free|free range|(grass|corn) fed|(oil|water) packed)\b/g,
+    '',
+  ],
   [/\b(packed )?in (its own |their |100% |fruit |spring )?(juices?|water|brine)\b/g, ''],
   [/\b(bone in|(skin|shell|tail|head) on|on the (vine|bone|cob)|store bought|ready to eat)\b/g, ''],
+  [
+    /\b((fine|coarse) grain(ed)?|easy cook|(all|multi) purpose|no boil|sodium reduced|center cut|ready to (use|cook))\b/g,
+    '',
+  ],
   [/\b(sugar free|no sugar added|no added sugar)\b/g, 'unsweetened'],
   [/\b(low fat|(reduced|lower|half) (fat|calorie)|part skim|semi skimmed)\b/g, 'lowfat'],
   [/\b[12]%( fat)?/g, 'lowfat'],
@@ -11,6 +18,7 @@ const PHRASE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\bfull fat\b|\b\d{1,3}%( fat| cocoa( solids)?| cacao)?/g, ''],
   [/\bhalf (and|n) half\b/g, 'halfandhalf'],
   [/\bwhole ?(wheat|grain|meal)\b/g, 'wholegrain'],
+  [/^ ?peppers ?$/, 'bell pepper'],
   [/\bplant based\b/g, 'vegan'],
   [/\bnon ?dairy\b/g, 'dairyfree'],
   [/\bnon ?alcoholic\b/g, 'alcoholfree'],
@@ -23,7 +31,8 @@ const SYNONYMS = new Map(Object.entries({
   tinned: 'canned', dry: 'dried', dehydrated: 'dried', boiled: 'cooked', steamed: 'cooked',
   leftover: 'cooked', precooked: 'cooked', prepared: 'cooked', miniature: 'mini', sundried: 'dried',
   skim: 'nonfat', skimmed: 'nonfat', lite: 'light',
-  broth: 'stock', soya: 'soy', filet: 'fillet', bbq: 'barbecue', flavoured: 'flavored',
+  broth: 'stock', soya: 'soy', filet: 'fillet', bbq: 'barbecue', flavoured: 'flavored', caramelised: 'caramelized',
+  microwave: 'cooked',
   meatless: 'vegetarian', meatfree: 'vegetarian', eggless: 'eggfree', gf: 'glutenfree',
 }));
 
@@ -32,7 +41,7 @@ const IRREGULAR_PLURALS = new Map(Object.entries({
   leaves: 'leaf', halves: 'half', loaves: 'loaf', cookies: 'cookie', brownies: 'brownie',
   veggies: 'veggie', pies: 'pie', quiches: 'quiche', brioches: 'brioche',
   // The singular of these means something else.
-  greens: 'greens', bitters: 'bitters',
+  greens: 'greens', bitters: 'bitters', crisps: 'crisps', sweets: 'sweets',
 }));
 
 function convertToSingular(word: string): string {

@@ -15,7 +15,7 @@ const MAX_KEYWORDS_PER_NAME = 5;
 /** After an unknown word these may be made of anything: "tigernut milk", "cassava flour". */
 // prettier-ignore
 const SUBSTITUTABLE_WORDS = new Set([
-  'milk', 'cream', 'butter', 'yogurt', 'flour', 'noodle', 'steak', 'meat', 'nut',
+  'milk', 'cream', 'butter', 'yogurt', 'flour', 'noodle', 'steak', 'meat',
 ]);
 
 export interface ParsedFoodName {

@@ -56,7 +56,9 @@ export function getUnitGrams(portions: Portions, unit: string | null, name: stri
   const volumeMl = ML_BY_VOLUME_UNIT.get(unitKey);
   if (volumeMl) return unitGrams.cup ? (volumeMl / CUP_ML) * unitGrams.cup : null;
 
-  if (Object.hasOwn(unitGrams, unitKey)) return unitGrams[unitKey as PortionUnit] ?? null;
+  if (unitKey !== 'piece' && Object.hasOwn(unitGrams, unitKey)) {
+    return unitGrams[unitKey as PortionUnit] ?? null;
+  }
   if (PIECE_UNITS.has(unitKey)) return getPieceGrams(portions, [unitKey, ...nameWords]);
   return DEFAULT_GRAMS_BY_UNIT.get(unitKey) ?? null;
 }

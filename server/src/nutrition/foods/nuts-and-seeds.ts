@@ -3,7 +3,7 @@ import type { Food } from '../food.ts';
 export const NUTS_AND_SEEDS: readonly Food[] = [
   {
     name: 'nuts',
-    aliases: ['mixed nuts', 'trail mix'],
+    aliases: ['mixed nuts', 'trail mix', 'tree nuts'],
     tags: ['treeNut', 'peanut'],
     madeWith: ['almond', 'cashew', 'walnut', 'hazelnut', 'pecan'],
     per100g: { kcal: 607, proteinG: 20, carbsG: 21, fatG: 54 },
@@ -18,7 +18,7 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
   },
   {
     name: 'almond flour',
-    aliases: ['ground almond', 'almond meal', 'almond powder'],
+    aliases: ['ground almond', 'almond meal', 'almond powder', 'nut flour', 'nut meal'],
     tags: ['treeNut'],
     madeWith: ['almond'],
     per100g: { kcal: 590, proteinG: 21.4, carbsG: 20, fatG: 52 },
@@ -26,34 +26,35 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
   },
   {
     name: 'walnut',
+    aliases: ['walnut meat', 'walnut flour', 'walnut meal'],
     tags: ['treeNut'],
     per100g: { kcal: 654, proteinG: 15.2, carbsG: 13.7, fatG: 65.2 },
     unitGrams: { cup: 117, piece: 4 },
   },
   {
     name: 'pecan',
-    aliases: ['pecan nut'],
+    aliases: ['pecan nut', 'pecan flour', 'pecan meal'],
     tags: ['treeNut'],
     per100g: { kcal: 691, proteinG: 9.2, carbsG: 13.9, fatG: 72 },
     unitGrams: { cup: 109, piece: 2 },
   },
   {
     name: 'cashew',
-    aliases: ['cashew nut', 'castanha de caju'],
+    aliases: ['cashew nut', 'castanha de caju', 'cashew flour', 'cashew paste'],
     tags: ['treeNut'],
     per100g: { kcal: 553, proteinG: 18.2, carbsG: 30.2, fatG: 43.9 },
     unitGrams: { cup: 137, piece: 1.5 },
   },
   {
     name: 'hazelnut',
-    aliases: ['filbert', 'cobnut', 'hazelnut flour', 'hazelnut meal'],
+    aliases: ['filbert', 'cobnut', 'hazelnut flour', 'hazelnut meal', 'hazel nut'],
     tags: ['treeNut'],
     per100g: { kcal: 628, proteinG: 15, carbsG: 16.7, fatG: 60.8 },
     unitGrams: { cup: 130, piece: 1.4 },
   },
   {
     name: 'pistachio',
-    aliases: ['pistachio nut', 'pistachio paste'],
+    aliases: ['pistachio nut', 'pistachio paste', 'pistachio flour'],
     tags: ['treeNut'],
     per100g: { kcal: 560, proteinG: 20.2, carbsG: 27.2, fatG: 45.3 },
     unitGrams: { cup: 123, piece: 0.7 },
@@ -67,7 +68,7 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
   },
   {
     name: 'brazil nut',
-    aliases: ['castanha do pará'],
+    aliases: ['castanha do pará', 'baru nut', 'pili nut', 'hickory nut'],
     tags: ['treeNut'],
     per100g: { kcal: 659, proteinG: 14.3, carbsG: 11.7, fatG: 67.1 },
     unitGrams: { cup: 140, piece: 5 },
@@ -88,6 +89,9 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
       'ginkgo nut',
       'pinhão',
       'crème de marrons',
+      'chestnut paste',
+      'castanha portuguesa',
+      'kuri',
     ],
     tags: ['treeNut'],
     per100g: { kcal: 245, proteinG: 3.2, carbsG: 53, fatG: 2.2 },
@@ -109,7 +113,6 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
   },
   {
     name: 'almond butter',
-    aliases: ['nut butter'],
     tags: ['treeNut'],
     madeWith: ['almond'],
     per100g: { kcal: 614, proteinG: 21, carbsG: 18.8, fatG: 55.5 },
@@ -168,7 +171,7 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
   },
   {
     name: 'flax egg',
-    aliases: ['chia egg'],
+    aliases: ['chia egg', 'egg replacer', 'flaxseed egg'],
     per100g: { kcal: 72, proteinG: 2.5, carbsG: 3.9, fatG: 5.7 },
     unitGrams: { cup: 240, piece: 52 },
   },
@@ -216,5 +219,19 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
     tags: ['coconut'],
     per100g: { kcal: 660, proteinG: 6.9, carbsG: 23.7, fatG: 64.5 },
     unitGrams: { cup: 80 },
+  },
+  {
+    name: 'nut butter',
+    aliases: [
+      'walnut butter',
+      'pecan butter',
+      'pistachio butter',
+      'macadamia butter',
+      'macadamia nut butter',
+      'brazil nut butter',
+    ],
+    tags: ['treeNut'],
+    per100g: { kcal: 640, proteinG: 17, carbsG: 19, fatG: 58 },
+    unitGrams: { cup: 250 },
   },
 ];

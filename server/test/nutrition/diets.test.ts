@@ -1,0 +1,96 @@
+import { describe, expect, it } from 'vitest';
+
+import { areTagsAllowed, isFoodAllowed } from '../../src/nutrition/index.ts';
+
+describe('areTagsAllowed', () => {
+  it.each([
+    [['dairy', 'egg', 'honey'], 'vegetarian', true],
+    [['gelatin'], 'vegetarian', false],
+    [['honey'], 'vegan', false],
+    [['soy', 'gluten'], 'gluten-free', false],
+    [['cheese'], 'dairy-free', false],
+    [['peanut'], 'nut-free', false],
+    [['coconut', 'sesame'], 'nut-free', true],
+  ])('judges %j for %s as %s', (tags, diet, expected) => {
+    expect(areTagsAllowed(tags, diet)).toBe(expected);
+  });
+});
+
+describe('isFoodAllowed', () => {
+  it.each([
+    ['chicken stock', 'vegetarian'],
+    ['gelatine', 'vegetarian'],
+    ['anchovies', 'vegetarian'],
+    ['fish sauce', 'vegetarian'],
+    ['dashi', 'vegetarian'],
+    ['mayonnaise', 'vegan'],
+    ['soy sauce', 'gluten-free'],
+    ['ghee', 'dairy-free'],
+    ['pesto', 'nut-free'],
+  ])('finds the hidden ingredient that makes %s not %s', (name, diet) => {
+    expect(isFoodAllowed(name, diet)).toBe(false);
+  });
+
+  it.each([
+    ['coconut milk', 'vegan'],
+    ['peanut butter', 'vegan'],
+    ['butter beans', 'vegan'],
+    ['eggplant', 'vegan'],
+    ['oyster mushrooms', 'vegan'],
+    ['buckwheat', 'gluten-free'],
+    ['nutmeg', 'nut-free'],
+    ['water chestnuts', 'nut-free'],
+  ])('is not misled by the name of %s, which is %s', (name, diet) => {
+    expect(isFoodAllowed(name, diet)).toBe(true);
+  });
+
+  it.each([
+    ['green beans with bacon', 'vegetarian'],
+    ['pepper steak', 'vegetarian'],
+    ['peanuts and butter', 'vegan'],
+    ['buttered peas', 'dairy-free'],
+    ['breaded cod', 'gluten-free'],
+    ['onion tart', 'gluten-free'],
+    ['almond cookies', 'nut-free'],
+    ['quandong with ham', 'vegetarian'],
+  ])('judges every part of %s, which is not %s', (name, diet) => {
+    expect(isFoodAllowed(name, diet)).toBe(false);
+  });
+
+  it.each([
+    ['vegan butter', 'vegan'],
+    ['vegetarian oyster sauce', 'vegetarian'],
+    ['spaghetti (gluten free)', 'gluten-free'],
+    ['non-dairy yogurt', 'dairy-free'],
+    ['nut-free pesto', 'nut-free'],
+  ])('accepts the claim that %s is %s', (name, diet) => {
+    expect(isFoodAllowed(name, diet)).toBe(true);
+  });
+
+  it.each([
+    ['vegan pesto', 'nut-free'],
+    ['vegetarian parmesan', 'vegan'],
+    ['lactose-free milk', 'dairy-free'],
+    ['vegan pasta with bacon', 'vegan'],
+  ])('does not stretch the claim in %s to %s', (name, diet) => {
+    expect(isFoodAllowed(name, diet)).toBe(false);
+  });
+
+  it.each([
+    ['quandong', 'vegan'],
+    ['quandong milk', 'vegan'],
+    ['quandong milk', 'nut-free'],
+    ['tomato surprise', 'vegetarian'],
+  ])('does not guess whether the unknown %s is %s', (name, diet) => {
+    expect(isFoodAllowed(name, diet)).toBeNull();
+  });
+
+  it.each([
+    ['dark chocolate', 'vegan'],
+    ['rolled oats', 'gluten-free'],
+    ['stock', 'vegetarian'],
+    ['vegan cheese', 'nut-free'],
+  ])('leaves open whether %s is %s, which depends on the brand', (name, diet) => {
+    expect(isFoodAllowed(name, diet)).toBeNull();
+  });
+});

@@ -1,0 +1,131 @@
+import { describe, expect, it } from 'vitest';
+
+import { calculateNutrition, verifyNutrition } from '../../src/nutrition/index.ts';
+
+function createIngredient(quantity, unit, name, overrides = {}) {
+  return { name, quantity, unit, food: null, grams: null, ...overrides };
+}
+
+function calculateKcal(...ingredients) {
+  return calculateNutrition({ servings: 1, ingredients })?.kcal ?? null;
+}
+
+const SUGAR = createIngredient(100, 'g', 'sugar');
+const SUGAR_KCAL = 387;
+
+describe('calculateNutrition', () => {
+  it('adds up the ingredients and divides by the servings', () => {
+    const ingredients = [
+      createIngredient(200, 'g', 'pasta'),
+      createIngredient(20, 'g', 'olive oil'),
+    ];
+    expect(calculateNutrition({ servings: 2, ingredients })).toEqual({
+      kcal: 459,
+      proteinG: 13,
+      carbsG: 75,
+      fatG: 12,
+      perServing: true,
+      source: 'dataSource',
+      estimated: false,
+    });
+  });
+
+  it('prefers `food` to `name`', () => {
+    expect(calculateKcal(createIngredient(100, 'g', '砂糖', { food: 'sugar' }))).toBe(SUGAR_KCAL);
+  });
+
+  it('prefers `grams` to the quantity', () => {
+    expect(calculateKcal(createIngredient(3, 'cup', 'sugar', { grams: 100 }))).toBe(SUGAR_KCAL);
+  });
+
+  it.each([
+    [1, 'lb', 'sugar', 453.6],
+    [0.5, 'cup', 'sugar', 100],
+    [2, 'tbsp', 'olive oil', 27],
+    [2, null, 'onions', 220],
+    [1, null, 'small onion', 77],
+    [2, null, 'large eggs', 100],
+    [10, 'clove', 'garlic', 30],
+    [2, 'sticks', 'butter', 226],
+    [4, null, 'baguette slices', 120],
+    [1, 'kg', 'mussels', 350],
+  ])('weighs %s %s of %s as %s edible grams', (quantity, unit, name, grams) => {
+    const expectedKcal = calculateKcal(createIngredient(null, null, name, { grams }));
+    expect(calculateKcal(createIngredient(quantity, unit, name))).toBe(expectedKcal ?? NaN);
+  });
+
+  it('takes a can of lentils as cooked and drained', () => {
+    expect(calculateKcal(createIngredient(1, 'can', 'lentils'))).toBe(284);
+  });
+
+  it('counts only the absorbed part of a bath of frying oil', () => {
+    expect(calculateKcal(createIngredient(1, 'kg', 'oil for deep-frying'))).toBe(1326);
+  });
+
+  it('leaves out an ingredient without an amount', () => {
+    expect(calculateKcal(SUGAR, createIngredient(null, null, 'butter'))).toBe(SUGAR_KCAL);
+  });
+
+  it('leaves out a small amount of an unknown food', () => {
+    expect(calculateKcal(SUGAR, createIngredient(1, 'tsp', 'quandong'))).toBe(SUGAR_KCAL);
+  });
+
+  it('cannot tell when a main ingredient is unknown, however much water there is', () => {
+    const water = createIngredient(3, 'l', 'water');
+    expect(calculateKcal(SUGAR, water, createIngredient(100, 'g', 'quandong'))).toBeNull();
+  });
+
+  it('cannot tell when a main ingredient has an unknown unit', () => {
+    expect(calculateKcal(SUGAR, createIngredient(2, 'ladle', 'cream'))).toBeNull();
+  });
+
+  it('cannot tell when most ingredients have no amount', () => {
+    const unmeasured = ['beef', 'rice', 'butter'].map((name) => createIngredient(null, null, name));
+    expect(calculateKcal(SUGAR, ...unmeasured)).toBeNull();
+  });
+
+  it('cannot tell without ingredients', () => {
+    expect(calculateKcal()).toBeNull();
+  });
+
+  it('gives no figures beyond the limits of the schema', () => {
+    expect(calculateKcal(createIngredient(1_000_000, 'kg', 'butter'))).toBeNull();
+  });
+});
+
+describe('verifyNutrition', () => {
+  const MACROS_OF_400_KCAL = { proteinG: 25, carbsG: 30, fatG: 20 };
+  const request = { servings: 1, ingredients: [SUGAR] };
+
+  it.each([334, 400, 500])('keeps %s kcal with macros worth 400', (kcal) => {
+    expect(verifyNutrition({ kcal, ...MACROS_OF_400_KCAL }, request)).toEqual({
+      kcal,
+      ...MACROS_OF_400_KCAL,
+      perServing: true,
+      source: 'ai',
+      estimated: false,
+    });
+  });
+
+  it.each([333, 501, 900])('recalculates %s kcal with macros worth 400', (kcal) => {
+    expect(verifyNutrition({ kcal, ...MACROS_OF_400_KCAL }, request)).toMatchObject({
+      kcal: SUGAR_KCAL,
+      source: 'dataSource',
+      estimated: false,
+    });
+  });
+
+  it('recalculates figures that are all zero', () => {
+    const nutrition = verifyNutrition({ kcal: 0, proteinG: 0, carbsG: 0, fatG: 0 }, request);
+    expect(nutrition.kcal).toBe(SUGAR_KCAL);
+  });
+
+  it('marks doubtful figures as estimated when the table cannot tell', () => {
+    const unknownRequest = { servings: 1, ingredients: [createIngredient(1, 'kg', 'quandong')] };
+    expect(verifyNutrition({ kcal: 900, ...MACROS_OF_400_KCAL }, unknownRequest)).toMatchObject({
+      kcal: 900,
+      source: 'ai',
+      estimated: true,
+    });
+  });
+});
