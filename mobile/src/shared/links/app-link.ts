@@ -52,9 +52,10 @@ export function buildAppLink(link: AppLink): string {
 
 /** Never throws: a URL that is malformed or names no screen gives the home link. */
 export function parseAppLink(url: string): AppLink {
-  const [, screenName, recipeId, query] = LINK_PATTERN.exec(url.trim()) ?? [];
-  const screen = screenName?.toLowerCase();
+  const [, host, recipeId, query] = LINK_PATTERN.exec(url.trim()) ?? [];
   const params = new URLSearchParams(query ?? '');
+  // Google Assistant names the screen in a parameter: tamarindo://open?feature=describe.
+  const screen = (host === 'open' ? readParam(params, 'feature') : host)?.toLowerCase();
 
   if (recipeId) {
     if (screen === 'recipe') return { screen, recipeId };

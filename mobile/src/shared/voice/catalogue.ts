@@ -24,6 +24,9 @@ export const VOICE_CATALOGUE: Record<Language, VoiceLocale> = {
   zh,
 };
 
+/** iOS allows 1,000 phrases, and counts one for each combination of phrase, app name and recipe. */
+export const MAX_SPOKEN_RECIPE_COUNT = 50;
+
 /** Returns every name that can stand for `{app}` in a phrase, the display name first. */
 export function listAppNames(language: Language): string[] {
   const { displayName, otherNames } = VOICE_CATALOGUE[language];

@@ -1,7 +1,6 @@
-export { listAppNames, VOICE_CATALOGUE } from './catalogue';
+export { listAppNames, MAX_SPOKEN_RECIPE_COUNT, VOICE_CATALOGUE } from './catalogue';
 export { getVoiceGuide } from './voice-guide';
 export {
-  CREATE_ACTIONS,
   type CreateAction,
   SHORTCUT_ACTIONS,
   type ShortcutAction,

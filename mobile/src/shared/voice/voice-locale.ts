@@ -14,8 +14,7 @@ export type ShortcutAction = (typeof SHORTCUT_ACTIONS)[number];
 export type VoiceAction = 'open' | ShortcutAction;
 
 /** The three ways to create, which are launcher shortcuts and App Actions features on Android. */
-export const CREATE_ACTIONS = ['startRecipe', 'useIngredients', 'importLink'] as const;
-export type CreateAction = (typeof CREATE_ACTIONS)[number];
+export type CreateAction = 'startRecipe' | 'useIngredients' | 'importLink';
 
 interface OtherName {
   name: string;

@@ -76,9 +76,9 @@ export const en: VoiceLocale = {
       importLink: ['import', 'import a link', 'paste link', 'video import'],
     },
     examples: {
-      startRecipe: 'Open new recipe on {app}',
-      useIngredients: 'Open my ingredients on {app}',
-      importLink: 'Open import on {app}',
+      startRecipe: 'Open {app} new recipe',
+      useIngredients: 'Show me my ingredients on {app}',
+      importLink: 'Open {app} import',
       search: 'Search for pasta on {app}',
     },
   },

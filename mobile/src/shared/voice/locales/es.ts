@@ -73,12 +73,12 @@ export const es: VoiceLocale = {
     featureNames: {
       startRecipe: ['nueva receta', 'empezar una receta', 'crear una receta', 'describir un plato'],
       useIngredients: ['mis ingredientes', 'usar mis ingredientes', 'ingredientes', 'sobras'],
-      importLink: ['importar', 'importar un enlace', 'pegar enlace', 'importar vídeo'],
+      importLink: ['importación', 'importar un enlace', 'pegar enlace', 'importar vídeo'],
     },
     examples: {
-      startRecipe: 'Abre nueva receta en {app}',
-      useIngredients: 'Abre mis ingredientes en {app}',
-      importLink: 'Abre importar en {app}',
+      startRecipe: 'Abre nueva receta de {app}',
+      useIngredients: 'Abre mis ingredientes de {app}',
+      importLink: 'Abre la importación de {app}',
     },
   },
 };

@@ -89,9 +89,9 @@ export const pt: VoiceLocale = {
       importLink: ['importação', 'importar um link', 'colar link', 'importar vídeo'],
     },
     examples: {
-      startRecipe: 'Abrir nova receita no {app}',
-      useIngredients: 'Abrir meus ingredientes no {app}',
-      importLink: 'Abrir importação no {app}',
+      startRecipe: 'Abre nova receita do aplicativo {app}',
+      useIngredients: 'Abre meus ingredientes do aplicativo {app}',
+      importLink: 'Abre a importação do aplicativo {app}',
       search: 'Pesquisar macarrão no {app}',
     },
   },
