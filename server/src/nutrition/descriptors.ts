@@ -45,6 +45,7 @@ export const DESCRIPTORS = createWordSet(`
   clear colored coloured rainbow multicolored blond blonde unfiltered unsulphured unsulfured pouring
   flavored flavor flavour flavorless tasting fruity loose leafy refrigerated ready made additional
   other some each total just only approximately double single active winter summer garden field
+  temp rendered fleshed boxed packaged pastured pasture raised wheel variety
   tiny petite hearty culinary infused weight flavourless table australian argentine
   solid bulk shaped freshwater grown local seasonal undyed uncut your choice preferred
 

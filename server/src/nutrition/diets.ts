@@ -1,5 +1,7 @@
 import type { Diet } from '@tamarindo/core';
 
+import { CONNECTORS } from './descriptors.ts';
+import { findSingleFood } from './find-food.ts';
 import { isKindOf } from './food-index.ts';
 import {
   DAIRY_TAGS,
@@ -12,7 +14,7 @@ import {
 } from './food-tags.ts';
 import type { Contents } from './modifiers.ts';
 import { splitIntoWords } from './name-words.ts';
-import { parseFoodName } from './parse-food-name.ts';
+import { parseFoodName, splitIntoClauses } from './parse-food-name.ts';
 
 const FORBIDDEN_TAGS: Record<Diet, readonly FoodTag[]> = {
   vegetarian: NON_VEGETARIAN_TAGS,
@@ -22,10 +24,15 @@ const FORBIDDEN_TAGS: Record<Diet, readonly FoodTag[]> = {
   'nut-free': NUT_TAGS,
 };
 
-/** Returns the tags of all foods in `name`. With an unknown word, every tag is possible. */
+/**
+ * Returns the tags of all foods in `name`. Every other tag is possible if it has an unknown word,
+ * or names a dish that the table lacks: "sesame chicken" is more than sesame and chicken.
+ */
 export function getContents(name: string): Contents {
-  const { foods, unknownWords } = parseFoodName(splitIntoWords(name));
-  const isKnown = foods.length > 0 && unknownWords.length === 0;
+  const words = splitIntoWords(name);
+  const { foods } = parseFoodName(words);
+  const isKnown =
+    findSingleFood(words) !== null || splitIntoClauses(words, CONNECTORS).every(findSingleFood);
   // In "chorizo sausage" the specific row settles what the general row leaves open.
   const specificFoods = foods.filter(
     (food) => !foods.some((other) => isKindOf(other, food) && !isKindOf(food, other)),

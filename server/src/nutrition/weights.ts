@@ -59,6 +59,7 @@ export function getUnitGrams(portions: Portions, unit: string | null, name: stri
   if (unitKey !== 'piece' && Object.hasOwn(unitGrams, unitKey)) {
     return unitGrams[unitKey as PortionUnit] ?? null;
   }
+  if (unitKey === 'package') return unitGrams.can ?? null;
   if (PIECE_UNITS.has(unitKey)) return getPieceGrams(portions, [unitKey, ...nameWords]);
   return DEFAULT_GRAMS_BY_UNIT.get(unitKey) ?? null;
 }

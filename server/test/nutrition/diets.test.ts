@@ -81,6 +81,7 @@ describe('isFoodAllowed', () => {
     ['quandong milk', 'vegan'],
     ['quandong milk', 'nut-free'],
     ['tomato surprise', 'vegetarian'],
+    ['sesame chicken', 'gluten-free'],
   ])('does not guess whether the unknown %s is %s', (name, diet) => {
     expect(isFoodAllowed(name, diet)).toBeNull();
   });

@@ -81,6 +81,8 @@ export const BAKING: readonly Food[] = [
       'bee pollen',
       'royal jelly',
       'beeswax',
+      'orange blossom honey',
+      'blossom honey',
     ],
     tags: ['honey'],
     hasFlavors: true,
@@ -470,7 +472,7 @@ export const BAKING: readonly Food[] = [
   },
   {
     name: 'sprinkles',
-    aliases: ['hundreds and thousands', 'nonpareils', 'fondant', 'candy'],
+    aliases: ['hundreds and thousands', 'nonpareils', 'fondant', 'candy', 'candy cane'],
     possibleTags: ['gelatin', 'otherMeat'],
     per100g: { kcal: 390, proteinG: 0, carbsG: 92, fatG: 3 },
     unitGrams: { cup: 190 },
@@ -775,7 +777,7 @@ export const BAKING: readonly Food[] = [
     possibleTags: ['treeNut'],
     hasFlavors: true,
     per100g: { kcal: 380, proteinG: 5.5, carbsG: 52, fatG: 17 },
-    unitGrams: { piece: 65, slice: 70 },
+    unitGrams: { piece: 65, slice: 70, cup: 60 },
   },
   {
     name: 'pancake',
@@ -819,7 +821,7 @@ export const BAKING: readonly Food[] = [
   },
   {
     name: 'coconut macaroon',
-    aliases: ['macaroon', 'quindim', 'cocada'],
+    aliases: ['macaroon', 'quindim', 'cocada', 'coconut jam', 'kaya'],
     tags: ['coconut', 'egg'],
     possibleTags: ['dairy', 'treeNut', 'gluten'],
     per100g: { kcal: 460, proteinG: 3, carbsG: 61.2, fatG: 22.6 },

@@ -310,7 +310,7 @@ export const CHEESES: readonly Food[] = [
     tags: ['dairy', 'cheese'],
     kindOf: 'cheese',
     per100g: { kcal: 174, proteinG: 11.3, carbsG: 3, fatG: 13 },
-    unitGrams: { cup: 246, slice: 21 },
+    unitGrams: { cup: 246, slice: 21, package: 425 },
   },
   {
     name: 'low-fat ricotta',

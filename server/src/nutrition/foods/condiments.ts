@@ -240,7 +240,14 @@ export const CONDIMENTS: readonly Food[] = [
   },
   {
     name: 'curry paste',
-    aliases: ['massaman curry paste', 'panang curry paste', 'laksa paste', 'tom yum paste'],
+    aliases: [
+      'massaman curry paste',
+      'panang curry paste',
+      'laksa paste',
+      'tom yum paste',
+      'thai chili paste',
+      'nam prik pao',
+    ],
     tags: ['shellfish', 'chili', 'garlic', 'onion'],
     possibleTags: ['peanut'],
     per100g: { kcal: 120, proteinG: 3, carbsG: 17, fatG: 4.5 },

@@ -20,7 +20,7 @@ export const CURED_MEATS: readonly Food[] = [
     tags: ['pork'],
     kindOf: 'pork',
     per100g: { kcal: 417, proteinG: 12.6, carbsG: 1.3, fatG: 39.7 },
-    unitGrams: { cup: 140, slice: 24, piece: 24 },
+    unitGrams: { cup: 140, slice: 24, piece: 24, package: 340 },
   },
   {
     name: 'cooked bacon',
@@ -142,7 +142,7 @@ export const CURED_MEATS: readonly Food[] = [
     kindOf: 'pork',
     hasFlavors: true,
     per100g: { kcal: 300, proteinG: 14.5, carbsG: 1, fatG: 26.5 },
-    unitGrams: { cup: 140, piece: 75 },
+    unitGrams: { cup: 140, piece: 75, package: 454 },
   },
   {
     name: 'bratwurst',

@@ -170,7 +170,7 @@ export const DAIRY: readonly Food[] = [
     tags: ['dairy'],
     kindOf: 'heavy cream',
     per100g: { kcal: 257, proteinG: 3.2, carbsG: 12.5, fatG: 22.2 },
-    unitGrams: { cup: 70 },
+    unitGrams: { cup: 70, package: 227 },
   },
   {
     name: 'sour cream',

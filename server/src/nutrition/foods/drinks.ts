@@ -101,6 +101,7 @@ export const DRINKS: readonly Food[] = [
       'guaraná',
       'coca-cola',
       'sprite',
+      'coke',
     ],
     hasFlavors: true,
     per100g: { kcal: 40, proteinG: 0, carbsG: 10.3, fatG: 0 },
@@ -205,7 +206,7 @@ export const DRINKS: readonly Food[] = [
     tags: ['alcohol'],
     hasFlavors: true,
     per100g: { kcal: 83, proteinG: 0.1, carbsG: 2.7, fatG: 0 },
-    unitGrams: { cup: 236, piece: 750 },
+    unitGrams: { cup: 236, piece: 750, package: 740 },
   },
   {
     name: 'fortified wine',

@@ -246,7 +246,7 @@ export const FRUITS: readonly Food[] = [
   },
   {
     name: 'pineapple',
-    aliases: ['pineapple ring', 'pineapple tidbit'],
+    aliases: ['pineapple tidbit'],
     per100g: { kcal: 50, proteinG: 0.5, carbsG: 13.1, fatG: 0.1 },
     unitGrams: { cup: 165, piece: 905, slice: 70 },
   },
@@ -456,5 +456,11 @@ export const FRUITS: readonly Food[] = [
     name: 'berry',
     per100g: { kcal: 46, proteinG: 0.9, carbsG: 11, fatG: 0.4 },
     unitGrams: { cup: 145 },
+  },
+  {
+    name: 'pineapple ring',
+    kindOf: 'pineapple',
+    per100g: { kcal: 60, proteinG: 0.4, carbsG: 15.7, fatG: 0.1 },
+    unitGrams: { piece: 47, cup: 180, can: 340 },
   },
 ];

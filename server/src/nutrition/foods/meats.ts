@@ -456,6 +456,7 @@ export const MEATS: readonly Food[] = [
       'collagen peptides',
     ],
     tags: ['gelatin'],
+    hasFlavors: true,
     per100g: { kcal: 335, proteinG: 85.6, carbsG: 0, fatG: 0.1 },
     unitGrams: { cup: 150, sheet: 2, piece: 2, package: 7 },
   },

@@ -213,8 +213,6 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
       'dried coconut',
       'flaked coconut',
       'coconut chips',
-      'creamed coconut',
-      'coconut butter',
     ],
     tags: ['coconut'],
     per100g: { kcal: 660, proteinG: 6.9, carbsG: 23.7, fatG: 64.5 },
@@ -233,5 +231,12 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
     tags: ['treeNut'],
     per100g: { kcal: 640, proteinG: 17, carbsG: 19, fatG: 58 },
     unitGrams: { cup: 250 },
+  },
+  {
+    name: 'coconut butter',
+    aliases: ['creamed coconut'],
+    tags: ['coconut'],
+    per100g: { kcal: 684, proteinG: 5.3, carbsG: 21.5, fatG: 69.1 },
+    unitGrams: { cup: 240 },
   },
 ];

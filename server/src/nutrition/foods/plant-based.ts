@@ -46,6 +46,7 @@ export const PLANT_BASED: readonly Food[] = [
       'ganmodoki',
       'tofu pouch',
       'tofu pocket',
+      'puffed tofu',
     ],
     tags: ['soy'],
     kindOf: 'tofu',

@@ -257,4 +257,13 @@ export const POULTRY: readonly Food[] = [
     unitGrams: { piece: 4000 },
     edibleShare: 0.71,
   },
+  {
+    name: 'chicken tender',
+    aliases: ['chicken strip'],
+    tags: ['poultry'],
+    possibleTags: ['gluten', 'egg', 'dairy'],
+    kindOf: 'chicken',
+    per100g: { kcal: 110, proteinG: 23, carbsG: 0, fatG: 1.5 },
+    unitGrams: { cup: 140, piece: 50 },
+  },
 ];

@@ -240,7 +240,6 @@ export const PREPARED_DISHES: readonly Food[] = [
     aliases: [
       'karaage',
       'chicken karaage',
-      'chicken tender',
       'chicken goujon',
       'yangnyeom chicken',
       "general tso's chicken",
@@ -279,6 +278,7 @@ export const PREPARED_DISHES: readonly Food[] = [
   },
   {
     name: 'mozzarella stick',
+    aliases: ['cheese stick'],
     tags: ['gluten', 'dairy', 'cheese', 'egg'],
     per100g: { kcal: 325, proteinG: 14.8, carbsG: 25, fatG: 18.3 },
     unitGrams: { cup: 200, piece: 30 },

@@ -160,6 +160,7 @@ export const SPICES: readonly Food[] = [
   },
   {
     name: 'turmeric',
+    aliases: ['tumeric'],
     per100g: { kcal: 312, proteinG: 9.7, carbsG: 67.1, fatG: 3.3 },
     unitGrams: { cup: 145, piece: 8 },
   },
@@ -375,7 +376,6 @@ export const SPICES: readonly Food[] = [
   },
   {
     name: 'powder',
-    possibleTags: ['gluten', 'dairy', 'treeNut'],
     hasFlavors: true,
     per100g: { kcal: 320, proteinG: 10, carbsG: 65, fatG: 4 },
     unitGrams: { cup: 105, piece: 1 },

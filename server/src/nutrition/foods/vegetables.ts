@@ -236,6 +236,7 @@ export const VEGETABLES: readonly Food[] = [
   },
   {
     name: 'baby carrot',
+    aliases: ['carrot stick'],
     kindOf: 'carrot',
     per100g: { kcal: 35, proteinG: 0.6, carbsG: 8.2, fatG: 0.1 },
     unitGrams: { cup: 135, piece: 10 },
@@ -277,6 +278,7 @@ export const VEGETABLES: readonly Food[] = [
       'roasting potato',
       'boiling potato',
       'kipfler potato',
+      'gold potato',
     ],
     per100g: { kcal: 77, proteinG: 2, carbsG: 17.5, fatG: 0.1 },
     unitGrams: { cup: 150, piece: 200, large: 340 },
@@ -457,6 +459,7 @@ export const VEGETABLES: readonly Food[] = [
       'nanohana',
       'kai lan',
       'broccoli raab',
+      'tenderstem',
     ],
     kindOf: 'broccoli',
     per100g: { kcal: 26, proteinG: 3, carbsG: 3.8, fatG: 0.5 },
@@ -475,14 +478,7 @@ export const VEGETABLES: readonly Food[] = [
   },
   {
     name: 'cucumber',
-    aliases: [
-      'persian cucumber',
-      'kirby cucumber',
-      'lebanese cucumber',
-      'pickling cucumber',
-      'hothouse cucumber',
-      'maxixe',
-    ],
+    aliases: ['hothouse cucumber', 'maxixe'],
     per100g: { kcal: 15, proteinG: 0.7, carbsG: 3.6, fatG: 0.1 },
     unitGrams: { cup: 120, piece: 250 },
   },
@@ -525,7 +521,7 @@ export const VEGETABLES: readonly Food[] = [
       'hokkaido squash',
     ],
     per100g: { kcal: 34, proteinG: 1, carbsG: 8.6, fatG: 0.1 },
-    unitGrams: { cup: 125, piece: 600 },
+    unitGrams: { cup: 125, piece: 600, slice: 35 },
   },
   {
     name: 'butternut squash',
@@ -709,5 +705,18 @@ export const VEGETABLES: readonly Food[] = [
     aliases: ['konnyaku', 'shirataki', 'shirataki noodle', 'konjac noodle'],
     per100g: { kcal: 8, proteinG: 0.1, carbsG: 3, fatG: 0 },
     unitGrams: { cup: 200, package: 200, piece: 250 },
+  },
+  {
+    name: 'mini cucumber',
+    aliases: [
+      'pickling cucumber',
+      'persian cucumber',
+      'kirby cucumber',
+      'lebanese cucumber',
+      'japanese cucumber',
+    ],
+    kindOf: 'cucumber',
+    per100g: { kcal: 15, proteinG: 0.7, carbsG: 3.6, fatG: 0.1 },
+    unitGrams: { cup: 120, piece: 95 },
   },
 ];
