@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 
-import { createSerialQueue } from '../serial-queue';
+import { createSerialTask } from '@/shared/async/serial-task';
+
 import type { IncomingLink, IncomingLinks } from './incoming-links';
 import type { LinkSource } from './link-source';
 import { notificationTapSource } from './notification-tap-source';
@@ -16,10 +17,10 @@ async function deliverPendingLinks(source: LinkSource, listener: LinkListener): 
 }
 
 function subscribeToSource(source: LinkSource, listener: LinkListener): { remove(): void }[] {
-  const runSerially = createSerialQueue();
+  const deliverLinks = createSerialTask(() => deliverPendingLinks(source, listener));
 
   function scheduleDelivery(): void {
-    runSerially(() => deliverPendingLinks(source, listener)).catch((error: unknown) => {
+    deliverLinks().catch((error: unknown) => {
       console.warn('Link delivery failed and is retried when the app next becomes active', error);
     });
   }

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
-import { createSerialQueue } from '../serial-queue';
 import { publishToShortcuts } from './publish-to-shortcuts';
 import { publishToSpotlight } from './publish-to-spotlight';
 import type { SearchEntry, SearchIndex } from './search-index';
+import { createSerialQueue } from './serial-queue';
 
 /** Neither platform returns whole entries, so the adapter records what it has published. */
 const PUBLISHED_ENTRIES_KEY = 'device/search-index/v1';

@@ -1,6 +1,4 @@
-import { DEFAULT_LANGUAGE, findLanguage } from '@tamarindo/core';
-import { getLocales } from 'expo-localization';
-
+import { getDeviceLanguage } from '@/shared/i18n/device-locale';
 import { buildAppLink } from '@/shared/links/app-link';
 import { VOICE_CATALOGUE } from '@/shared/voice';
 
@@ -14,8 +12,7 @@ function createShortcut({ recipeId, title }: SearchEntry): RecipeShortcut {
 
 /** The launcher shows this message, so it follows the device's language rather than the app's. */
 function getUnavailableMessage(): string {
-  const language = findLanguage(getLocales()[0].languageTag) ?? DEFAULT_LANGUAGE;
-  return VOICE_CATALOGUE[language].recipeUnavailable;
+  return VOICE_CATALOGUE[getDeviceLanguage()].recipeUnavailable;
 }
 
 function assertAccepted(isAccepted: boolean): void {

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { getExactAlarmsModule } from '../../../modules/tamarindo-system';
 import { type AlertData, readAlertData } from './alert-data';
@@ -57,17 +57,22 @@ async function canScheduleExactly(): Promise<boolean> {
   return Platform.OS !== 'android' || getExactAlarmsModule().canSchedule();
 }
 
-export function createNativeTimerAlerts(): TimerAlerts {
-  // In the foreground the app rings and shows its own notice.
-  Notifications.setNotificationHandler({
-    handleNotification: async () => ({
-      shouldShowBanner: false,
-      shouldShowList: false,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
-  });
+/**
+ * An active app rings and shows its own notice. iOS also asks about an inactive one, for example
+ * under Control Center, and then the system must ring.
+ */
+async function getForegroundBehavior(): Promise<Notifications.NotificationBehavior> {
+  const shouldAlert = AppState.currentState !== 'active';
+  return {
+    shouldShowBanner: shouldAlert,
+    shouldShowList: shouldAlert,
+    shouldPlaySound: shouldAlert,
+    shouldSetBadge: false,
+  };
+}
 
+export function createNativeTimerAlerts(): TimerAlerts {
+  Notifications.setNotificationHandler({ handleNotification: getForegroundBehavior });
   return {
     schedule: scheduleAlert,
     cancel: cancelAlert,
