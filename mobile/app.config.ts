@@ -4,18 +4,19 @@ import 'tsx/cjs';
 import { LANGUAGES } from '@tamarindo/core';
 import type { ExpoConfig } from 'expo/config';
 
-import brandColors from './assets/brand/colors.json';
 import { version } from './package.json';
 import { BLOCKED_PERMISSIONS } from './plugins/android/blocked-permissions';
 import { readBuildSettings } from './plugins/build-settings';
 import { PRIVACY_MANIFEST } from './plugins/ios/privacy-manifest';
 import { IOS_LOCALES } from './plugins/ios/with-strings-table';
 import { withLocalPlugins } from './plugins/with-local-plugins';
+import { PALETTES } from './src/shared/design/palettes';
 import { APP_SCHEME } from './src/shared/links/app-link';
 import { VOICE_CATALOGUE } from './src/shared/voice';
 
 const settings = readBuildSettings(process.env);
 const { bundleId, buildNumber, hasAppActions } = settings;
+const { light: lightColors, dark: darkColors } = PALETTES.warm;
 
 const config: ExpoConfig = {
   name: VOICE_CATALOGUE.en.displayName,
@@ -25,7 +26,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   userInterfaceStyle: 'automatic',
   icon: './assets/brand/icon.png',
-  primaryColor: brandColors.accent,
+  primaryColor: lightColors.accent,
   extra: { hasAppActions },
   ios: {
     bundleIdentifier: bundleId,
@@ -43,7 +44,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       monochromeImage: './assets/brand/monochrome-icon.png',
-      backgroundColor: brandColors.iconBackground,
+      backgroundColor: lightColors.tint,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: BLOCKED_PERMISSIONS,
@@ -64,7 +65,7 @@ const config: ExpoConfig = {
       'expo-notifications',
       {
         icon: './assets/brand/notification-icon.png',
-        color: brandColors.accent,
+        color: lightColors.accent,
         sounds: ['./assets/sounds/timer_done.wav'],
       },
     ],
@@ -86,8 +87,8 @@ const config: ExpoConfig = {
       {
         image: './assets/brand/splash.png',
         imageWidth: 180,
-        backgroundColor: brandColors.splashLight,
-        dark: { image: './assets/brand/splash.png', backgroundColor: brandColors.splashDark },
+        backgroundColor: lightColors.page,
+        dark: { image: './assets/brand/splash.png', backgroundColor: darkColors.page },
       },
     ],
   ],

@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
 
-import brandColors from '../../mobile/assets/brand/colors.json' with { type: 'json' };
+import { PALETTES } from '../../mobile/src/shared/design/palettes.ts';
 
 const BRAND_DIRECTORY = new URL('../../mobile/assets/brand/', import.meta.url);
 const SVG_DENSITY_DPI = 300;
@@ -22,7 +22,7 @@ interface BrandAsset {
 const ADAPTIVE_MARK_SCALE = 0.56;
 
 const ASSETS: BrandAsset[] = [
-  { fileName: 'icon.png', sizePx: 1024, markScale: 0.8, background: brandColors.iconBackground },
+  { fileName: 'icon.png', sizePx: 1024, markScale: 0.8, background: PALETTES.warm.light.tint },
   { fileName: 'adaptive-icon.png', sizePx: 1024, markScale: ADAPTIVE_MARK_SCALE },
   {
     fileName: 'monochrome-icon.png',
