@@ -1,11 +1,10 @@
-import { XML } from 'expo/config-plugins';
 import { expect, test } from 'vitest';
 
 import { buildShortcutsXml } from '../../mobile/plugins/android/shortcuts-xml.ts';
 import { readBuildSettings } from '../../mobile/plugins/build-settings.ts';
 
-function renderShortcuts(environment: Record<string, string>) {
-  return XML.format(buildShortcutsXml(readBuildSettings(environment)));
+function buildShortcuts(environment: Record<string, string>) {
+  return buildShortcutsXml(readBuildSettings(environment)).shortcuts;
 }
 
 test('unset and empty variables give the defaults', () => {
@@ -25,13 +24,13 @@ test.each([
 });
 
 test('launcher shortcuts target APP_BUNDLE_ID', () => {
-  expect(renderShortcuts({ APP_BUNDLE_ID: 'com.example.cook' })).toContain(
-    'android:targetPackage="com.example.cook"',
-  );
+  const [{ intent }] = buildShortcuts({ APP_BUNDLE_ID: 'com.example.cook' }).shortcut;
+  expect(intent.$['android:targetPackage']).toBe('com.example.cook');
 });
 
 test('ANDROID_APP_ACTIONS=false leaves only the launcher shortcuts', () => {
-  const xml = renderShortcuts({ ANDROID_APP_ACTIONS: 'false' });
-  expect(xml).not.toContain('capability');
-  expect(xml.match(/<shortcut /g)).toHaveLength(3);
+  expect(buildShortcuts({ ANDROID_APP_ACTIONS: 'false' })).toMatchObject({
+    capability: [],
+    shortcut: Array(3).fill({ 'capability-binding': [] }),
+  });
 });
