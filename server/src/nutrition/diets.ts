@@ -24,15 +24,19 @@ const FORBIDDEN_TAGS: Record<Diet, readonly FoodTag[]> = {
   'nut-free': NUT_TAGS,
 };
 
-/**
- * Returns the tags of all foods in `name`. Every other tag is possible if it has an unknown word,
- * or names a dish that the table lacks: "sesame chicken" is more than sesame and chicken.
- */
+/** A meat or fish named after another food has more in it: "sesame chicken" is battered. */
+function isUnknownDish(words: readonly string[]): boolean {
+  const lastFoodTags = parseFoodName(words).foods.at(-1)?.tags ?? [];
+  return hasAnyTag(lastFoodTags, NON_VEGETARIAN_TAGS) && findSingleFood(words) === null;
+}
+
+/** Returns the tags of all foods in `name`. With an unknown word or dish, any tag is possible. */
 export function getContents(name: string): Contents {
   const words = splitIntoWords(name);
-  const { foods } = parseFoodName(words);
-  const isKnown =
-    findSingleFood(words) !== null || splitIntoClauses(words, CONNECTORS).every(findSingleFood);
+  const { foods, unknownWords } = parseFoodName(words);
+  const hasUnknownDish =
+    foods.length > 1 && splitIntoClauses(words, CONNECTORS).some(isUnknownDish);
+  const isKnown = foods.length > 0 && unknownWords.length === 0 && !hasUnknownDish;
   // In "chorizo sausage" the specific row settles what the general row leaves open.
   const specificFoods = foods.filter(
     (food) => !foods.some((other) => isKindOf(other, food) && !isKindOf(food, other)),

@@ -6,7 +6,7 @@ import { parseFoodName, splitIntoClauses } from './parse-food-name.ts';
 
 const ALTERNATIVE_SEPARATORS = new Set(['or']);
 
-/** Returns the food that `words` name, or null if they name none or a mixture. */
+/** Returns the one food that `words` name, or null if they name none or a mixture. */
 export function findSingleFood(words: readonly string[]): Food | null {
   const { foods, unknownWords } = parseFoodName(words);
   if (unknownWords.length > 0) return null;

@@ -241,6 +241,8 @@ export const BAKING: readonly Food[] = [
       'vanilla paste',
       'vanilla bean paste',
       'vanilla flavoring',
+      'vanilla seed',
+      'vanilla bean seed',
     ],
     per100g: { kcal: 288, proteinG: 0.1, carbsG: 12.7, fatG: 0.1 },
     unitGrams: { cup: 208, piece: 3 },

@@ -95,6 +95,7 @@ export const CONDIMENTS: readonly Food[] = [
       'shiokara',
     ],
     tags: ['fish'],
+    hasFlavors: true,
     per100g: { kcal: 35, proteinG: 5.1, carbsG: 3.6, fatG: 0 },
     unitGrams: { cup: 288 },
   },

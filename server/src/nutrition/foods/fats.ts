@@ -140,7 +140,7 @@ export const FATS: readonly Food[] = [
   },
   {
     name: 'duck fat',
-    aliases: ['goose fat', 'schmaltz', 'chicken fat'],
+    aliases: ['goose fat', 'schmaltz', 'chicken fat', 'chicken schmaltz'],
     tags: ['poultry'],
     per100g: { kcal: 882, proteinG: 0, carbsG: 0, fatG: 99.8 },
     unitGrams: { cup: 205 },

@@ -56,7 +56,16 @@ export const FLOURS: readonly Food[] = [
   },
   {
     name: 'semolina',
-    aliases: ['semolina flour', 'semola', 'farina', 'cream of wheat', 'durum flour', 'griess'],
+    aliases: [
+      'semolina flour',
+      'semola',
+      'farina',
+      'cream of wheat',
+      'durum flour',
+      'griess',
+      'durum semolina',
+      'durum wheat semolina',
+    ],
     tags: ['gluten'],
     per100g: { kcal: 360, proteinG: 12.7, carbsG: 72.8, fatG: 1.1 },
     unitGrams: { cup: 167 },

@@ -128,7 +128,6 @@ export const HERBS: readonly Food[] = [
       'herb blend',
       'lavender',
       'rose petal',
-      'edible flower',
       'hibiscus',
       'chamomile',
       'elderflower',
@@ -162,5 +161,12 @@ export const HERBS: readonly Food[] = [
     aliases: ['horse radish'],
     per100g: { kcal: 48, proteinG: 1.2, carbsG: 11.3, fatG: 0.7 },
     unitGrams: { cup: 240, bunch: 40, piece: 100 },
+  },
+  {
+    name: 'flower',
+    aliases: ['blossom', 'petal'],
+    hasFlavors: true,
+    per100g: { kcal: 20, proteinG: 1.2, carbsG: 3.5, fatG: 0.2 },
+    unitGrams: { cup: 33, piece: 2 },
   },
 ];

@@ -136,6 +136,7 @@ export const LEAFY_GREENS: readonly Food[] = [
       'puntarelle',
       'witloof',
       'catalogna',
+      'frisée lettuce',
     ],
     per100g: { kcal: 17, proteinG: 1.3, carbsG: 3.4, fatG: 0.2 },
     unitGrams: { cup: 50, piece: 100 },

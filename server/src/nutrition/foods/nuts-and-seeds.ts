@@ -147,7 +147,7 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
   },
   {
     name: 'sunflower seed',
-    aliases: ['sunflower kernel', 'mixed seeds'],
+    aliases: ['sunflower kernel'],
     per100g: { kcal: 584, proteinG: 20.8, carbsG: 20, fatG: 51.5 },
     unitGrams: { cup: 140 },
   },
@@ -238,5 +238,13 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
     tags: ['coconut'],
     per100g: { kcal: 684, proteinG: 5.3, carbsG: 21.5, fatG: 69.1 },
     unitGrams: { cup: 240 },
+  },
+  {
+    name: 'seeds',
+    aliases: ['seed mix'],
+    possibleTags: ['sesame'],
+    hasFlavors: true,
+    per100g: { kcal: 560, proteinG: 23, carbsG: 18, fatG: 47 },
+    unitGrams: { cup: 140 },
   },
 ];

@@ -394,7 +394,7 @@ export const PREPARED_DISHES: readonly Food[] = [
   },
   {
     name: 'brigadeiro',
-    aliases: ['beijinho'],
+    aliases: ['beijinho', 'coconut ice'],
     tags: ['dairy'],
     possibleTags: ['coconut'],
     per100g: { kcal: 390, proteinG: 6, carbsG: 60, fatG: 14 },

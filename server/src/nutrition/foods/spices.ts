@@ -208,7 +208,7 @@ export const SPICES: readonly Food[] = [
   },
   {
     name: 'fennel seed',
-    aliases: ['ground fennel', 'dill seed', 'nigella seed', 'nigella', 'ajwain'],
+    aliases: ['ground fennel', 'dill seed', 'nigella seed', 'nigella', 'ajwain', 'fennel pollen'],
     per100g: { kcal: 345, proteinG: 15.8, carbsG: 52.3, fatG: 14.9 },
     unitGrams: { cup: 93, piece: 1 },
   },

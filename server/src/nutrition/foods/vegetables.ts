@@ -429,7 +429,7 @@ export const VEGETABLES: readonly Food[] = [
   },
   {
     name: 'artichoke heart',
-    aliases: ['marinated artichoke heart'],
+    aliases: ['marinated artichoke heart', 'artichoke bottom'],
     kindOf: 'artichoke',
     per100g: { kcal: 47, proteinG: 3.3, carbsG: 10.5, fatG: 0.2 },
     unitGrams: { cup: 168, piece: 30, can: 240 },
@@ -665,7 +665,16 @@ export const VEGETABLES: readonly Food[] = [
   },
   {
     name: 'alfalfa sprout',
-    aliases: ['sprout', 'microgreens', 'cress', 'pea shoot', 'radish sprout', 'broccoli sprout'],
+    aliases: [
+      'sprout',
+      'microgreens',
+      'cress',
+      'pea shoot',
+      'radish sprout',
+      'broccoli sprout',
+      'shoot',
+    ],
+    hasFlavors: true,
     per100g: { kcal: 23, proteinG: 4, carbsG: 2.1, fatG: 0.7 },
     unitGrams: { cup: 33 },
   },
