@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { LIMITS } from '@tamarindo/core';
 
 import { buildInputArguments, type MediaOptions, streamProcessOutput } from '../ffmpeg.ts';
@@ -12,6 +14,8 @@ const SAMPLE_PIXELS = 360 * 640;
 const SNAPSHOT_PIXELS = 576 * 1024;
 /** From this rate up, the reference frames alone are dense enough to sample. */
 const MIN_FRAME_RATE_TO_SKIP = 23;
+/** A skipped frame still takes a decoder thread's turn, so one thread a core would leave cores idle. */
+const DECODER_THREAD_COUNT = Math.min(16, 3 * availableParallelism());
 
 /**
  * Decodes the video once. Yields its samples, and writes its snapshots to `snapshotDirectory`,
@@ -28,10 +32,10 @@ export async function* decodeSamples(
     [
       // Frames that no other frame depends on are about half of a typical H.264 stream.
       ['-skip_frame', canSkipFrames(video) ? 'noref' : 'default'],
+      ['-threads', String(DECODER_THREAD_COUNT)],
       // The declared duration may be false, so the limit applies to the decoded timestamps.
       ['-t', String(LIMITS.videoDurationSec)],
       buildInputArguments(video.path),
-      ['-filter_complex_threads', '1'],
       ['-filter_complex', buildFilterGraph(video, { width, height })],
       [
         '-map',
@@ -66,7 +70,8 @@ function buildFilterGraph(video: VideoInfo, sampleSize: Size): string {
   ];
   const sampleFilters = [
     // Nearest-neighbour scaling does not blend a thin stroke with the moving scene behind it.
-    `scale=${sampleSize.width}:${sampleSize.height}:flags=neighbor`,
+    // Equal ranges skip a conversion that the analysis does not need.
+    `scale=${sampleSize.width}:${sampleSize.height}:flags=neighbor:in_range=full:out_range=full`,
     'format=gray',
   ];
   const snapshotFilters = [

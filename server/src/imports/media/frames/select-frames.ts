@@ -3,30 +3,47 @@ import { resolve } from 'node:path';
 
 import type { MediaOptions } from '../ffmpeg.ts';
 import type { VideoInfo } from '../probe-video.ts';
+import { UnreadableVideoError } from '../unreadable-video-error.ts';
+import { analyzeSamples } from './analyze-samples.ts';
+import { chooseSnapshots } from './choose-snapshots.ts';
 import { decodeSamples } from './decode-samples.ts';
+import { getFrameBudget } from './frame-budget.ts';
+import { rankTargets } from './rank-targets.ts';
+import { SAMPLES_PER_SNAPSHOT } from './sampling.ts';
 import { listSnapshots, readSnapshot } from './snapshots.ts';
+import { isClearText } from './text/text-span.ts';
 
 export interface Frame {
   timeSec: number;
   jpeg: Buffer;
+  /** True when text was detected. A watermark, or text that lasts a whole still shot, may not be. */
   hasText: boolean;
 }
 
-const MAX_FRAME_COUNT = 40;
-
-/** Returns evenly spaced frames in time order. */
+/** Returns a sharp frame for every shot and on-screen text, in time order. See docs/frame-selection.md. */
 export async function selectFrames(video: VideoInfo, options: MediaOptions): Promise<Frame[]> {
-  const directory = await mkdtemp(resolve(options.workDirectory, 'snapshots-'));
-  for await (const sample of decodeSamples(video, directory, options)) void sample;
-  const snapshots = await listSnapshots(directory);
-  const stride = Math.ceil(snapshots.length / MAX_FRAME_COUNT);
+  const snapshotDirectory = await mkdtemp(resolve(options.workDirectory, 'snapshots-'));
+  const content = await analyzeSamples(decodeSamples(video, snapshotDirectory, options));
+  const snapshots = await listSnapshots(snapshotDirectory);
+  if (snapshots.length === 0) throw new UnreadableVideoError('No frame could be decoded');
+
+  const budget = getFrameBudget(video.durationSec);
+  const snapshotIndexes = chooseSnapshots(
+    rankTargets(content),
+    content.sharpnessBySnapshot,
+    budget,
+  );
+  const clearTexts = content.textSpans.filter(isClearText);
   return Promise.all(
-    snapshots
-      .filter((_, index) => index % stride === 0)
-      .map(async (snapshot) => ({
+    snapshotIndexes.map(async (snapshotIndex) => {
+      const snapshot = snapshots[snapshotIndex];
+      if (!snapshot) throw new UnreadableVideoError(`ffmpeg wrote no snapshot ${snapshotIndex}`);
+      const sampleIndex = snapshotIndex * SAMPLES_PER_SNAPSHOT;
+      return {
         timeSec: snapshot.timeSec,
         jpeg: await readSnapshot(snapshot, video),
-        hasText: false,
-      })),
+        hasText: clearTexts.some(({ first, last }) => sampleIndex >= first && sampleIndex <= last),
+      };
+    }),
   );
 }

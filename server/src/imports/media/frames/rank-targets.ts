@@ -1,0 +1,23 @@
+import type { VideoContent } from './analyze-samples.ts';
+import { countSamples, intersectRanges, type SampleRange } from './sampling.ts';
+import { classifySpans, type TextKind } from './text/classify-spans.ts';
+
+/** Lists the ranges that should each contain a frame, the most valuable first. */
+export function rankTargets({ shots, sceneChanges, textSpans }: VideoContent): SampleRange[] {
+  const spans = classifySpans(textSpans).sort((left, right) => right.score - left.score);
+  const getSpans = (kind: TextKind): SampleRange[] => spans.filter((span) => span.kind === kind);
+  const clearTexts = getSpans('clearText');
+  const hasText = (shot: SampleRange): boolean =>
+    clearTexts.some((text) => countSamples(intersectRanges(shot, text)) > 0);
+  const longestShots = shots.toSorted((left, right) => countSamples(right) - countSamples(left));
+
+  return [
+    // These share a frame with one of their texts. Going first spreads a tight budget over the video.
+    ...longestShots.filter(hasText),
+    ...clearTexts,
+    ...longestShots.filter((shot) => !hasText(shot)),
+    ...getSpans('rapidText'),
+    ...sceneChanges.toSorted((left, right) => right.changedShare - left.changedShare),
+    ...getSpans('faintText'),
+  ];
+}
