@@ -1,3 +1,5 @@
+export * from './format-quantity.ts';
+export * from './parse-quantity.ts';
 export * from './rescale-recipe.ts';
 export * from './scaling.ts';
 export * from './units.ts';

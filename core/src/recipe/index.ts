@@ -1,4 +1,6 @@
+export * from './content.ts';
 export * from './cover.ts';
+export * from './diff.ts';
 export * from './ingredient.ts';
 export * from './nutrition.ts';
 export * from './pictures.ts';
