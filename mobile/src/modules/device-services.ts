@@ -1,4 +1,5 @@
 import type { IncomingLinks } from './incoming-links/incoming-links';
+import type { PictureFiles } from './picture-files/picture-files';
 import type { SearchIndex } from './search-index/search-index';
 import type { ShareSheet } from './share-sheet/share-sheet';
 import type { SystemSettings } from './system-settings/system-settings';
@@ -7,6 +8,7 @@ import type { TokenVault } from './token-vault/token-vault';
 
 export interface DeviceServices {
   incomingLinks: IncomingLinks;
+  pictureFiles: PictureFiles;
   searchIndex: SearchIndex;
   shareSheet: ShareSheet;
   systemSettings: SystemSettings;

@@ -1,5 +1,6 @@
 import type { DeviceServices } from './device-services';
 import { createNativeIncomingLinks } from './incoming-links/native-incoming-links';
+import { createNativePictureFiles } from './picture-files/native-picture-files';
 import { createNativeSearchIndex } from './search-index/native-search-index';
 import { createNativeShareSheet } from './share-sheet/native-share-sheet';
 import { createNativeSystemSettings } from './system-settings/native-system-settings';
@@ -10,6 +11,7 @@ import { createNativeTokenVault } from './token-vault/native-token-vault';
 export function createNativeServices(): DeviceServices {
   return {
     incomingLinks: createNativeIncomingLinks(),
+    pictureFiles: createNativePictureFiles(),
     searchIndex: createNativeSearchIndex(),
     shareSheet: createNativeShareSheet(),
     systemSettings: createNativeSystemSettings(),

@@ -1,0 +1,37 @@
+export const cooking = {
+  start: 'Start cooking',
+  resume: 'Continue cooking',
+  close: 'Leave Cook Mode',
+  progress: 'Step {{number}} of {{total}}',
+  previous: 'Previous',
+  finish: 'Finish',
+  allDone: 'All steps done',
+  finishedTitle: 'Enjoy your meal!',
+  finishedMessage: '{{title}} is ready to serve.',
+};
+
+export const timers = {
+  title: 'Timers',
+  step: 'Step {{number}}',
+  start: 'Start {{duration}} timer',
+  set: 'Set a timer',
+  pause: 'Pause',
+  resume: 'Resume',
+  cancel: 'Cancel timer',
+  dismiss: 'Dismiss timer',
+  addMinute: '+1 min',
+  addMinuteLabel: 'One more minute',
+  removeMinuteLabel: 'One minute less',
+  paused: 'Paused',
+  done: 'Done',
+  /** `status` is the time left, or `done`. */
+  pillLabel: 'Timers: {{status}}',
+  finished: 'Time is up: {{title}}',
+  limitReached: 'Up to {{limit}} timers can run at once. Cancel one to start another.',
+  emptyTitle: 'No timers running',
+  emptyMessage: 'Start one from any step of a recipe.',
+  channelName: 'Cooking timers',
+  notificationsOff: 'Notifications are off, so timers only ring in the app.',
+  exactAlarmsOff: 'Allow “Alarms & reminders”, or timers may ring late when the app is closed.',
+  openSettings: 'Settings',
+};

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+
+import { Button } from './button';
+import { Row } from './layout';
+import { Screen, ScreenBody, ScreenFooter } from './screen';
+import { HeaderPanel } from './screen-header';
+import { Text } from './text';
+
+interface FormModalProps {
+  title: string;
+  onCancel: () => void;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+/** A full-screen form whose buttons stay above the keyboard. It is open while it is mounted. */
+export function FormModal({ title, onCancel, onSubmit, children }: FormModalProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Modal
+      aria-label={title}
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onCancel}
+    >
+      <Screen>
+        <HeaderPanel>
+          <Text role="heading" variant="subheading" centered fill>
+            {title}
+          </Text>
+        </HeaderPanel>
+        <ScreenBody>{children}</ScreenBody>
+        <ScreenFooter>
+          <Row gap="sm" align="stretch">
+            <Button fill tone="secondary" label={t('common.cancel')} onPress={onCancel} />
+            <Button fill label={t('common.done')} onPress={onSubmit} />
+          </Row>
+        </ScreenFooter>
+      </Screen>
+    </Modal>
+  );
+}
