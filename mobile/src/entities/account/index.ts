@@ -1,0 +1,16 @@
+export {
+  createSession,
+  deleteAccount,
+  deleteSession,
+  fetchAccount,
+  requestSignInCode,
+  updateAccount,
+} from './api/account-api';
+export {
+  accountStore,
+  clearCredentials,
+  getSessionToken,
+  loadSessionToken,
+  storeSessionToken,
+  useUser,
+} from './store/account-store';

@@ -1,0 +1,7 @@
+export {
+  type CookingProgress,
+  cookingStore,
+  resetCookingProgress,
+  updateCookingProgress,
+  useCookingProgress,
+} from './store/cooking-store';

@@ -1,0 +1,2 @@
+export { Picture } from './components/picture';
+export { downloadPictures, removePicturesExcept } from './model/picture-cache';

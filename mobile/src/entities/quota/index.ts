@@ -1,0 +1,2 @@
+export { QuotaNote } from './components/quota-note';
+export { refreshQuota, setQuota, useQuota } from './hooks/use-quota';

@@ -1,0 +1,15 @@
+export { createRecipeApi, type RecipeApi } from './api/recipe-api';
+export { RecipeCover } from './components/recipe-cover';
+export { ServingsStepper } from './components/servings-stepper';
+export { StepAmounts } from './components/step-amounts';
+export { StepNumber } from './components/step-number';
+export { getRecipes, useRecipe, useRecipes } from './hooks/use-recipes';
+export { useRequiredRecipe } from './hooks/use-required-recipe';
+export { formatAmount, formatIngredientLine, formatRecipeFacts } from './model/format-recipe';
+export { groupConsecutive } from './model/group-consecutive';
+export { formatRecipeAsText } from './model/recipe-as-text';
+export type { PendingChange, RecipeEntry } from './model/recipe-entry';
+export { buildSchemaOrgRecipe } from './model/schema-org';
+export { searchRecipes } from './model/search-recipes';
+export { recipeRepository } from './store/app-recipe-repository';
+export type { RecipeRepository } from './store/recipe-repository';

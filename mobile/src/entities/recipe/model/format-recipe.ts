@@ -1,0 +1,45 @@
+import {
+  formatQuantity,
+  getTotalMinutes,
+  type Ingredient,
+  isKnownUnit,
+  type RecipeContent,
+  scaleQuantity,
+} from '@tamarindo/core';
+import i18next, { type TFunction } from 'i18next';
+
+import { formatDuration, joinFacts } from '@/shared/i18n';
+
+/** Formats the amount times `factor`, as in "1½ cups". Returns "" when there is no quantity. */
+export function formatAmount(
+  { quantity, unit }: Pick<Ingredient, 'quantity' | 'unit'>,
+  factor: number,
+  t: TFunction,
+): string {
+  if (quantity === null) return '';
+  const scaledQuantity = scaleQuantity(quantity, unit, factor);
+  const amount = formatQuantity(scaledQuantity, unit, i18next.language);
+  // Plural rules would make "½ cups" of a fraction, so the count is rounded up.
+  if (isKnownUnit(unit)) return t(`units.${unit}`, { amount, count: Math.ceil(scaledQuantity) });
+  return unit ? t('units.custom', { amount, unit }) : amount;
+}
+
+/** Formats an ingredient as one line of text, as in "200 g butter, softened". */
+export function formatIngredientLine(ingredient: Ingredient, factor: number, t: TFunction): string {
+  const amount = formatAmount(ingredient, factor, t);
+  const line = amount
+    ? t('recipe.ingredientLine', { amount, name: ingredient.name })
+    : ingredient.name;
+  return ingredient.note ? t('recipe.lineWithNote', { line, note: ingredient.note }) : line;
+}
+
+/** Formats the total time and the calories, as in "30 min · 320 kcal". */
+export function formatRecipeFacts(recipe: RecipeContent, t: TFunction): string {
+  const totalMin = getTotalMinutes(recipe);
+  const { nutrition } = recipe;
+  const calories = nutrition && t('recipe.calories', { value: Math.round(nutrition.kcal) });
+  return joinFacts(
+    totalMin > 0 && formatDuration(totalMin * 60, t),
+    nutrition?.estimated ? `≈ ${calories}` : calories,
+  );
+}

@@ -1,0 +1,8 @@
+export {
+  deleteAccountAndData,
+  expireSession,
+  restoreSession,
+  sendUnsyncedChanges,
+  signIn,
+  signOut,
+} from './session';

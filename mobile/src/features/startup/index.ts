@@ -1,0 +1,2 @@
+export { type AppEnvironment, configureApp } from './configure-app';
+export { useStartup } from './use-startup';

@@ -1,0 +1,1 @@
+export { startSystemSearchUpdates, updateSystemSearch } from './system-search';

@@ -1,0 +1,1 @@
+export { TimerRinger } from './timer-ringer';
