@@ -1,0 +1,1 @@
+export { DescribeScreen as default } from '@/pages/describe/ui/describe-screen';

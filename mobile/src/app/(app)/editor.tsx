@@ -1,0 +1,1 @@
+export { EditorScreen as default } from '@/pages/editor/ui/editor-screen';

@@ -1,0 +1,1 @@
+export { MyRecipesScreen as default } from '@/pages/my-recipes/ui/my-recipes-screen';

@@ -1,0 +1,1 @@
+export { IngredientsScreen as default } from '@/pages/ingredients/ui/ingredients-screen';

@@ -1,0 +1,1 @@
+export { RecipeScreen as default } from '@/pages/recipe/ui/recipe-screen';

@@ -1,0 +1,1 @@
+export { SignInScreen as default } from '@/pages/sign-in/ui/sign-in-screen';

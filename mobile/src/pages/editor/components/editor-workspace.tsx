@@ -1,0 +1,79 @@
+import { useNavigation } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import type { EditorSession } from '@/features/draft-editing';
+import { CENTERED_CONTENT, SPACE } from '@/shared/design';
+import { Column, ScreenHeader } from '@/shared/kit';
+
+import { ChatComposer } from './chat/chat-composer';
+import { ChatThread } from './chat/chat-thread';
+import { DraftToolbar } from './draft-toolbar';
+import { DraftPreview } from './preview/draft-preview';
+import type { PreviewLayout, PreviewSize } from './preview/preview-frame';
+import { StreamingPreview } from './preview/streaming-preview';
+
+function usePreviewLayout(): PreviewLayout {
+  const [chosenSize, setChosenSize] = useState<PreviewSize>('normal');
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (isKeyboardVisible) return { size: 'folded', toggleSize: () => Keyboard.dismiss() };
+  return {
+    size: chosenSize,
+    toggleSize: () => setChosenSize(chosenSize === 'full' ? 'normal' : 'full'),
+  };
+}
+
+export function EditorWorkspace({ session }: { session: EditorSession }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
+  const { openDraft, request, nextDraft } = useStore(session.store);
+  const layout = usePreviewLayout();
+  const isWriting = request !== null && request.status !== 'failed';
+  const partial = request?.partial ?? null;
+  const isStreamingEdit = partial?.kind === 'edit' && partial.ingredients.length > 0;
+  // An editing copy gets a new id at each visit until it is stored; its original's id is stable.
+  const recipeId = openDraft ? (openDraft.draft.originalId ?? openDraft.draft.id) : null;
+
+  // Keeps the route on the visible draft, so that a restored route reopens that draft.
+  useEffect(() => {
+    if (recipeId) navigation.setParams({ id: recipeId });
+  }, [recipeId, navigation]);
+
+  function renderPreview(): ReactNode {
+    if (isWriting && (!openDraft || isStreamingEdit)) {
+      return <StreamingPreview partial={partial} draft={openDraft?.draft} layout={layout} />;
+    }
+    return (
+      openDraft && (
+        <DraftPreview key={recipeId} openDraft={openDraft} layout={layout} isWriting={isWriting} />
+      )
+    );
+  }
+
+  const preview = renderPreview();
+  return (
+    <>
+      <ScreenHeader title={t('editor.title')}>
+        {openDraft && (
+          <DraftToolbar openDraft={openDraft} onDiscard={() => session.cancelRequest()} />
+        )}
+      </ScreenHeader>
+      <Column fill style={styles.content}>
+        {preview}
+        {(layout.size !== 'full' || !preview) && (
+          <>
+            <ChatThread session={session} />
+            {!nextDraft && (
+              <ChatComposer key={`composer-${recipeId}`} session={session} recipeId={recipeId} />
+            )}
+          </>
+        )}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { ...CENTERED_CONTENT, paddingVertical: SPACE.md } });

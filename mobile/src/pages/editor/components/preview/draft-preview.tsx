@@ -1,0 +1,121 @@
+import { diffIngredients, diffSteps, LIMITS, type RecipeContent } from '@tamarindo/core';
+import { router } from 'expo-router';
+import { Fragment, type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+
+import { formatRecipeFacts } from '@/entities/recipe';
+import { trackEvent } from '@/entities/usage';
+import { type OpenDraft, useNutritionRefresh } from '@/features/draft-editing';
+import { joinFacts } from '@/shared/i18n';
+import { Button, Text, Touchable } from '@/shared/kit';
+
+import { type EditTarget, HandEditForm } from '../forms/hand-edit-form';
+import { IngredientRows } from './ingredient-rows';
+import { PreviewFrame, type PreviewLayout, type PreviewSection } from './preview-frame';
+import { StepRows } from './step-rows';
+
+interface DraftPreviewProps {
+  openDraft: OpenDraft;
+  layout: PreviewLayout;
+  isWriting: boolean;
+}
+
+/** Opens on the steps only when the latest change touched nothing else. */
+function getInitialSection(previous: RecipeContent, current: RecipeContent): PreviewSection {
+  const areIngredientsChanged = diffIngredients(previous.ingredients, current.ingredients).some(
+    ({ change }) => change,
+  );
+  const areStepsChanged = diffSteps(previous.steps, current.steps).some(({ change }) => change);
+  return areStepsChanged && !areIngredientsChanged ? 'steps' : 'ingredients';
+}
+
+export function DraftPreview({ openDraft, layout, isWriting }: DraftPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { draft, previousVersion } = useStore(openDraft.store);
+  const previous = previousVersion ?? draft;
+  const [section, setSection] = useState(() => getInitialSection(previous, draft));
+  const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  useNutritionRefresh(openDraft);
+
+  const rowCounts = { ingredients: draft.ingredients.length, steps: draft.steps.length };
+  const rowLimit = section === 'ingredients' ? LIMITS.ingredientCount : LIMITS.stepCount;
+
+  function scrollToRow({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y });
+  }
+
+  function saveDraft(): void {
+    trackEvent('recipe_saved');
+    // Returns to the recipe's screen if the Editor was opened from it, else replaces the Editor.
+    router.dismissTo({ pathname: '/recipe/[id]', params: { id: openDraft.save() } });
+  }
+
+  const heading = (
+    <Touchable
+      accessibilityHint={t('editor.editHint')}
+      onPress={() => setEditTarget({ section: 'details' })}
+    >
+      <Text variant="subheading" numberOfLines={2}>
+        {draft.title}
+      </Text>
+      <Text variant="caption" color="muted">
+        {joinFacts(t('recipe.servings', { count: draft.servings }), formatRecipeFacts(draft, t))}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <>
+      <PreviewFrame
+        layout={layout}
+        recipe={draft}
+        heading={heading}
+        section={section}
+        rowCounts={rowCounts}
+        scrollRef={scrollRef}
+        onSelectSection={setSection}
+        footer={
+          <Button compact label={t('editor.save')} disabled={isWriting} onPress={saveDraft} />
+        }
+      >
+        {/* A new version lays its rows out again, which scrolls to its first change. */}
+        <Fragment key={draft.draftVersion}>
+          {section === 'ingredients' ? (
+            <IngredientRows
+              ingredients={draft.ingredients}
+              previousIngredients={previous.ingredients}
+              onEdit={(row) => setEditTarget({ section, row })}
+              onFirstChangeLayout={scrollToRow}
+            />
+          ) : (
+            <StepRows
+              content={draft}
+              previousSteps={previous.steps}
+              onEdit={(row) => setEditTarget({ section, row })}
+              onFirstChangeLayout={scrollToRow}
+            />
+          )}
+        </Fragment>
+        {rowCounts[section] < rowLimit && (
+          <Button
+            compact
+            tone="plain"
+            icon="add"
+            label={t(`editor.add.${section}`)}
+            onPress={() => setEditTarget({ section })}
+          />
+        )}
+      </PreviewFrame>
+      {editTarget && (
+        <HandEditForm
+          target={editTarget}
+          openDraft={openDraft}
+          onClose={() => setEditTarget(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import type { Recipe } from '@tamarindo/core';
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { RecipeCover } from '@/entities/recipe';
+import { RADIUS, SPACE, useTheme } from '@/shared/design';
+import { Card, Column, IconButton, Pill, Row } from '@/shared/kit';
+
+const SECTIONS = ['ingredients', 'steps'] as const;
+export type PreviewSection = (typeof SECTIONS)[number];
+
+export type PreviewSize = 'folded' | 'normal' | 'full';
+
+export interface PreviewLayout {
+  size: PreviewSize;
+  toggleSize: () => void;
+}
+
+interface PreviewFrameProps {
+  layout: PreviewLayout;
+  recipe: Pick<Recipe, 'imageUrl' | 'cover'>;
+  heading: ReactNode;
+  section: PreviewSection;
+  rowCounts: Record<PreviewSection, number>;
+  footer?: ReactNode;
+  scrollRef: Ref<ScrollView>;
+  onContentSizeChange?: () => void;
+  onSelectSection: (section: PreviewSection) => void;
+  children: ReactNode;
+}
+
+export function PreviewFrame({
+  layout,
+  recipe,
+  heading,
+  section,
+  rowCounts,
+  footer,
+  scrollRef,
+  onContentSizeChange,
+  onSelectSection,
+  children,
+}: PreviewFrameProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isFull = layout.size === 'full';
+  return (
+    <Card
+      role="region"
+      aria-label={t('editor.preview')}
+      color="page"
+      gap="xs"
+      style={[styles.card, styles[layout.size], { borderColor: colors.line }]}
+    >
+      <Row gap="md">
+        <RecipeCover recipe={recipe} style={styles.cover} />
+        <Column fill>{heading}</Column>
+        <IconButton
+          icon={isFull ? 'chevron-collapse' : 'chevron-expand'}
+          color="muted"
+          label={t(isFull ? 'editor.collapse' : 'editor.expand')}
+          onPress={layout.toggleSize}
+          style={styles.sizeButton}
+        />
+      </Row>
+      {layout.size !== 'folded' && (
+        <>
+          <Row role="tablist" gap="sm" wrap>
+            {SECTIONS.map((name) => (
+              <Pill
+                key={name}
+                role="tab"
+                aria-selected={name === section}
+                tone={name === section ? 'tinted' : 'plain'}
+                label={`${t(`recipe.${name}`)} ${rowCounts[name]}`}
+                onPress={() => onSelectSection(name)}
+              />
+            ))}
+          </Row>
+          <ScrollView
+            key={section}
+            ref={scrollRef}
+            tabIndex={0}
+            onContentSizeChange={onContentSizeChange}
+          >
+            {children}
+          </ScrollView>
+          {footer}
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: SPACE.lg, borderWidth: 1 },
+  folded: {},
+  normal: { height: '58%', minHeight: 240 },
+  full: { flex: 1 },
+  cover: { width: 60, height: 60, borderRadius: RADIUS.field },
+  sizeButton: { marginHorizontal: -SPACE.sm },
+});

@@ -1,0 +1,74 @@
+import { type ImportJob, parseInstagramLink } from '@tamarindo/core';
+import { getStringAsync } from 'expo-clipboard';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStartImport } from '@/entities/import';
+import { Pill, showToast, Text, TextField } from '@/shared/kit';
+import { DraftRequestScreen, useCanUseAssistant } from '@/widgets/creation';
+
+import { ExistingRecipeOffer, useImportedRecipe } from './existing-recipe-offer';
+import { ShareHint } from './share-hint';
+
+interface ImportFormProps {
+  initialText: string;
+  onStarted: (job: ImportJob) => void;
+}
+
+export function ImportForm({ initialText, onStarted }: ImportFormProps): ReactNode {
+  const { t } = useTranslation();
+  // Text that is still being typed is not judged yet.
+  const [input, setInput] = useState({ text: initialText, isComplete: initialText !== '' });
+  const startImport = useStartImport();
+  const canImport = useCanUseAssistant() && !startImport.isPending;
+  const link = parseInstagramLink(input.text);
+  const existingRecipe = useImportedRecipe(link.isValid ? link.postCode : null);
+
+  async function pasteLink(): Promise<void> {
+    // On iOS, refusing the paste prompt either rejects or gives an empty string.
+    const text = await getStringAsync().catch(() => '');
+    if (text.trim()) setInput({ text: text.trim(), isComplete: true });
+    else showToast(t('importing.clipboardEmpty'));
+  }
+
+  function submitLink(): void {
+    setInput({ ...input, isComplete: true });
+    if (link.isValid && canImport) startImport.mutate(link.url, { onSuccess: onStarted });
+  }
+
+  return (
+    <DraftRequestScreen
+      title={t('importing.title')}
+      submitLabel={t(existingRecipe ? 'importing.submitAgain' : 'importing.submit')}
+      isSubmitting={startImport.isPending}
+      onSubmit={submitLink}
+    >
+      <Text role="heading" variant="title">
+        {t('importing.heading')}
+      </Text>
+      <TextField
+        label={t('importing.link')}
+        placeholder={t('importing.linkPlaceholder')}
+        value={input.text}
+        error={
+          input.isComplete && !link.isValid ? t(`importing.linkProblems.${link.problem}`) : null
+        }
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onChangeText={(text) => setInput({ text, isComplete: false })}
+        onSubmitEditing={submitLink}
+        trailing={
+          <Pill
+            tone="tinted"
+            icon="clipboard-outline"
+            label={t('importing.paste')}
+            onPress={pasteLink}
+          />
+        }
+      />
+      {existingRecipe ? <ExistingRecipeOffer recipe={existingRecipe} /> : <ShareHint />}
+    </DraftRequestScreen>
+  );
+}

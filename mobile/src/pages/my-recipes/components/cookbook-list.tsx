@@ -1,0 +1,118 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { Recipe } from '@tamarindo/core';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { syncEverything } from '@/features/sync';
+import { FLOATING_BUTTON_CLEARANCE, RADIUS, SPACE, useTheme } from '@/shared/design';
+import { Column, showErrorToast, useLayoutSize } from '@/shared/kit';
+import { CreateTiles } from '@/widgets/creation';
+
+import { useCookbookView } from '../hooks/use-cookbook-view';
+import { CookbookEmptyState } from './cookbook-empty-state';
+import { CookbookHeader } from './cookbook-header';
+import { CookbookTabs } from './cookbook-tabs';
+import { ImportCards } from './import-cards';
+import { CARD_MARGIN, RecipeCard } from './recipe-card';
+
+const MIN_COLUMN_WIDTH = 190;
+/** Above this text size, two columns are too narrow for a title. */
+const SINGLE_COLUMN_FONT_SCALE = 1.5;
+const LIST_PADDING = SPACE.lg - CARD_MARGIN;
+
+interface CookbookListProps {
+  width: number;
+  onShowActions: (recipe: Recipe) => void;
+}
+
+export function CookbookList({ width, onShowActions }: CookbookListProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const view = useCookbookView();
+  const refresh = useMutation({ mutationFn: syncEverything, onError: showErrorToast });
+  const minColumnCount = useWindowDimensions().fontScale > SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = Math.max(minColumnCount, Math.floor(width / MIN_COLUMN_WIDTH));
+
+  // The tabs scroll with the tiles until they reach the header. From there a fixed copy shows.
+  const tiles = useLayoutSize();
+  const [isScrolledPastTiles, setIsScrolledPastTiles] = useState(false);
+  const hasTiles = !view.isCookbookEmpty && !view.isSearching;
+
+  const listRef = useRef<FlashListRef<Recipe>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view.tab, view.query]);
+
+  const renderCard = useCallback(
+    ({ item }: { item: Recipe }) => <RecipeCard recipe={item} onShowActions={onShowActions} />,
+    [onShowActions],
+  );
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {hasTiles && (
+        <>
+          <View
+            onLayout={tiles.onLayout}
+            style={[styles.tilePanel, { backgroundColor: colors.panel }]}
+          >
+            <CreateTiles />
+          </View>
+          <View aria-hidden={isScrolledPastTiles}>
+            <CookbookTabs view={view} />
+          </View>
+          {view.tab === 'drafts' && <ImportCards />}
+        </>
+      )}
+    </View>
+  );
+
+  return (
+    <>
+      <CookbookHeader view={view} isJoinedToTiles={hasTiles && !isScrolledPastTiles} />
+      {!hasTiles && <CookbookTabs view={view} />}
+      <Column fill>
+        <FlashList
+          ref={listRef}
+          data={view.recipes}
+          numColumns={columnCount}
+          keyExtractor={(recipe) => recipe.id}
+          renderItem={renderCard}
+          ListHeaderComponent={listHeader}
+          ListEmptyComponent={<CookbookEmptyState view={view} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          refreshing={refresh.isPending}
+          onRefresh={() => refresh.mutate()}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolledPastTiles(nativeEvent.contentOffset.y > tiles.height)
+          }
+          contentContainerStyle={{
+            paddingHorizontal: LIST_PADDING,
+            paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE,
+          }}
+        />
+        {hasTiles && isScrolledPastTiles && (
+          <View style={[styles.pinnedTabs, { backgroundColor: colors.page }]}>
+            <CookbookTabs view={view} />
+          </View>
+        )}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { marginHorizontal: -LIST_PADDING },
+  tilePanel: {
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.lg,
+    borderBottomLeftRadius: RADIUS.sheet,
+    borderBottomRightRadius: RADIUS.sheet,
+    borderCurve: 'continuous',
+  },
+  pinnedTabs: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

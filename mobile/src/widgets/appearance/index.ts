@@ -1,0 +1,2 @@
+export { LanguageSheet } from './language-sheet';
+export { ThemePicker } from './theme-picker';

@@ -1,0 +1,2 @@
+export { RecipeActionsSheet } from './recipe-actions-sheet';
+export { shareRecipe } from './share-recipe';
