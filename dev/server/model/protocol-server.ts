@@ -1,11 +1,9 @@
 import type { IncomingHttpHeaders, ServerResponse } from 'node:http';
 
-import multipart from '@fastify/multipart';
 import type { ModelMessage } from '@tamarindo/server/ai/index';
-import { fastify } from 'fastify';
+import { fastify, type FastifyRequest } from 'fastify';
 
 const MAX_BODY_BYTES = 64 * 1024 * 1024;
-const MAX_AUDIO_BYTES = 25 * 1024 * 1024;
 /** Import requests hold their frames, so a long dev session must not keep them all. */
 const MAX_RECORDED_REQUEST_COUNT = 200;
 const DEFAULT_MODELS = [{ id: 'gpt-6-luna' }, { id: 'gpt-transcribe' }];
@@ -42,11 +40,18 @@ export interface ProtocolServer {
   close(): Promise<void>;
 }
 
+async function parseForm({ headers }: FastifyRequest, body: Buffer): Promise<object> {
+  const response = new Response(body, {
+    headers: { 'content-type': headers['content-type'] ?? '' },
+  });
+  return Object.fromEntries(await response.formData());
+}
+
 /** Serves the routes of the OpenAI protocol that Tamarindo uses, on loopback. */
 export async function startProtocolServer(handlers: ProtocolHandlers): Promise<ProtocolServer> {
   const requests: RecordedRequest[] = [];
   const server = fastify({ bodyLimit: MAX_BODY_BYTES, forceCloseConnections: true });
-  await server.register(multipart, { limits: { fileSize: MAX_AUDIO_BYTES } });
+  server.addContentTypeParser('multipart/form-data', { parseAs: 'buffer' }, parseForm);
 
   function recordRequest(body: unknown, response: ServerResponse): void {
     const { url = '', headers } = response.req;
@@ -67,19 +72,12 @@ export async function startProtocolServer(handlers: ProtocolHandlers): Promise<P
     reply.hijack();
   });
 
-  server.post('/v1/audio/transcriptions', async (request, reply) => {
-    const fields: Record<string, unknown> = {};
-    for await (const part of request.parts()) {
-      fields[part.fieldname] =
-        part.type === 'file'
-          ? new File([await part.toBuffer()], part.filename, { type: part.mimetype })
-          : part.value;
-    }
-    recordRequest(fields, reply.raw);
-    if (!(fields.file instanceof File)) {
+  server.post<{ Body: { file?: unknown } }>('/v1/audio/transcriptions', async ({ body }, reply) => {
+    recordRequest(body, reply.raw);
+    if (!(body.file instanceof File)) {
       return reply.status(400).send({ error: { message: 'Missing parameter', param: 'file' } });
     }
-    await handlers.handleTranscription(fields.file, reply.raw);
+    await handlers.handleTranscription(body.file, reply.raw);
     reply.hijack();
   });
 

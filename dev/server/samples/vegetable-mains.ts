@@ -1,0 +1,162 @@
+import { defineSample } from './define-sample.ts';
+
+export const VEGETABLE_MAINS = [
+  defineSample({
+    pattern: /(lemon|creamy).*(pasta|spaghetti)|(pasta|spaghetti).*l[ei]mon|^pasta$/,
+    title: 'Creamy lemon pasta',
+    description: 'Silky, sharp and ready in the time that the spaghetti takes to boil.',
+    servings: 2,
+    prepMin: 3,
+    cookMin: 12,
+    cover: { dish: 'pasta', ingredients: ['lemon', 'herb'] },
+    ingredients: [
+      [200, 'g', 'spaghetti'],
+      [null, null, 'salt'],
+      [20, 'g', 'butter'],
+      [1, 'clove', 'garlic, grated', 3],
+      [120, 'ml', 'double [cream]'],
+      [1, null, 'lemon, zest and juice', 60],
+      [40, 'g', 'Parmesan, finely grated'],
+      [1, 'handful', 'basil', 10],
+    ],
+    steps: [
+      [
+        'Boil the pasta',
+        'Boil the [spaghetti] with plenty of [salt] for 9 minutes, until just firm to the bite. Keep a mug of the cooking water, then drain.',
+        9,
+      ],
+      [
+        'Warm the sauce',
+        'Meanwhile warm the [butter], [garlic] and [cream] in a wide pan over low heat for 3 minutes, until slightly thickened.',
+        3,
+      ],
+      [
+        'Toss',
+        'Off the heat, toss in the pasta, [lemon] and [Parmesan], adding cooking water until glossy. Serve with the [basil].',
+      ],
+    ],
+  }),
+  defineSample({
+    pattern: /chickpea.*curry|chana|^(an? )?(veg\w+ )?curry/,
+    title: 'Chickpea and coconut curry',
+    description: 'A mellow, golden curry made almost entirely from the cupboard.',
+    servings: 4,
+    prepMin: 7,
+    cookMin: 23,
+    cover: { dish: 'curry', ingredients: ['coconut', 'ginger'] },
+    ingredients: [
+      [1, 'tbsp', 'vegetable [oil]', 14],
+      [1, null, 'onion, finely chopped', 110],
+      [20, 'g', 'fresh [ginger], grated'],
+      [2, 'tbsp', 'curry powder', 12],
+      [0.5, 'tsp', 'chilli flakes', 1],
+      [480, 'g', 'canned [chickpeas], drained'],
+      [400, 'ml', 'coconut milk'],
+      [1, 'tsp', 'salt', 6],
+      [250, 'g', 'basmati [rice]'],
+      [100, 'g', 'spinach'],
+    ],
+    steps: [
+      [
+        'Soften',
+        'Warm the [oil] in a deep pan over medium heat. Cook the [onion] and [ginger] for 5 minutes, until golden.',
+        5,
+      ],
+      [
+        'Toast the spices',
+        'Add the [curry powder] and [chilli flakes] and stir for 1 minute, until fragrant.',
+        1,
+      ],
+      [
+        'Simmer',
+        'Tip in the [chickpeas], [coconut milk] and [salt]. Simmer for 15 minutes, until the sauce coats a spoon.',
+        15,
+      ],
+      ['Cook the rice', 'Meanwhile boil the [rice] for 10 minutes, until tender, and drain.', 10],
+      ['Finish', 'Fold the [spinach] through the curry until it wilts, and serve.'],
+    ],
+  }),
+  defineSample({
+    pattern: /risotto/,
+    title: 'Mushroom risotto',
+    description: 'Loose, savoury rice under a heap of well-browned mushrooms.',
+    servings: 4,
+    prepMin: 10,
+    cookMin: 35,
+    difficulty: 'medium',
+    cover: { dish: 'plate', ingredients: ['mushroom', 'rice'] },
+    ingredients: [
+      [2, 'tbsp', 'olive [oil]', 27],
+      [400, 'g', 'mushrooms, sliced'],
+      [50, 'g', 'butter'],
+      [1, null, 'onion, finely chopped', 110],
+      [300, 'g', 'arborio [rice]'],
+      [1.2, 'l', 'vegetable [stock], hot', 1200],
+      [60, 'g', 'Parmesan, grated'],
+    ],
+    steps: [
+      [
+        'Brown',
+        'Heat the [oil] in a wide pot and fry the [mushrooms] over high heat for 7 minutes, until deeply browned. Lift them out.',
+        7,
+      ],
+      [
+        'Soften',
+        'Lower the heat and cook half the [butter] and the [onion] for 5 minutes, without browning.',
+        5,
+      ],
+      [
+        'Stir the rice',
+        'Stir in the [rice]. Add the [stock] a ladle at a time for 18 minutes, stirring often, until tender with a slight bite.',
+        18,
+      ],
+      [
+        'Rest',
+        'Beat in the remaining [butter] and the [Parmesan]. Cover for 2 minutes, then serve with the mushrooms.',
+        2,
+      ],
+    ],
+  }),
+  defineSample({
+    pattern: /pizza|margherita/,
+    title: 'Pan pizza margherita',
+    description: 'A thick, airy crust that fries crisp underneath while the top bubbles.',
+    servings: 4,
+    prepMin: 130,
+    cookMin: 18,
+    difficulty: 'hard',
+    cover: { dish: 'pizza', ingredients: ['tomato', 'herb'] },
+    ingredients: {
+      'For the dough': [
+        [400, 'g', 'bread [flour]'],
+        [1.5, 'tsp', 'instant [yeast]', 5],
+        [1.5, 'tsp', 'salt', 9],
+        [300, 'ml', 'water, lukewarm'],
+        [3, 'tbsp', 'olive [oil]', 40],
+      ],
+      'For the topping': [
+        [200, 'g', 'passata'],
+        [200, 'g', 'mozzarella, torn'],
+        [1, 'handful', 'basil', 10],
+      ],
+    },
+    steps: [
+      [
+        'Knead',
+        'Mix the [flour], [yeast], [salt] and [water]. Knead in the bowl for 5 minutes, until stretchy.',
+        5,
+      ],
+      ['First rise', 'Cover and leave somewhere warm for 90 minutes, until doubled.', 90],
+      [
+        'Second rise',
+        'Heat the oven to 240 °C. Coat a metal tray with the [oil], press the dough into it and rest for 30 minutes.',
+        30,
+      ],
+      [
+        'Bake',
+        'Top with the [passata] and [mozzarella]. Bake on the lowest shelf for 18 minutes, until the base is crisp. Serve with the [basil].',
+        18,
+      ],
+    ],
+  }),
+];
