@@ -10,6 +10,7 @@ export interface ReceivedMail {
   html: string;
   /** The sign-in code in the mail's text. */
   code: string | null;
+  receivedAt: number;
 }
 
 export interface MailInbox {
@@ -28,7 +29,8 @@ export async function startMailInbox(onMail?: (mail: ReceivedMail) => void): Pro
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '', html }) => {
         const to = session.envelope.rcptTo.map(({ address }) => address).join(', ');
-        const mail = { to, subject, html: html || '', code: text.match(/\b\d{6}\b/)?.[0] ?? null };
+        const code = text.match(/\b\d{6}\b/)?.[0] ?? null;
+        const mail = { to, subject, code, html: html || '', receivedAt: Date.now() };
         mails.push(mail);
         onMail?.(mail);
         callback();

@@ -1,0 +1,43 @@
+import { LANGUAGES } from '@tamarindo/core';
+
+import type { SearchEntry } from '@/modules/search-index/search-index';
+import { listAppNames, VOICE_CATALOGUE, type VoiceAction } from '@/shared/voice';
+
+export interface VoiceMatch {
+  action: VoiceAction;
+  recipeId?: string;
+}
+
+/** Speech has no case, spacing or punctuation. */
+function foldUtterance(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+/** Matches `utterance` against every phrase of the real catalogue, under every name of the app. */
+export function matchUtterance(utterance: string, recipes: SearchEntry[]): VoiceMatch | null {
+  const isSpoken = (phrase: string): boolean => foldUtterance(phrase) === foldUtterance(utterance);
+  const candidates = LANGUAGES.flatMap((language) =>
+    Object.entries<readonly string[]>(VOICE_CATALOGUE[language].phrases).flatMap(
+      ([action, templates]) =>
+        templates.flatMap((template) =>
+          listAppNames(language).map((name) => ({
+            action: action as VoiceAction,
+            phrase: template.replace('{app}', name),
+          })),
+        ),
+    ),
+  );
+
+  for (const { action, phrase } of candidates) {
+    if (phrase.includes('{recipe}')) {
+      const recipe = recipes.find(({ title }) => isSpoken(phrase.replace('{recipe}', () => title)));
+      if (recipe) return { action, recipeId: recipe.recipeId };
+    } else if (isSpoken(phrase)) {
+      return { action };
+    }
+  }
+  return null;
+}
