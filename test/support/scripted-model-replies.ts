@@ -49,3 +49,30 @@ export function buildWrittenRecipe({
     ...overrides,
   };
 }
+
+const NO_STATED_WISHES = {
+  diets: [],
+  excludedFoods: [],
+  maxTotalMin: null,
+  servings: null,
+  liftedDiets: [],
+  liftedFoods: [],
+  liftsTimeLimit: false,
+};
+
+/** Builds a reply for any assistant route. `wishes` are those that the model reports. */
+export function buildAssistantReply({
+  kind = 'new',
+  recipe = buildWrittenRecipe(),
+  wishes = {},
+  ...overrides
+} = {}) {
+  return {
+    kind,
+    recipe: recipe && { ...recipe, wishes: { ...NO_STATED_WISHES, ...wishes } },
+    scaleToServings: null,
+    outdatedPictures: [],
+    reply: 'Here you go.',
+    ...overrides,
+  };
+}

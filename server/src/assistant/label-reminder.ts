@@ -46,12 +46,22 @@ function isAllergen(excludedFood: string): boolean {
   );
 }
 
-/** Returns the "check the labels" line if any of `wishes` concerns an allergen. */
-export function getLabelReminder(wishes: Wishes, languageTag: string): string | null {
-  const hasAllergenWish =
-    wishes.diets.some((diet) => ALLERGEN_DIETS.includes(diet)) ||
-    wishes.excludedFoods.some(isAllergen);
-  return hasAllergenWish
-    ? REMINDER_BY_LANGUAGE[findLanguage(languageTag) ?? DEFAULT_LANGUAGE]
-    : null;
+function listAllergenWishes({ diets, excludedFoods }: Wishes): string[] {
+  return [
+    ...diets.filter((diet) => ALLERGEN_DIETS.includes(diet)),
+    ...excludedFoods.filter(isAllergen),
+  ];
+}
+
+/** Returns the "check the labels" line if `wishes` has an allergen wish that `previousWishes` lacks. */
+export function getLabelReminder(
+  wishes: Wishes,
+  previousWishes: Wishes,
+  languageTag: string,
+): string | null {
+  const previousAllergenWishes = listAllergenWishes(previousWishes);
+  const hasNewWish = listAllergenWishes(wishes).some(
+    (wish) => !previousAllergenWishes.includes(wish),
+  );
+  return hasNewWish ? REMINDER_BY_LANGUAGE[findLanguage(languageTag) ?? DEFAULT_LANGUAGE] : null;
 }

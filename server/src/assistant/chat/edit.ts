@@ -11,8 +11,7 @@ import { removeOutdatedPictures } from './remove-outdated-pictures.ts';
 /** Finds the faults that an import or a hand edit left, which the cook has not asked to correct. */
 export function findDraftFaults(draft: Recipe): Fault[] {
   const written = convertToWrittenRecipe(buildDraftView(draft));
-  const timeLimit = { ...NO_WISHES, maxTotalMin: draft.wishes.maxTotalMin };
-  return [...checkRecipe(written), ...checkWishes(written, timeLimit)];
+  return [...checkRecipe(written), ...checkWishes(written, draft.wishes)];
 }
 
 /**

@@ -60,6 +60,6 @@ export async function respondToMessage(
   });
   return recordExchange(
     { ...applyChatReply(reply, draft, call.user.id), reply: reply.reply, report },
-    { text: request.message, language: locale.language },
+    { text: request.message, language: locale.language, draftWishes: draft?.wishes },
   );
 }

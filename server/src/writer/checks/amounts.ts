@@ -13,6 +13,8 @@ const DEFAULT_MAX_GRAMS_PER_SERVING = 750;
 const MAX_TOTAL_GRAMS_PER_SERVING = 1800;
 const MIN_TOTAL_GRAMS_PER_SERVING = 5;
 
+const NUMBER_AND_WORD = /(?<!\d)(\d+(?:[.,]\d+)?)\s*(\p{Script=Latin}+|克|毫升|큰술|작은술)/gu;
+
 /** The cook reads `quantity`, so a metric weight there overrides the model's `grams`. */
 function getGrams({ quantity, unit, grams }: WrittenIngredient): number {
   if (quantity !== null && unit === 'g') return quantity;
@@ -50,27 +52,22 @@ export function checkAmounts({ ingredients, servings }: WrittenRecipe): Fault[] 
   return faults;
 }
 
-function statesAmount(text: string, { quantity, unit }: WrittenIngredient): boolean {
-  const amounts = [
-    ...text.matchAll(/(\d+(?:[.,]\d+)?)\s*(\p{Script=Latin}+|克|毫升|큰술|작은술)/gu),
-  ];
-  return amounts.some(
-    ([, number = '', word = '']) =>
-      unit !== null &&
-      Number(number.replace(',', '.')) === quantity &&
-      normalizeUnit(word) === unit,
-  );
+function repeatsAmount(text: string, ingredients: WrittenIngredient[]): boolean {
+  return [...text.matchAll(NUMBER_AND_WORD)].some(([, number = '', word = '']) => {
+    const quantity = Number(number.replace(',', '.'));
+    const unit = normalizeUnit(word);
+    return (
+      unit !== null && ingredients.some((row) => row.quantity === quantity && row.unit === unit)
+    );
+  });
 }
 
 /** An amount in a step's text would go stale when the servings change. */
 export function checkAmountsInSteps({ ingredients, steps }: WrittenRecipe): Fault[] {
-  return steps.flatMap((step) =>
-    ingredients
-      .filter(({ id }) => step.uses.some((use) => use.id === id))
-      .filter((ingredient) => statesAmount(step.text, ingredient))
-      .map(({ id }) => {
-        const message = `Step "${step.id}" repeats the amount of "${id}". Name the ingredient without it.`;
-        return createFault('minor', 'amount_in_step', message);
-      }),
-  );
+  return steps
+    .filter(({ text }) => repeatsAmount(text, ingredients))
+    .map(({ id }) => {
+      const message = `Step "${id}" repeats an ingredient's amount. Name the ingredient without it.`;
+      return createFault('minor', 'amount_in_step', message);
+    });
 }

@@ -2,6 +2,7 @@ import { LIMITS } from '@tamarindo/core';
 
 import { createFault, type Fault } from '../fault.ts';
 import type { WrittenRecipe } from '../written-recipe.ts';
+import { findUnlistedIds } from './unlisted-foods.ts';
 
 /** Leaves room for thirds that were rounded up. */
 const MAX_TOTAL_SHARE = 1.05;
@@ -23,13 +24,6 @@ export function checkStructure({ ingredients, steps }: WrittenRecipe): Fault[] {
     ...checkRows('ingredients', ingredients, LIMITS.ingredientCount),
     ...checkRows('steps', steps, LIMITS.stepCount),
   ];
-}
-
-/** Returns the ids that steps use but the ingredient list lacks. */
-export function findUnlistedIds({ ingredients, steps }: WrittenRecipe): string[] {
-  const listedIds = new Set(ingredients.map(({ id }) => id));
-  const usedIds = new Set(steps.flatMap((step) => step.uses.map(({ id }) => id)));
-  return [...usedIds].filter((id) => !listedIds.has(id));
 }
 
 export function checkIngredientUse(recipe: WrittenRecipe): Fault[] {

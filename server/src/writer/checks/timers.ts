@@ -8,7 +8,7 @@ const MAX_OVERLAP_FACTOR = 2;
 /** "3 minutes a side" may have a timer for both sides. */
 const MAX_REPEAT_COUNT = 2;
 
-const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+const NUMBER = String.raw`(?<!\d)\d{1,4}(?:[.,]\d{1,2})?`;
 const RANGE_SEPARATOR = String.raw`\s*(?:[-–—~〜]|to|or|and|bis|oder|ou|[aàeoy]|から|到|至)\s*`;
 
 /** Captures a number or both ends of a range in front of one of `unitPattern`'s spellings. */

@@ -8,7 +8,7 @@ import {
 } from '../../nutrition/index.ts';
 import { createFault, type Fault } from '../fault.ts';
 import type { WrittenRecipe } from '../written-recipe.ts';
-import { findUnlistedIds } from './structure.ts';
+import { findUnlistedFoodWords, findUnlistedIds } from './unlisted-foods.ts';
 
 interface UsedFood {
   id: string;
@@ -54,6 +54,18 @@ function checkFood(food: UsedFood, { diets, excludedFoods }: Wishes): Fault[] {
   ];
 }
 
+/** Catches "top with bacon". One word can be misread, so the fault is only a minor one. */
+function checkStepTexts(recipe: WrittenRecipe, wishes: Wishes): Fault[] {
+  return findUnlistedFoodWords(recipe)
+    .filter(
+      (word) => checkFood({ id: word, englishNames: [word], modelTags: [] }, wishes).length > 0,
+    )
+    .map((word) => {
+      const message = `A step mentions "${word}", which is not an ingredient and goes against the cook's wishes.`;
+      return createFault('minor', 'unlisted_food', message);
+    });
+}
+
 /** Holds `recipe` to `wishes`, except for the ingredients in `exemptIds`. */
 export function checkWishes(
   recipe: WrittenRecipe,
@@ -63,6 +75,7 @@ export function checkWishes(
   const faults = listUsedFoods(recipe)
     .filter(({ id }) => !exemptIds.includes(id))
     .flatMap((food) => checkFood(food, wishes));
+  faults.push(...checkStepTexts(recipe, wishes));
 
   if (wishes.servings !== null && recipe.servings !== wishes.servings) {
     const message = `The recipe serves ${recipe.servings}, but the cook asked for ${wishes.servings}.`;
