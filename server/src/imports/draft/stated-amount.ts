@@ -10,26 +10,29 @@ const QUANTITY_TOLERANCE = 0.01;
 const UNIT_TOKEN_COUNTS = [1, 2, 3, 4, 5, 6];
 /** A count implies these units: "3 garlic" states three cloves. */
 const IMPLIED_UNITS: Unit[] = ['clove', 'slice', 'sprig', 'stalk', 'sheet'];
-/** Creators' shorthand. Most of it can mean several units, so the model's reading is accepted. */
-// prettier-ignore
-const UNIT_SHORTHAND = new Set([
-  't', 'c', 'tb', 'tbl', 'tblsp', 'ts', 'cs', 'cc', 'cas', 'càs', 'cac', 'càc', 'cdita', 'cditas',
-  'gm', 'gms', 'spoon', 'spoons', 'cuillère', 'cuillères', 'colher', 'colheres', '勺', '匙', '술',
-  '푼', '숟',
-]);
+/** Words for a spoon of either size, where the model's reading of the size is accepted. */
+const SPOON_WORDS = 't spoon spoons cuillère cuillères colher colheres 勺 匙 술 푼 숟'.split(' ');
+const SHORTHAND_BY_UNIT: Partial<Record<Unit, string[]>> = {
+  g: ['gm', 'gms'],
+  cup: ['c'],
+  tbsp: [...SPOON_WORDS, 'tb', 'tbl', 'tblsp', 'cs', 'cas', 'càs'],
+  tsp: [...SPOON_WORDS, 'ts', 'cc', 'cac', 'càc', 'cdita', 'cditas'],
+};
 
 function statesQuantity(tokens: string[], quantity: number): boolean {
-  const numbers = findNumbers(tokens);
-  // "A cup and a half" and "two hundred and fifty" each hold two numbers.
-  const sums = numbers.map((number, index) => number + (numbers[index + 1] ?? 0));
-  return [...numbers, ...sums].some((number) => Math.abs(number - quantity) <= QUANTITY_TOLERANCE);
+  // One amount can take two numbers: "a cup and a half" adds them, "2 x 400 g" multiplies them.
+  const readings = findNumbers(tokens).flatMap((number, index, numbers) => {
+    const nextNumber = numbers[index + 1];
+    return nextNumber === undefined ? [number] : [number, number + nextNumber, number * nextNumber];
+  });
+  return readings.some((reading) => Math.abs(reading - quantity) <= QUANTITY_TOLERANCE);
 }
 
 function statesUnit(tokens: string[], unit: string | null): boolean {
   if (!isKnownUnit(unit) || IMPLIED_UNITS.includes(unit)) return true;
   return tokens.some(
     (token, index) =>
-      UNIT_SHORTHAND.has(token) ||
+      SHORTHAND_BY_UNIT[unit]?.includes(token) ||
       UNIT_TOKEN_COUNTS.some(
         (tokenCount) => normalizeUnit(tokens.slice(index, index + tokenCount).join(' ')) === unit,
       ),

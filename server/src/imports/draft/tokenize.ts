@@ -11,6 +11,8 @@ export function tokenizeText(text: string): string[] {
     .replace(/(?<=\d)(?=\p{No})/gu, ' ')
     .normalize('NFKC')
     .replaceAll('⁄', '/')
+    // Keeps the "t" of "don't" from becoming a token, which is shorthand for a spoon.
+    .replace(/['’](?=t\b)/gi, '')
     .toLowerCase();
   return foldedText.match(TOKEN) ?? [];
 }
