@@ -1,0 +1,87 @@
+export const cookbook = {
+  title: '내 레시피',
+  search: '요리 이름이나 재료 검색',
+  clearSearch: '검색어 지우기',
+  tabs: { saved: '저장됨', created: '직접 만듦', drafts: '초안' },
+  matchesInTab_other: '‘{{tab}}’ 탭에 결과 {{count}}개',
+  conflictKept:
+    '‘{{title}}’ 레시피가 다른 기기에서 수정됐어요. 이 기기에서 수정한 내용은 초안에 있어요.',
+  empty: {
+    all: {
+      title: '아직 레시피가 없어요',
+      message:
+        '요리 릴스를 Tamarindo로 공유하거나, 먹고 싶은 음식이나 냉장고 속 재료로 시작해 보세요.',
+    },
+    saved: {
+      title: '아직 저장한 레시피가 없어요',
+      message: '초안을 열고 ‘레시피북에 저장’을 누르면 여기에 보관돼요.',
+    },
+    created: {
+      title: '아직 만든 레시피가 없어요',
+      message: '설명해서 만들거나 직접 쓴 레시피를 저장하면 여기에 표시돼요.',
+    },
+    drafts: { title: '초안이 없어요', message: '작성 중인 레시피가 여기에 모여요.' },
+    search: {
+      title: '여기에는 검색 결과가 없어요',
+      message: '다른 단어나 재료 이름으로 검색해 보세요.',
+    },
+  },
+};
+
+export const recipe = {
+  ingredients: '재료',
+  steps: '조리 순서',
+  servings_other: '{{count}}인분',
+  fewerServings: '인분 줄이기',
+  moreServings: '인분 늘리기',
+  calories: '{{value}}kcal',
+  facts: {
+    prep: '준비',
+    cook: '조리',
+    servings: '인분',
+    difficulty: '난이도',
+    kcal: 'kcal',
+    protein: '단백질',
+    carbs: '탄수화물',
+    fat: '지방',
+  },
+  difficulties: { easy: '쉬움', medium: '보통', hard: '어려움' },
+  perServing: '1인분 기준',
+  estimated: '추정치',
+  toTaste: '적당량',
+  ingredientLine: '{{name}} {{amount}}',
+  lineWithNote: '{{line}}({{note}})',
+  credit: 'Instagram @{{handle}} 님의 레시피',
+  edit: '어시스턴트로 수정',
+  openSource: '원본 영상 열기',
+  share: '텍스트로 공유',
+  moreActions: '더보기',
+  deleteTitle: '이 레시피를 삭제할까요?',
+  deleteMessage: '‘{{title}}’ 레시피와 채팅이 모든 기기에서 삭제돼요.',
+  deleteConfirm: '레시피 삭제',
+  wasDeleted: '레시피가 삭제됐어요',
+};
+
+export const units = {
+  g: '{{amount}}g',
+  kg: '{{amount}}kg',
+  oz: '{{amount}}온스',
+  lb: '{{amount}}파운드',
+  ml: '{{amount}}ml',
+  l: '{{amount}}L',
+  floz: '{{amount}}액량 온스',
+  tbsp: '{{amount}}큰술',
+  tsp: '{{amount}}작은술',
+  cup_other: '{{amount}}컵',
+  pinch_other: '{{amount}}꼬집',
+  clove_other: '{{amount}}쪽',
+  slice_other: '{{amount}}조각',
+  can_other: '{{amount}}캔',
+  bunch_other: '{{amount}}단',
+  sprig_other: '{{amount}}줄기',
+  stalk_other: '{{amount}}대',
+  handful_other: '{{amount}}줌',
+  sheet_other: '{{amount}}장',
+  package_other: '{{amount}}팩',
+  custom: '{{amount}}{{unit}}',
+};

@@ -1,0 +1,37 @@
+export const cooking = {
+  start: '요리 시작',
+  resume: '이어서 요리하기',
+  close: '요리 모드 나가기',
+  progress: '{{total}}단계 중 {{number}}단계',
+  previous: '이전',
+  finish: '완성',
+  allDone: '모든 단계 완료',
+  finishedTitle: '맛있게 드세요!',
+  finishedMessage: '{{title}} 완성! 이제 차려 내기만 하면 돼요.',
+};
+
+export const timers = {
+  title: '타이머',
+  step: '{{number}}단계',
+  start: '{{duration}} 타이머 시작',
+  set: '타이머 맞추기',
+  pause: '일시 정지',
+  resume: '계속',
+  cancel: '타이머 취소',
+  dismiss: '타이머 끄기',
+  addMinute: '+1분',
+  addMinuteLabel: '1분 늘리기',
+  removeMinuteLabel: '1분 줄이기',
+  paused: '일시 정지됨',
+  done: '종료',
+  pillLabel: '타이머: {{status}}',
+  finished: '시간이 다 됐어요: {{title}}',
+  limitReached: '타이머는 동시에 {{limit}}개까지 쓸 수 있어요. 하나를 취소하고 시작해 주세요.',
+  emptyTitle: '작동 중인 타이머가 없어요',
+  emptyMessage: '레시피의 어느 단계에서든 시작할 수 있어요.',
+  channelName: '요리 타이머',
+  notificationsOff: '알림이 꺼져 있어서 타이머가 앱 안에서만 울려요.',
+  exactAlarmsOff:
+    '‘알람 및 리마인더’를 허용해 주세요. 허용하지 않으면 앱을 닫았을 때 타이머가 늦게 울릴 수 있어요.',
+  openSettings: '설정',
+};

@@ -1,0 +1,37 @@
+export const cooking = {
+  start: 'Começar a cozinhar',
+  resume: 'Continuar cozinhando',
+  close: 'Sair do modo cozinha',
+  progress: 'Passo {{number}} de {{total}}',
+  previous: 'Anterior',
+  finish: 'Concluir',
+  allDone: 'Passos concluídos',
+  finishedTitle: 'Bom apetite!',
+  finishedMessage: '{{title}}: agora é só servir.',
+};
+
+export const timers = {
+  title: 'Timers',
+  step: 'Passo {{number}}',
+  start: 'Iniciar timer de {{duration}}',
+  set: 'Definir um timer',
+  pause: 'Pausar',
+  resume: 'Retomar',
+  cancel: 'Cancelar timer',
+  dismiss: 'Dispensar timer',
+  addMinute: '+1 min',
+  addMinuteLabel: 'Um minuto a mais',
+  removeMinuteLabel: 'Um minuto a menos',
+  paused: 'Pausado',
+  done: 'Fim',
+  pillLabel: 'Timers: {{status}}',
+  finished: 'O tempo acabou: {{title}}',
+  limitReached:
+    'Você pode usar até {{limit}} timers ao mesmo tempo. Cancele um para iniciar outro.',
+  emptyTitle: 'Nenhum timer ativo',
+  emptyMessage: 'Inicie um em qualquer passo de uma receita.',
+  channelName: 'Timers de cozinha',
+  notificationsOff: 'As notificações estão desativadas, então os timers só tocam dentro do app.',
+  exactAlarmsOff: 'Permita “Alarmes e lembretes”, ou os timers podem atrasar com o app fechado.',
+  openSettings: 'Configurações',
+};

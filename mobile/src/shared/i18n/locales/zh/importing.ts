@@ -1,0 +1,95 @@
+export const importing = {
+  title: '导入视频',
+  heading: '刷到好吃的了？',
+  link: 'Instagram 链接',
+  linkPlaceholder: 'instagram.com/reel/…',
+  paste: '粘贴',
+  clipboardEmpty: '没有可粘贴的内容。请先在 Instagram 中复制链接。',
+  submit: '获取食谱',
+  submitAgain: '重新导入',
+  alreadyImported: '你已导入过这个视频',
+  openExisting: '打开食谱',
+  tryAnother: '换个链接',
+  queued: '正在准备',
+  canLeave: '你可以先离开，写好的食谱会放在“草稿”里。',
+  shareWaiting: '等待网络连接',
+  shareReady: '可以导入了',
+  hint: {
+    title: '也可以直接从 Instagram 分享',
+    open: '打开视频',
+    share: '点按“分享”',
+    choose: '选择 Tamarindo',
+  },
+  linkProblems: {
+    no_link: '请粘贴 Instagram Reels 或视频帖子的链接。',
+    not_https: '链接必须以 https:// 开头。',
+    other_site: '这不是 Instagram 的链接。请粘贴 Reels 或视频帖子的链接。',
+    profile: '这是个人主页的链接。请打开其中一个视频，再复制它的链接。',
+    story: '这是快拍的链接，无法导入。请使用 Reels 或视频帖子。',
+    audio: '这是音频的链接。请打开其中一个视频，再复制它的链接。',
+    not_a_post: '这个 Instagram 链接不是 Reels 或视频帖子。',
+  },
+  stages: {
+    fetching: {
+      name: '获取视频',
+      heading: '正在获取视频',
+      task: '获取视频和文案',
+      result: '已找到帖子',
+    },
+    listening: { name: '听讲解', heading: '正在听讲解', task: '记下视频里说的话' },
+    watching: {
+      name: '看画面',
+      heading: '正在看视频',
+      task: '查找关键画面和字幕',
+      result: '已看完',
+    },
+    writing: {
+      name: '写食谱',
+      heading: '正在写食谱',
+      task: '用量、步骤和计时',
+      result: '草稿已写好',
+    },
+  },
+  speech: { heard: '已听完讲解', none: '这个视频里没有人说话', failed: '这次没能识别语音' },
+  failures: {
+    private: {
+      reason: '这是私密帖子',
+      advice: '只能导入公开帖子。如果你能看到食谱，可以改用“描述一道菜”。',
+    },
+    removed: {
+      reason: '这个帖子无法查看',
+      advice: '它可能已被删除或设为私密。请确认链接还能在 Instagram 中打开。',
+    },
+    restricted: {
+      reason: '这个帖子限制了访问',
+      advice: 'Instagram 只向部分已登录的用户显示它，因此无法导入。',
+    },
+    not_a_post: { reason: '这不是视频链接', advice: '请在 Instagram 中打开视频，复制链接后重试。' },
+    unreadable_video: { reason: '视频无法播放', advice: '文件似乎已损坏。请重试，或换一个视频。' },
+    too_long: { reason: '视频太长了', advice: '只能导入 10 分钟以内的视频，换个短一点的试试吧。' },
+    too_large: { reason: '视频太大了', advice: '文件超出了大小限制，换个短一点的视频试试吧。' },
+    no_recipe: {
+      reason: '没有找到食谱',
+      advice: '这个帖子里没有找到可以做的菜。换个视频试试，或者自己写食谱吧。',
+    },
+    instagram_blocked: {
+      reason: '暂时无法访问 Instagram',
+      advice: 'Instagram 正在限制我们的请求，请过几分钟再试。',
+    },
+    download_failed: { reason: '视频下载失败', advice: '未能连接到 Instagram，请重试。' },
+    ai_unavailable: {
+      reason: '助手暂时不可用',
+      advice: '已获取帖子，但没能写出食谱。请稍后重试。',
+    },
+    timeout: { reason: '用时太久了', advice: '导入已停止，请重试。' },
+    server_error: { reason: '导入中断了', advice: '我们这边出了点问题，请重试。' },
+  },
+};
+
+export const evidence = {
+  caption: { tag: '文案', explanation: '作者在文案或评论里写到了这一点。' },
+  heard: { tag: '语音 {{time}}', explanation: '视频在 {{time}} 左右说到了这一点。' },
+  seen: { tag: '画面 {{time}}', explanation: '视频在 {{time}} 的画面中显示了这一点。' },
+  estimated: { tag: '估算', explanation: '帖子里没有找到这项用量，这是我们的估算。请边做边尝。' },
+  frame: '视频 {{time}} 处的画面',
+};
