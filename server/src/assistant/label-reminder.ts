@@ -10,20 +10,10 @@ import { containsExcludedFood } from '../nutrition/index.ts';
 
 const ALLERGEN_DIETS: Diet[] = ['gluten-free', 'dairy-free', 'nut-free'];
 
-/** The classes that food labels must declare, each with one food that belongs to it. */
-const EXAMPLE_BY_ALLERGEN = {
-  gluten: 'wheat flour',
-  dairy: 'milk',
-  egg: 'egg',
-  peanut: 'peanuts',
-  'tree nuts': 'almonds',
-  soy: 'tofu',
-  sesame: 'sesame seeds',
-  fish: 'salmon',
-  shellfish: 'shrimp',
-  mustard: 'mustard',
-  celery: 'celery',
-};
+/** The classes that food labels must declare, and one food from each. */
+const ALLERGEN_CLASSES = 'gluten, dairy, egg, nuts, soy, sesame, seafood, mustard, celery';
+const ALLERGEN_EXAMPLES =
+  'wheat flour, milk, egg, peanuts, almonds, tofu, sesame seeds, salmon, shrimp, mustard, celery';
 
 const REMINDER_BY_LANGUAGE: Record<Language, string> = {
   en: 'Check the labels for allergens, as brands differ.',
@@ -39,18 +29,10 @@ const REMINDER_BY_LANGUAGE: Record<Language, string> = {
 
 /** "Cashews" belong to an allergen class, and "seafood" includes one. */
 function isAllergen(excludedFood: string): boolean {
-  return Object.entries(EXAMPLE_BY_ALLERGEN).some(
-    ([allergen, example]) =>
-      containsExcludedFood({ food: excludedFood, modelTags: [] }, allergen) ||
-      containsExcludedFood({ food: example, modelTags: [] }, excludedFood),
+  return (
+    containsExcludedFood({ food: excludedFood, modelTags: [] }, ALLERGEN_CLASSES) ||
+    containsExcludedFood({ food: ALLERGEN_EXAMPLES, modelTags: [] }, excludedFood)
   );
-}
-
-function listAllergenWishes({ diets, excludedFoods }: Wishes): string[] {
-  return [
-    ...diets.filter((diet) => ALLERGEN_DIETS.includes(diet)),
-    ...excludedFoods.filter(isAllergen),
-  ];
 }
 
 /** Returns the "check the labels" line if `wishes` has an allergen wish that `previousWishes` lacks. */
@@ -59,9 +41,11 @@ export function getLabelReminder(
   previousWishes: Wishes,
   languageTag: string,
 ): string | null {
-  const previousAllergenWishes = listAllergenWishes(previousWishes);
-  const hasNewWish = listAllergenWishes(wishes).some(
-    (wish) => !previousAllergenWishes.includes(wish),
+  const newDiets = wishes.diets.filter((diet) => !previousWishes.diets.includes(diet));
+  const newFoods = wishes.excludedFoods.filter(
+    (food) => !previousWishes.excludedFoods.includes(food),
   );
+  const hasNewWish =
+    newDiets.some((diet) => ALLERGEN_DIETS.includes(diet)) || newFoods.some(isAllergen);
   return hasNewWish ? REMINDER_BY_LANGUAGE[findLanguage(languageTag) ?? DEFAULT_LANGUAGE] : null;
 }

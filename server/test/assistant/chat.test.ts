@@ -256,6 +256,13 @@ describe('wishes', () => {
     expect(draft.wishes).toMatchObject(VEGETARIAN);
   });
 
+  it('that concern an allergen get the label reminder once', async () => {
+    const first = await requestEdit(original, undefined, { wishes: { diets: ['nut-free'] } });
+    const second = await requestEdit(first.draft);
+    expect(first.reply).toContain('Check the labels');
+    expect(second.reply).not.toContain('Check the labels');
+  });
+
   it('hold in later edits', async () => {
     expect((await requestEdit(vegetarianDraft, addBacon)).code).toBe('wishes_not_met');
   });

@@ -11,7 +11,9 @@ import { removeOutdatedPictures } from './remove-outdated-pictures.ts';
 /** Finds the faults that an import or a hand edit left, which the cook has not asked to correct. */
 export function findDraftFaults(draft: Recipe): Fault[] {
   const written = convertToWrittenRecipe(buildDraftView(draft));
-  return [...checkRecipe(written), ...checkWishes(written, draft.wishes)];
+  // An ingredient's fault is never minor, so the costly table look-ups are skipped.
+  const ingredientIds = written.ingredients.map(({ id }) => id);
+  return [...checkRecipe(written), ...checkWishes(written, draft.wishes, ingredientIds)];
 }
 
 /**

@@ -12,6 +12,9 @@ const AMBIGUOUS_STEMS = new Set([
   'wrap',
 ]);
 
+/** Bounds the work for a draft whose steps name hundreds of foods. */
+const MAX_FOOD_WORD_COUNT = 10;
+
 function listWords(text: string): string[] {
   return text.toLowerCase().match(/\p{L}+/gu) ?? [];
 }
@@ -38,5 +41,7 @@ export function findUnlistedFoodWords({
   const listedText = [title, ...ingredients.map(({ name, food }) => `${name} ${food}`)].join(' ');
   const ignoredStems = new Set([...AMBIGUOUS_STEMS, ...listWords(listedText).map(getStem)]);
   const stepWords = new Set(steps.flatMap(({ text }) => listWords(text)));
-  return [...stepWords].filter((word) => !ignoredStems.has(getStem(word)) && findFood(word));
+  return [...stepWords]
+    .filter((word) => !ignoredStems.has(getStem(word)) && findFood(word))
+    .slice(0, MAX_FOOD_WORD_COUNT);
 }

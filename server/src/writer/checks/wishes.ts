@@ -22,7 +22,7 @@ function listUsedFoods(recipe: WrittenRecipe): UsedFood[] {
     // The cook shops by `name`, so it is checked too where the food table can read it.
     ...recipe.ingredients.map(({ id, name, food, tags }) => ({
       id,
-      englishNames: isEnglish ? [food || name, name] : [food],
+      englishNames: isEnglish ? [...new Set([food || name, name])] : [food],
       modelTags: tags,
     })),
     ...findUnlistedIds(recipe).map((id) => ({ id, englishNames: [id], modelTags: [] })),
