@@ -6,14 +6,22 @@ export const DEFAULT_SERVER_LIMITS = {
   codesPerAddressPerHour: 5,
   codesPerClientPerHour: 60,
   wrongCodesPerAddressPerDay: 20,
+  signInAttemptsPerClientPerMinute: 600,
   requestsPerUserPerMinute: 6000,
   aiRequestsPerUserPerDay: LIMITS.dailyRequestCount as number,
   /** Refunds of requests that failed after a paid call was made. */
   paidRefundsPerUserPerDay: 5,
+  eventBatchesPerUserPerHour: 600,
   recipesPerUser: 10_000,
   runningImportsPerUser: 10,
   changesPerPage: 100,
   bodyBytes: 2 * 1024 * 1024,
+  signInBodyBytes: 4 * 1024,
+  bodyDepth: 16,
+  /** The items of one array, or the properties of one object. */
+  bodyCollectionSize: 1000,
+  /** A recipe with every list at its limit has about 24,000 values. */
+  bodyValueCount: 25_000,
 };
 
 export type ServerLimits = typeof DEFAULT_SERVER_LIMITS;

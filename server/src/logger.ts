@@ -1,4 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import { type DestinationStream, type Logger, pino } from 'pino';
 
 interface SerializedError {
@@ -21,6 +22,11 @@ function serializeError(error: unknown): SerializedError {
   };
 }
 
+/** Leaves out the client's address, and the URL, in which a client can put any text. */
+function serializeRequest(request: FastifyRequest): { method: string; route?: string } {
+  return { method: request.method, route: request.routeOptions.url };
+}
+
 export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { err: serializeError } }, destination);
+  return pino({ level, serializers: { err: serializeError, req: serializeRequest } }, destination);
 }

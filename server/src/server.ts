@@ -4,6 +4,7 @@ import type { ServerContext } from './context.ts';
 import { createDatabase, createPool } from './database/database.ts';
 import { applyMigrations } from './database/migrations.ts';
 import { createApi } from './http/api.ts';
+import { startListening } from './http/listen.ts';
 import { DEFAULT_SERVER_LIMITS, type ServerLimits } from './limits.ts';
 import { createLogger } from './logger.ts';
 import type { Services } from './services.ts';
@@ -27,18 +28,18 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const { settings, services, logger = createLogger(settings.LOG_LEVEL) } = options;
   const limits = { ...DEFAULT_SERVER_LIMITS, ...options.limits };
 
-  const pool = createPool(settings.DATABASE_URL, logger);
-  await applyMigrations(pool, logger);
+  await applyMigrations(settings.DATABASE_URL, logger);
+  const pool = createPool(settings.DATABASE_URL, logger, { max: settings.DATABASE_POOL_SIZE });
   const context = { settings, limits, services, logger, database: createDatabase(pool) };
 
-  const api = settings.ROLE === 'worker' ? null : await createApi(context);
-  await api?.listen({ host: settings.HOST, port: settings.PORT });
+  const api =
+    settings.ROLE === 'worker' ? null : await startListening(await createApi(context), settings);
   const worker = settings.ROLE === 'api' ? null : await startWorker(context, pool);
 
   return {
     context,
     async close() {
-      await Promise.all([api?.close(), worker?.stop()]);
+      await Promise.all([api?.stop(), worker?.stop()]);
       await pool.end();
     },
   };

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-/** A JSON client whose calls resolve to `{ status, headers, body }` for any status. */
+/** A JSON client whose calls resolve to `{ status, headers, body }`. A Buffer is sent unchanged. */
 export function createApiClient(baseUrl, token = undefined) {
   async function sendRequest(method, path, body = undefined, headers = {}) {
     const response = await fetch(new URL(path, baseUrl), {
       method,
-      body: body === undefined ? undefined : JSON.stringify(body),
+      body: Buffer.isBuffer(body) ? body : JSON.stringify(body),
       headers: {
         ...(body !== undefined && { 'content-type': 'application/json' }),
         ...(token && { authorization: `Bearer ${token}`, 'x-timezone': 'UTC' }),

@@ -1,6 +1,7 @@
 import { startServer } from '@tamarindo/server/server';
 import { createServices } from '@tamarindo/server/services';
 import { parseSettings } from '@tamarindo/server/settings';
+import { sql } from 'drizzle-orm';
 import getPort from 'get-port';
 
 import { startMailInbox } from '../../dev/server/mail-inbox.ts';
@@ -11,6 +12,8 @@ import { createTestDatabase } from './test-database.ts';
 export function buildTestEnvironment({ databaseUrl, smtpUrl, port }) {
   return {
     DATABASE_URL: databaseUrl,
+    // Test files run in parallel, and PostgreSQL allows 100 connections by default.
+    DATABASE_POOL_SIZE: '10',
     PORT: String(port),
     PUBLIC_URL: `http://127.0.0.1:${port}`,
     SMTP_URL: smtpUrl,
@@ -23,17 +26,13 @@ export function buildTestEnvironment({ databaseUrl, smtpUrl, port }) {
   };
 }
 
-/** Starts the real server on a throw-away database, with its mail going to a loopback inbox. */
-export async function startTestServer({
-  environment = {},
-  serviceOverrides = {},
-  limits = {},
-  logger = undefined,
-} = {}) {
-  const [database, inbox] = await Promise.all([createTestDatabase(), startMailInbox()]);
+async function startInstance(
+  { databaseUrl, inbox },
+  { environment = {}, serviceOverrides = {}, limits = {}, logger = undefined } = {},
+) {
   const port = await getPort({ host: '127.0.0.1' });
   const settings = parseSettings({
-    ...buildTestEnvironment({ databaseUrl: database.url, smtpUrl: inbox.smtpUrl, port }),
+    ...buildTestEnvironment({ databaseUrl, smtpUrl: inbox.smtpUrl, port }),
     ...environment,
   });
   const server = await startServer({
@@ -41,18 +40,41 @@ export async function startTestServer({
     logger,
     services: createServices(settings, serviceOverrides),
     // Every test user signs in from the same loopback address.
-    limits: { codesPerClientPerHour: 100_000, ...limits },
+    limits: {
+      codesPerClientPerHour: 100_000,
+      signInAttemptsPerClientPerMinute: 100_000,
+      ...limits,
+    },
   });
 
   const url = settings.PUBLIC_URL;
   return {
+    ...server,
     url,
     inbox,
-    context: server.context,
     guest: createApiClient(url),
     signIn: (email = undefined) => signInByMail(url, inbox, email),
+    /** A template tag that runs an SQL statement and returns its rows. */
+    async runSql(strings, ...values) {
+      return (await server.context.database.execute(sql(strings, ...values))).rows;
+    },
+  };
+}
+
+/**
+ * Starts the real server on a throw-away database, with its mail going to a loopback inbox.
+ * Options: `environment`, `serviceOverrides`, `limits`, `logger`, and a test `database` to take over.
+ */
+export async function startTestServer({ database = undefined, ...options } = {}) {
+  database ??= await createTestDatabase();
+  const resources = { databaseUrl: database.url, inbox: await startMailInbox() };
+  const server = await startInstance(resources, options);
+  return {
+    ...server,
+    /** Starts another instance on the same database and inbox. The caller closes it. */
+    startPeer: (peerOptions = {}) => startInstance(resources, peerOptions),
     async close() {
-      await Promise.all([server.close(), inbox.close()]);
+      await Promise.all([server.close(), resources.inbox.close()]);
       await database.drop();
     },
   };

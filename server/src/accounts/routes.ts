@@ -9,15 +9,20 @@ import {
 
 import type { ServerContext } from '../context.ts';
 import { ApiError } from '../http/api-error.ts';
+import { getClientNetwork } from '../http/client-network.ts';
 import { noContentSchema, type Router } from '../http/router.ts';
+import { consumeRateLimit } from '../rate-limits/rate-limits.ts';
 import { createSession, revokeSession } from './sessions.ts';
 import { redeemSignInCode, sendSignInCode } from './sign-in-codes.ts';
 import { deleteUser, findOrCreateUser, updateUser } from './users.ts';
 
 export function registerSignInRoutes(router: Router, context: ServerContext): void {
+  const { database, limits } = context;
+
   router.post(
     '/auth/code',
     {
+      bodyLimit: limits.signInBodyBytes,
       schema: {
         summary: 'Mail a sign-in code',
         body: codeRequestSchema,
@@ -26,7 +31,7 @@ export function registerSignInRoutes(router: Router, context: ServerContext): vo
     },
     async (request, reply) => {
       const { email, locale = DEFAULT_LANGUAGE } = request.body;
-      await sendSignInCode(context, { email, locale, clientAddress: request.ip });
+      await sendSignInCode(context, { email, locale, clientNetwork: getClientNetwork(request.ip) });
       return reply.status(204).send();
     },
   );
@@ -34,17 +39,24 @@ export function registerSignInRoutes(router: Router, context: ServerContext): vo
   router.post(
     '/auth/session',
     {
+      bodyLimit: limits.signInBodyBytes,
       schema: {
         summary: 'Exchange a sign-in code for a session token',
         body: sessionRequestSchema,
         response: { 200: sessionResponseSchema },
       },
     },
-    async ({ body }) => {
+    async ({ body, ip }) => {
+      await consumeRateLimit(database, {
+        name: 'sign-in attempts per minute for a client',
+        subject: getClientNetwork(ip),
+        maxCount: limits.signInAttemptsPerClientPerMinute,
+        windowSec: 60,
+      });
       const redeemedCode = await redeemSignInCode(context, body);
       if (!redeemedCode) throw new ApiError('invalid_code', 'The code is wrong, expired or used');
-      const account = await findOrCreateUser(context.database, body.email, redeemedCode.locale);
-      return { ...account, token: await createSession(context.database, account.user.id) };
+      const account = await findOrCreateUser(database, body.email, redeemedCode.locale);
+      return { ...account, token: await createSession(database, account.user.id) };
     },
   );
 }

@@ -16,7 +16,7 @@ const DAY_SEC = 24 * HOUR_SEC;
 interface CodeRequest {
   email: string;
   locale: string;
-  clientAddress: string;
+  clientNetwork: string;
 }
 
 function generateCode(): string {
@@ -30,7 +30,7 @@ function hashCode(code: string, salt: string): string {
 /** Mails a new code. It replaces the address's previous code only once the mail is accepted. */
 export async function sendSignInCode(
   { database, limits, services, logger }: ServerContext,
-  { email, locale, clientAddress }: CodeRequest,
+  { email, locale, clientNetwork }: CodeRequest,
 ): Promise<void> {
   const addressLimit = {
     name: 'codes per hour for an address',
@@ -40,7 +40,7 @@ export async function sendSignInCode(
   };
   await consumeRateLimit(database, {
     name: 'codes per hour for a client',
-    subject: clientAddress,
+    subject: clientNetwork,
     maxCount: limits.codesPerClientPerHour,
     windowSec: HOUR_SEC,
   });

@@ -1,33 +1,38 @@
-import { existsSync } from 'node:fs';
-import { userInfo } from 'node:os';
-
+import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
 import * as recipeTables from '../recipes/tables.ts';
+import { isDatabaseUnavailable } from './errors.ts';
+import { applyPsqlDefaults } from './psql-defaults.ts';
 
-const POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
-const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const QUERY_TIMEOUT_MS = 60_000;
+/** Releases the locks of a process that lost its connection in the middle of a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const DRIZZLE_CONFIG = { schema: recipeTables, casing: 'snake_case' } as const;
 
-// For a URL without user or host, psql uses the OS user and the local socket; pg uses $USER and TCP.
-pg.defaults.user ||= userInfo().username;
-pg.defaults.host =
-  SOCKET_DIRECTORIES.find((directory) =>
-    existsSync(`${directory}/.s.PGSQL.${process.env.PGPORT ?? pg.defaults.port}`),
-  ) ?? pg.defaults.host;
+applyPsqlDefaults();
 
 /** The connection pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT, typeof recipeTables>;
 
-export function createPool(connectionString: string, logger: Logger): pg.Pool {
+export function createPool(
+  connectionString: string,
+  logger: Logger,
+  overrides: pg.PoolConfig = {},
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
-    max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    ...overrides,
   });
   // Without listeners, a dropped connection is an uncaught exception.
   const logError = (err: Error): void => logger.warn({ err }, 'Database connection lost');
@@ -36,8 +41,32 @@ export function createPool(connectionString: string, logger: Logger): pg.Pool {
   return pool;
 }
 
+/** Replaces Drizzle's own, which never releases its client when BEGIN fails on a lost connection. */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databaseByClient = new WeakMap<pg.PoolClient, Database>();
+
+  return async (runStatements, config) => {
+    const client = await pool.connect().catch((error: Error) => {
+      throw new DrizzleQueryError('begin', [], error);
+    });
+    const database = databaseByClient.get(client) ?? drizzle(client, DRIZZLE_CONFIG);
+    databaseByClient.set(client, database);
+    try {
+      const result = await database.transaction(runStatements, config);
+      client.release();
+      return result;
+    } catch (error) {
+      const shouldDiscardClient = isDatabaseUnavailable(error);
+      client.release(shouldDiscardClient);
+      throw error;
+    }
+  };
+}
+
 export function createDatabase(pool: pg.Pool): Database {
-  return drizzle(pool, { schema: recipeTables, casing: 'snake_case' });
+  const database: Database = drizzle(pool, DRIZZLE_CONFIG);
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }
 
 /** Returns the row of a statement that always yields exactly one. */

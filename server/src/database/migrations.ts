@@ -3,11 +3,11 @@ import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
-import type pg from 'pg';
 import type { Logger } from 'pino';
 
 import { StartupError } from '../settings.ts';
 import { createQueueLogger } from '../worker/queue-logger.ts';
+import { createPool } from './database.ts';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -19,7 +19,9 @@ export function createConnectionError(error: NodeJS.ErrnoException): StartupErro
 }
 
 /** Applies our migrations and the queue's. An advisory lock serialises servers that start together. */
-export async function applyMigrations(pool: pg.Pool, logger: Logger): Promise<void> {
+export async function applyMigrations(databaseUrl: string, logger: Logger): Promise<void> {
+  // A migration, and the wait for another server's, may take any time.
+  const pool = createPool(databaseUrl, logger, { query_timeout: 0 });
   const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
     throw createConnectionError(error);
   });
@@ -28,7 +30,8 @@ export async function applyMigrations(pool: pg.Pool, logger: Logger): Promise<vo
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
     await runMigrations({ pgPool: pool, logger: createQueueLogger(logger) });
   } finally {
+    client.release();
     // Closing the connection releases the lock.
-    client.release(true);
+    await pool.end();
   }
 }

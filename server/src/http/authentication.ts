@@ -12,7 +12,8 @@ export function requireSession(router: Router, { database, limits }: ServerConte
   router.decorateRequest('sessionToken', '');
   router.decorateRequest('timeZone', {
     getter() {
-      const timeZone = String(this.headers['x-timezone']);
+      // Luxon caches a formatter for every spelling of a zone, and Intl accepts any letter case.
+      const timeZone = String(this.headers['x-timezone']).toLowerCase();
       return IANAZone.isValidZone(timeZone) ? timeZone : 'UTC';
     },
   });
@@ -24,8 +25,9 @@ export function requireSession(router: Router, { database, limits }: ServerConte
   router.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const user = token && (await findSessionUser(database, token));
-    if (!user)
+    if (!user) {
       throw new ApiError('unauthorized', 'The bearer token is missing, expired or revoked');
+    }
 
     await consumeRateLimit(database, {
       name: 'requests per minute',

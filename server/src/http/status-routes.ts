@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
-import { ApiError } from './api-error.ts';
 import type { Router } from './router.ts';
 
 const response = { 200: z.object({ status: z.literal('ok') }) };
@@ -19,9 +18,7 @@ export function registerStatusRoutes(router: Router, { database }: ServerContext
     '/ready',
     { logLevel: 'warn', schema: { summary: 'Whether the database answers', response } },
     async () => {
-      await database.execute(sql`select 1`).catch(() => {
-        throw new ApiError('service_unavailable', 'The database does not answer');
-      });
+      await database.execute(sql`select 1`);
       return OK;
     },
   );

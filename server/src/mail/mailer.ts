@@ -18,6 +18,17 @@ export interface Mailer {
   verify(): Promise<void>;
 }
 
+interface SmtpError {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}
+
+/** Leaves out the SMTP server's reply, which often quotes the recipient's address. */
+function throwRedactedError({ code, command, responseCode }: SmtpError): never {
+  throw new Error(`SMTP failed with ${code} at ${command}, reply code ${responseCode ?? 'none'}`);
+}
+
 export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,
@@ -27,7 +38,7 @@ export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FRO
   });
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from: settings.MAIL_FROM });
+      await transport.sendMail({ ...mail, from: settings.MAIL_FROM }).catch(throwRedactedError);
     },
     async verify() {
       await transport.verify();

@@ -3,7 +3,6 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
 import { lockUser } from '../accounts/users.ts';
 import type { ServerContext } from '../context.ts';
-import type { Database } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { consumeRateLimit, type RateLimit, refundRateLimit } from '../rate-limits/rate-limits.ts';
 import { calculateResetTime } from './reset-time.ts';
@@ -35,15 +34,14 @@ function getServiceLimit({ settings }: QuotaContext): RateLimit {
   };
 }
 
-/** Returns the stored row while its day lasts, else the unsaved row of a new day. */
-async function getCurrentRow(
-  database: Database,
+/** Returns `storedRow` while its day lasts, else the unsaved row of a new day. */
+function getCurrentRow(
+  storedRow: DailyQuotaRow | undefined,
   { userId, timeZone }: Requester,
-): Promise<DailyQuotaRow> {
+): DailyQuotaRow {
   const now = new Date();
-  const [row] = await database.select().from(dailyQuotas).where(eq(dailyQuotas.ownerId, userId));
-  if (row && row.resetAt > now) return row;
-  const resetAt = calculateResetTime(now, timeZone, row?.resetAt);
+  if (storedRow && storedRow.resetAt > now) return storedRow;
+  const resetAt = calculateResetTime(now, timeZone, storedRow?.resetAt);
   return { ownerId: userId, requestCount: 0, paidRefundCount: 0, resetAt };
 }
 
@@ -53,7 +51,11 @@ function convertToQuota(row: DailyQuotaRow, limit: number): Quota {
 }
 
 export async function getQuota(context: QuotaContext, requester: Requester): Promise<Quota> {
-  const row = await getCurrentRow(context.database, requester);
+  const [storedRow] = await context.database
+    .select()
+    .from(dailyQuotas)
+    .where(eq(dailyQuotas.ownerId, requester.userId));
+  const row = getCurrentRow(storedRow, requester);
   return convertToQuota(row, context.limits.aiRequestsPerUserPerDay);
 }
 
@@ -63,7 +65,13 @@ export async function reserveRequest(context: QuotaContext, requester: Requester
 
   return context.database.transaction(async (transaction) => {
     await lockUser(transaction, requester.userId);
-    const currentRow = await getCurrentRow(transaction, requester);
+    // Without this row lock, a refund between the read and the write would be overwritten.
+    const [storedRow] = await transaction
+      .select()
+      .from(dailyQuotas)
+      .where(eq(dailyQuotas.ownerId, requester.userId))
+      .for('update');
+    const currentRow = getCurrentRow(storedRow, requester);
     if (currentRow.requestCount >= limit) {
       const message = `The limit of ${limit} AI requests per day is reached`;
       throw new ApiError('daily_limit', message, currentRow.resetAt);
