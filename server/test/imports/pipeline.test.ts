@@ -76,7 +76,6 @@ describe.skipIf(isFfmpegMissing)('import pipeline', () => {
 
   describe('draft', () => {
     it('credits the post and opens with the reply', async () => {
-      setPhotoPost();
       const { recipe } = await runImport(fixture.client, {
         url: 'https://instagram.com/p/C?igsh=x',
       });
