@@ -14,12 +14,12 @@ export const DEFAULT_SERVER_LIMITS = {
   eventBatchesPerUserPerHour: 600,
   recipesPerUser: 10_000,
   runningImportsPerUser: 10,
+  /** Refunded imports cost no quota, but they do use up Instagram's rate limit for this server. */
+  importsPerUserPerHour: 120,
   changesPerPage: 100,
   bodyBytes: 2 * 1024 * 1024,
   signInBodyBytes: 4 * 1024,
   bodyDepth: 16,
-  /** The items of one array, or the properties of one object. */
-  bodyCollectionSize: 1000,
   /** A recipe with every list at its limit has about 24,000 values. */
   bodyValueCount: 25_000,
 };

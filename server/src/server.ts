@@ -32,9 +32,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const pool = createPool(settings.DATABASE_URL, logger, { max: settings.DATABASE_POOL_SIZE });
   const context = { settings, limits, services, logger, database: createDatabase(pool) };
 
+  const worker = settings.ROLE === 'api' ? null : await startWorker(context, pool);
+  // The port opens last, so that a server that answers has started completely.
   const api =
     settings.ROLE === 'worker' ? null : await startListening(await createApi(context), settings);
-  const worker = settings.ROLE === 'api' ? null : await startWorker(context, pool);
 
   return {
     context,

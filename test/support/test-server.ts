@@ -8,7 +8,7 @@ import { startMailInbox } from '../../dev/server/mail-inbox.ts';
 import { createApiClient, signInByMail } from './api-client.ts';
 import { createTestDatabase } from './test-database.ts';
 
-/** Settings under which nothing leaves loopback: the AI address is closed and yt-dlp is absent. */
+/** Settings under which nothing leaves loopback: the AI and proxy ports are closed and yt-dlp is absent. */
 export function buildTestEnvironment({ databaseUrl, smtpUrl, port }) {
   return {
     DATABASE_URL: databaseUrl,
@@ -20,6 +20,7 @@ export function buildTestEnvironment({ databaseUrl, smtpUrl, port }) {
     MAIL_FROM: 'Tamarindo <hello@example.com>',
     AI_BASE_URL: 'http://127.0.0.1:1/v1',
     AI_API_KEY: 'test-key',
+    INSTAGRAM_PROXY: 'http://127.0.0.1:1',
     YT_DLP_PATH: '/nonexistent/yt-dlp',
     FFMPEG_PATH: process.env.FFMPEG_PATH,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',

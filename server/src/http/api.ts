@@ -2,17 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
 import { SERVER_TIME_HEADER } from '@tamarindo/core';
 import { fastify, type FastifyBaseLogger } from 'fastify';
 import {
-  jsonSchemaTransform,
   serializerCompiler,
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 
-import packageJson from '../../package.json' with { type: 'json' };
 import { registerAccountRoutes, registerSignInRoutes } from '../accounts/routes.ts';
 import { registerAssistantRoutes } from '../assistant/routes.ts';
 import type { ServerContext } from '../context.ts';
@@ -25,22 +22,33 @@ import { registerUsageRoutes } from '../usage/routes.ts';
 import { ApiError } from './api-error.ts';
 import { requireSession } from './authentication.ts';
 import { handleError } from './error-handler.ts';
+import { registerJsonParser } from './json-body.ts';
+import { registerOpenApi } from './openapi.ts';
 import type { Router } from './router.ts';
 import { registerStatusRoutes } from './status-routes.ts';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const PREFLIGHT_MAX_AGE_SEC = 7200;
 
+/** Fastify's own `true` trusts every hop, including those that a client writes into the header. */
+function isNearestProxy(_address: string, hopIndex: number): boolean {
+  return hopIndex === 0;
+}
+
 export async function createApi(context: ServerContext): Promise<Router> {
+  const { TRUST_PROXY, PUBLIC_URL } = context.settings;
   const api = fastify({
     loggerInstance: context.logger as FastifyBaseLogger,
     genReqId: () => randomUUID(),
-    trustProxy: context.settings.TRUST_PROXY,
+    trustProxy: TRUST_PROXY === true ? isNearestProxy : TRUST_PROXY,
     bodyLimit: context.limits.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
+    // The database stays open until the last response, so a request during shutdown can be served.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
+  registerJsonParser(api, context.limits);
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(handleError);
@@ -49,6 +57,7 @@ export async function createApi(context: ServerContext): Promise<Router> {
   });
   api.addHook('onSend', async (request, reply) => {
     reply.headers({ 'x-request-id': request.id, [SERVER_TIME_HEADER]: Date.now() });
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
   });
 
   await api.register(helmet);
@@ -58,15 +67,7 @@ export async function createApi(context: ServerContext): Promise<Router> {
     exposedHeaders: [SERVER_TIME_HEADER],
     maxAge: PREFLIGHT_MAX_AGE_SEC,
   });
-  await api.register(swagger, {
-    transform: jsonSchemaTransform,
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Tamarindo API', version: packageJson.version },
-      servers: [{ url: context.settings.PUBLIC_URL }],
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-  });
+  await registerOpenApi(api, PUBLIC_URL);
 
   registerStatusRoutes(api, context);
   registerSignInRoutes(api, context);

@@ -10,20 +10,16 @@ const OK = { status: 'ok' } as const;
 export function registerStatusRoutes(router: Router, { database }: ServerContext): void {
   router.get(
     '/health',
-    { logLevel: 'warn', schema: { summary: 'Whether the process is up', response } },
+    { logLevel: 'silent', schema: { summary: 'Whether the process is up', response } },
     async () => OK,
   );
 
   router.get(
     '/ready',
-    { logLevel: 'warn', schema: { summary: 'Whether the database answers', response } },
+    { logLevel: 'silent', schema: { summary: 'Whether the database answers', response } },
     async () => {
       await database.execute(sql`select 1`);
       return OK;
     },
-  );
-
-  router.get('/openapi.json', { schema: { summary: 'This document' } }, async () =>
-    router.swagger(),
   );
 }

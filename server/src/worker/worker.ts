@@ -1,4 +1,4 @@
-import { run } from 'graphile-worker';
+import type { RunnerOptions } from 'graphile-worker';
 import type pg from 'pg';
 
 import type { ServerContext } from '../context.ts';
@@ -8,6 +8,7 @@ import { runJob } from '../imports/jobs/run-job.ts';
 import { DEFAULT_JOB_TIMINGS } from '../imports/jobs/timings.ts';
 import { deleteDeadQueueEntries, deleteExpiredRows } from './clean-up.ts';
 import { createQueueLogger } from './queue-logger.ts';
+import { startQueueRunner } from './queue-runner.ts';
 import { repeatTask, type Stoppable } from './repeat-task.ts';
 
 const IMPORT_CONCURRENCY = 4;
@@ -22,9 +23,10 @@ export async function startWorker(
   const queueOptions = { pgPool: pool, noHandleSignals: true, logger: createQueueLogger(logger) };
   const shutdownController = new AbortController();
   const jobOptions = { timings, shutdownSignal: shutdownController.signal };
+  const startRunner = (options: RunnerOptions): Promise<Stoppable> =>
+    startQueueRunner({ ...queueOptions, ...options }, logger);
 
-  const importRunner = await run({
-    ...queueOptions,
+  const importRunner = await startRunner({
     concurrency: IMPORT_CONCURRENCY,
     parsedCronItems: [],
     taskList: {
@@ -32,8 +34,7 @@ export async function startWorker(
         runJob(context, importPayloadSchema.parse(payload).jobId, jobOptions),
     },
   });
-  const cleanUpRunner = await run({
-    ...queueOptions,
+  const cleanUpRunner = await startRunner({
     concurrency: 1,
     crontab: '17 * * * * clean_up ?max=1',
     taskList: {

@@ -6,7 +6,8 @@ import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { buildRecipe } from '../../../test/support/recipe-builder.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { waitForBlockedQueries } from '../faults/support/blocked-queries.ts';
-import { runImport, startImport, waitForJob, waitUntil } from '../imports/support/import-api.ts';
+import { waitForEmptyQueue } from '../faults/support/empty-queue.ts';
+import { runImport, startImport, waitForJob } from '../imports/support/import-api.ts';
 import { buildImportResult, runUntilAborted } from '../imports/support/import-results.ts';
 import { putRecipe } from '../recipes/support/recipe-api.ts';
 import { buildEventBatch } from '../usage/support/event-batch.ts';
@@ -96,14 +97,8 @@ describe('DELETE /me', () => {
     const { job } = await runImport(client);
     await client.post('/events', buildEventBatch());
     await server.guest.post('/auth/code', { email: client.user.email });
-    await waitForEmptyQueue();
+    await waitForEmptyQueue(server);
     return [client.user.id, client.user.email, client.token, recipe.id, job.id, job.recipeId];
-  }
-
-  function waitForEmptyQueue() {
-    return waitUntil(
-      async () => (await server.runSql`select 1 from graphile_worker.jobs`).length === 0,
-    );
   }
 
   it('leaves nothing of a user who had rows in every table', async () => {
@@ -125,7 +120,7 @@ describe('DELETE /me', () => {
     const job = await waitForJob(client, await startImport(client), ({ imageUrl }) => imageUrl);
 
     await client.delete('/me');
-    await waitForEmptyQueue();
+    await waitForEmptyQueue(server);
     expect(await findTablesContaining([...identifiers, job.id])).toEqual([]);
   });
 

@@ -10,9 +10,6 @@ import { type ImportJobRow, importJobs } from '../tables.ts';
 import { isRunning, listOpenJobs } from './job-rows.ts';
 import { enqueueJob } from './queue.ts';
 
-/** Refunded imports cost no quota, but they do use up Instagram's rate limit for this server. */
-const MAX_IMPORTS_PER_USER_PER_HOUR = 120;
-
 interface ImportRequest {
   userId: string;
   timeZone: string;
@@ -44,7 +41,7 @@ export function startJob(context: ServerContext, request: ImportRequest): Promis
     await consumeRateLimit(transaction, {
       name: 'imports per hour',
       subject: userId,
-      maxCount: MAX_IMPORTS_PER_USER_PER_HOUR,
+      maxCount: context.limits.importsPerUserPerHour,
       windowSec: 60 * 60,
     });
 
