@@ -12,6 +12,7 @@ import {
   NON_VEGETARIAN_TAGS,
   NUT_TAGS,
 } from './food-tags.ts';
+import { memoizeByName } from './memoize-by-name.ts';
 import type { Contents } from './modifiers.ts';
 import { splitIntoWords } from './name-words.ts';
 import { parseFoodName, splitIntoClauses } from './parse-food-name.ts';
@@ -31,7 +32,7 @@ function isUnknownDish(words: readonly string[]): boolean {
 }
 
 /** Returns the tags of all foods in `name`. With an unknown word or dish, any tag is possible. */
-export function getContents(name: string): Contents {
+export const getContents = memoizeByName((name: string): Contents => {
   const words = splitIntoWords(name);
   const { foods, unknownWords } = parseFoodName(words);
   const hasUnknownDish =
@@ -45,7 +46,7 @@ export function getContents(name: string): Contents {
     tags: foods.flatMap((food) => food.tags),
     possibleTags: isKnown ? specificFoods.flatMap((food) => food.possibleTags) : FOOD_TAGS,
   };
-}
+});
 
 export function areTagsAllowed(tags: readonly FoodTag[], diet: Diet): boolean {
   return !hasAnyTag(tags, FORBIDDEN_TAGS[diet]);

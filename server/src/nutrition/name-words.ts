@@ -1,3 +1,5 @@
+import { memoizeByName } from './memoize-by-name.ts';
+
 /** Phrases that act as one word, or as none. They apply in order, to lower-case text. */
 const PHRASE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(no (salt|sodium) added|no added salt|(low|lower|reduced|less|no) (sodium|salt))\b/g, ''],
@@ -58,7 +60,7 @@ function convertToSingular(word: string): string {
  * Splits a food name into words that ignore case, accents, plurals and spelling variants.
  * Punctuation that separates phrases becomes the word ",", and digits are dropped.
  */
-export function splitIntoWords(name: string): string[] {
+export const splitIntoWords = memoizeByName((name: string): string[] => {
   const plainText = name
     .normalize('NFKD')
     .toLowerCase()
@@ -73,4 +75,4 @@ export function splitIntoWords(name: string): string[] {
   );
   const words = text.replace(/[;:/()[\]]/g, ',').match(/\p{L}+|,/gu) ?? [];
   return words.map(convertToSingular).map((word) => SYNONYMS.get(word) ?? word);
-}
+});

@@ -8,6 +8,7 @@ import {
   isQualifier,
 } from './food-index.ts';
 import { hasAnyTag, MEAT_TAGS, SEAFOOD_TAGS } from './food-tags.ts';
+import { memoizeByName } from './memoize-by-name.ts';
 import { applyModifiers, type Contents } from './modifiers.ts';
 
 const MAX_KEYWORDS_PER_NAME = 5;
@@ -90,7 +91,7 @@ export function splitIntoClauses(
 }
 
 /** Finds every table food that `words` name, preferring long names: "peanut butter" is one food. */
-export function parseFoodName(words: readonly string[]): ParsedFoodName {
+export const parseFoodName = memoizeByName((words: readonly string[]): ParsedFoodName => {
   const wholeName = parsePhrase(words);
   if (wholeName.foods.length <= 1) return wholeName;
 
@@ -100,4 +101,4 @@ export function parseFoodName(words: readonly string[]): ParsedFoodName {
     foods: clauses.flatMap((clause) => clause.foods),
     unknownWords: clauses.flatMap((clause) => clause.unknownWords),
   };
-}
+});
