@@ -17,6 +17,8 @@ export const DEFAULT_SERVER_LIMITS = {
   /** Refunded imports cost no quota, but they do use up Instagram's rate limit for this server. */
   importsPerUserPerHour: 120,
   changesPerPage: 100,
+  /** A page of changes ends with the recipe that reaches this size. */
+  bytesPerPage: 4 * 1024 * 1024,
   bodyBytes: 2 * 1024 * 1024,
   signInBodyBytes: 4 * 1024,
   bodyDepth: 16,

@@ -3,11 +3,13 @@ import closeWithGrace from 'close-with-grace';
 import { startServer } from './server.ts';
 import { createServices } from './services.ts';
 import { loadEnvironment, parseSettings, StartupError } from './settings.ts';
+import { applyProcessPriority } from './worker/process-priority.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 try {
   const settings = parseSettings(loadEnvironment());
+  applyProcessPriority(settings.ROLE);
   const server = await startServer({ settings, services: createServices(settings) });
   const { logger } = server.context;
 

@@ -4,6 +4,7 @@ import type { User } from '@tamarindo/core';
 import { and, eq, lt, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/database.ts';
+import { prepareOnce } from '../database/prepare-once.ts';
 import { sessions, users } from './tables.ts';
 import { convertUserRow } from './users.ts';
 
@@ -24,17 +25,25 @@ export async function createSession(database: Database, ownerId: string): Promis
   return token;
 }
 
-export async function findSessionUser(database: Database, token: string): Promise<User | null> {
-  const matchesToken = eq(sessions.tokenHash, hashToken(token));
-  const [row] = await database
+const getSessionQuery = prepareOnce((database) =>
+  database
     .select({ user: users, lastUsedAt: sessions.lastUsedAt })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.ownerId))
-    .where(and(matchesToken, not(isExpired)));
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), not(isExpired)))
+    .prepare('session_user'),
+);
+
+export async function findSessionUser(database: Database, token: string): Promise<User | null> {
+  const tokenHash = hashToken(token);
+  const [row] = await getSessionQuery(database).execute({ tokenHash });
   if (!row) return null;
 
   if (Date.now() - row.lastUsedAt.getTime() > REFRESH_INTERVAL_MS) {
-    await database.update(sessions).set({ lastUsedAt: new Date() }).where(matchesToken);
+    await database
+      .update(sessions)
+      .set({ lastUsedAt: new Date() })
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   return convertUserRow(row.user);
 }

@@ -4,6 +4,7 @@ import type { ApiErrorCode } from '@tamarindo/core';
 import { and, eq, gt, gte, inArray, lte, type SQL, sql } from 'drizzle-orm';
 
 import { type Database, getSingleRow } from '../database/database.ts';
+import { prepareOnce } from '../database/prepare-once.ts';
 import { ApiError } from '../http/api-error.ts';
 import { rateCounters } from './tables.ts';
 
@@ -17,6 +18,8 @@ export interface RateLimit {
   windowSec: number;
   errorCode?: ApiErrorCode;
 }
+
+const isExpired = lte(rateCounters.resetAt, sql`now()`);
 
 function hashSubject(subject: string): string {
   return hash('sha256', subject);
@@ -38,16 +41,14 @@ function createLimitError(limit: RateLimit, resetAt: Date): ApiError {
   return new ApiError(limit.errorCode ?? 'rate_limited', message, resetAt);
 }
 
-/** Counts one use, and throws a 429 when that exceeds `limit.maxCount`. */
-export async function consumeRateLimit(database: Database, limit: RateLimit): Promise<void> {
-  const isExpired = lte(rateCounters.resetAt, sql`now()`);
-  const counter = await database
+const getIncrementQuery = prepareOnce((database) =>
+  database
     .insert(rateCounters)
     .values({
-      name: limit.name,
-      subjectHash: hashSubject(limit.subject),
+      name: sql.placeholder('name'),
+      subjectHash: sql.placeholder('subjectHash'),
       count: 1,
-      resetAt: sql`now() + make_interval(secs => ${limit.windowSec})`,
+      resetAt: sql`now() + make_interval(secs => ${sql.placeholder('windowSec')})`,
     })
     .onConflictDoUpdate({
       target: [rateCounters.name, rateCounters.subjectHash],
@@ -57,7 +58,13 @@ export async function consumeRateLimit(database: Database, limit: RateLimit): Pr
       },
     })
     .returning()
-    .then(getSingleRow);
+    .prepare('increment_rate_counter'),
+);
+
+/** Counts one use, and throws a 429 when that exceeds `limit.maxCount`. */
+export async function consumeRateLimit(database: Database, limit: RateLimit): Promise<void> {
+  const parameters = { ...limit, subjectHash: hashSubject(limit.subject) };
+  const counter = getSingleRow(await getIncrementQuery(database).execute(parameters));
   if (counter.count > limit.maxCount) throw createLimitError(limit, counter.resetAt);
 }
 
@@ -84,5 +91,5 @@ export async function deleteCounters(database: Database, subjects: string[]): Pr
 }
 
 export async function deleteExpiredCounters(database: Database): Promise<void> {
-  await database.delete(rateCounters).where(lte(rateCounters.resetAt, sql`now()`));
+  await database.delete(rateCounters).where(isExpired);
 }

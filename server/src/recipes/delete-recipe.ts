@@ -1,10 +1,10 @@
 import type { Recipe } from '@tamarindo/core';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 
 import { lockUser } from '../accounts/users.ts';
 import type { Database } from '../database/database.ts';
 import { clampToNow } from './client-time.ts';
-import { matchRecipe, selectRecipes } from './recipe-rows.ts';
+import { findUpdateTime, getRecipe } from './recipe-rows.ts';
 import { recipes } from './tables.ts';
 import { replaceWithTombstone } from './tombstones.ts';
 
@@ -19,9 +19,8 @@ export async function deleteRecipe(
     await lockUser(transaction, ownerId);
     const deletedAt = clampToNow(deletion.deletedAt);
 
-    const isEditedLater = and(matchRecipe(ownerId, id), gt(recipes.updatedAt, deletedAt));
-    const [laterEdit] = await selectRecipes(transaction, isEditedLater, 1);
-    if (laterEdit) return laterEdit.recipe;
+    const updatedAt = await findUpdateTime(transaction, ownerId, id);
+    if (updatedAt && updatedAt > deletedAt) return getRecipe(transaction, ownerId, id);
 
     const olderDrafts = await transaction
       .select({ id: recipes.id })

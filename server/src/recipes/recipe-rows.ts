@@ -1,49 +1,70 @@
-import { assignPositions, listPictureIds, type Recipe } from '@tamarindo/core';
+import {
+  assignPositions,
+  type ChatMessage,
+  listPictureIds,
+  type Nutrition,
+  type Recipe,
+} from '@tamarindo/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 
-import type { Database } from '../database/database.ts';
+import { type Database, getSingleRow } from '../database/database.ts';
 import { chatMessages, ingredients, nutrition, recipes, steps } from './tables.ts';
 
-interface StoredRecipe {
-  recipe: Recipe;
-  changeNumber: number;
-}
+type RecipeRow = Omit<Recipe, 'nutrition' | 'messages' | 'createdAt' | 'updatedAt'> & {
+  nutrition: Omit<Nutrition, 'perServing'> | null;
+  messages: (Omit<ChatMessage, 'createdAt'> & { createdAt: Date })[];
+  createdAt: Date;
+  updatedAt: Date;
+};
 
-/** Reads whole recipes in one statement, in the order that they last changed. */
-export async function selectRecipes(
-  database: Database,
-  where: SQL | undefined,
-  limit: number,
-): Promise<StoredRecipe[]> {
-  const rows = await database.query.recipes.findMany({
-    where,
-    limit,
-    orderBy: recipes.changeNumber,
-    columns: { pictureIds: false },
-    with: {
-      ingredients: { columns: { recipeId: false }, orderBy: ingredients.position },
-      steps: { columns: { recipeId: false }, orderBy: steps.position },
-      messages: { columns: { recipeId: false, position: false }, orderBy: chatMessages.position },
-      nutrition: { columns: { recipeId: false } },
-    },
-  });
-  return rows.map(({ changeNumber, ...row }) => ({
-    changeNumber,
-    recipe: {
-      ...row,
-      nutrition: row.nutrition && { ...row.nutrition, perServing: true },
-      messages: row.messages.map((message) => ({
-        ...message,
-        createdAt: message.createdAt.toISOString(),
-      })),
-      createdAt: row.createdAt.toISOString(),
-      updatedAt: row.updatedAt.toISOString(),
-    },
-  }));
+/** Reads a recipe with its child rows in one statement, without the columns that only we use. */
+export const WHOLE_RECIPE_SELECTION = {
+  columns: { pictureIds: false, changeNumber: false, sizeBytes: false },
+  with: {
+    ingredients: { columns: { recipeId: false }, orderBy: ingredients.position },
+    steps: { columns: { recipeId: false }, orderBy: steps.position },
+    messages: { columns: { recipeId: false, position: false }, orderBy: chatMessages.position },
+    nutrition: { columns: { recipeId: false } },
+  },
+} as const;
+
+export function convertRecipeRow(row: RecipeRow): Recipe {
+  return {
+    ...row,
+    nutrition: row.nutrition && { ...row.nutrition, perServing: true },
+    messages: row.messages.map((message) => ({
+      ...message,
+      createdAt: message.createdAt.toISOString(),
+    })),
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+  };
 }
 
 export function matchRecipe(ownerId: string, recipeId: string): SQL | undefined {
   return and(eq(recipes.ownerId, ownerId), eq(recipes.id, recipeId));
+}
+
+export async function findUpdateTime(
+  database: Database,
+  ownerId: string,
+  recipeId: string,
+): Promise<Date | undefined> {
+  const [row] = await database
+    .select({ updatedAt: recipes.updatedAt })
+    .from(recipes)
+    .where(matchRecipe(ownerId, recipeId));
+  return row?.updatedAt;
+}
+
+export async function getRecipe(
+  database: Database,
+  ownerId: string,
+  recipeId: string,
+): Promise<Recipe> {
+  const where = matchRecipe(ownerId, recipeId);
+  const rows = await database.query.recipes.findMany({ ...WHOLE_RECIPE_SELECTION, where });
+  return convertRecipeRow(getSingleRow(rows));
 }
 
 async function insertChildRows(transaction: Database, recipe: Recipe): Promise<void> {
@@ -74,7 +95,8 @@ async function insertChildRows(transaction: Database, recipe: Recipe): Promise<v
 /** Inserts a recipe with its child rows. Returns false when its id is already taken. */
 export async function insertRecipe(
   transaction: Database,
-  { recipe, changeNumber }: StoredRecipe,
+  recipe: Recipe,
+  changeNumber: number,
 ): Promise<boolean> {
   const { rowCount } = await transaction
     .insert(recipes)
@@ -82,6 +104,7 @@ export async function insertRecipe(
       ...recipe,
       changeNumber,
       pictureIds: listPictureIds(recipe),
+      sizeBytes: Buffer.byteLength(JSON.stringify(recipe)),
       createdAt: new Date(recipe.createdAt),
       updatedAt: new Date(recipe.updatedAt),
     })

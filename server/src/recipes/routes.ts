@@ -8,8 +8,8 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../context.ts';
 import { idParamsSchema, noContentSchema, type Router } from '../http/router.ts';
-import { listChanges } from './change-log.ts';
 import { deleteRecipe } from './delete-recipe.ts';
+import { listChanges } from './list-changes.ts';
 import { writeRecipe } from './write-recipe.ts';
 
 const cursorSchema = z.string().regex(/^\d{0,15}$/, 'Expected the cursor of an earlier response');
@@ -23,13 +23,10 @@ export function registerRecipeRoutes(router: Router, context: ServerContext): vo
         querystring: z.object({ since: cursorSchema.default('') }),
         response: { 200: recipeChangesSchema },
       },
+      // Each recipe was validated when it was written; doing so again doubles the cost of a page.
+      serializerCompiler: () => JSON.stringify,
     },
-    ({ user, query }) =>
-      listChanges(context.database, {
-        ownerId: user.id,
-        afterChangeNumber: Number(query.since),
-        pageSize: context.limits.changesPerPage,
-      }),
+    ({ user, query }) => listChanges(context, user.id, Number(query.since)),
   );
 
   router.put(

@@ -50,6 +50,8 @@ export const recipes = pgTable(
     wishes: jsonb().$type<Wishes>().notNull(),
     /** Every picture that the recipe shows, for the clean-up of unused ones. */
     pictureIds: uuid().array().notNull(),
+    /** The size of the whole recipe as JSON, which bounds a page of changes. */
+    sizeBytes: integer().notNull().default(0),
     changeNumber: bigint({ mode: 'number' }).notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
     updatedAt: timestamp({ withTimezone: true }).notNull(),

@@ -3,11 +3,11 @@ import { eq } from 'drizzle-orm';
 
 import { lockUser } from '../accounts/users.ts';
 import type { ServerContext } from '../context.ts';
-import { type Database, getSingleRow } from '../database/database.ts';
+import type { Database } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { allocateChangeNumber } from './change-log.ts';
 import { clampToNow } from './client-time.ts';
-import { insertRecipe, matchRecipe, selectRecipes } from './recipe-rows.ts';
+import { findUpdateTime, getRecipe, insertRecipe, matchRecipe } from './recipe-rows.ts';
 import { recipes, recipeTombstones } from './tables.ts';
 import { matchTombstone, replaceWithTombstone } from './tombstones.ts';
 
@@ -52,7 +52,6 @@ export async function writeRecipe(
   replacesDraftId?: string,
 ): Promise<Recipe> {
   const { id, ownerId } = incomingRecipe;
-  const isSameRecipe = matchRecipe(ownerId, id);
 
   return database.transaction(async (transaction) => {
     await lockUser(transaction, ownerId);
@@ -64,23 +63,18 @@ export async function writeRecipe(
       updatedAt: updatedAt.toISOString(),
     };
 
-    const [storedRow] = await transaction
-      .select({ updatedAt: recipes.updatedAt })
-      .from(recipes)
-      .where(isSameRecipe);
-    if (storedRow && storedRow.updatedAt >= updatedAt) {
-      return getSingleRow(await selectRecipes(transaction, isSameRecipe, 1)).recipe;
-    }
+    const storedUpdatedAt = await findUpdateTime(transaction, ownerId, id);
+    if (storedUpdatedAt && storedUpdatedAt >= updatedAt) return getRecipe(transaction, ownerId, id);
 
-    if (storedRow) {
-      await transaction.delete(recipes).where(isSameRecipe);
+    if (storedUpdatedAt) {
+      await transaction.delete(recipes).where(matchRecipe(ownerId, id));
     } else {
       await supersedeTombstone(transaction, recipe);
       await checkRecipeCount(transaction, ownerId, limits.recipesPerUser);
     }
 
     const changeNumber = await allocateChangeNumber(transaction, ownerId);
-    const isInserted = await insertRecipe(transaction, { recipe, changeNumber });
+    const isInserted = await insertRecipe(transaction, recipe, changeNumber);
     if (!isInserted) throw new ApiError('not_found', `This account has no recipe ${id}`);
 
     if (replacesDraftId && replacesDraftId !== id) {

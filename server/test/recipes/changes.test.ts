@@ -8,7 +8,7 @@ import { pullChanges, putRecipe } from './support/recipe-api.ts';
 
 const server = await startTestServer({
   environment: { ROLE: 'api' },
-  limits: { changesPerPage: 3 },
+  limits: { changesPerPage: 3, bytesPerPage: 8000 },
 });
 let client;
 
@@ -70,6 +70,11 @@ it('counts deletes towards the page size', async () => {
   const recipes = await putRecipes(5);
   for (const { id } of recipes.slice(1)) await client.delete(`/recipes/${id}`);
   expect(listPageSizes(await pullChanges(client))).toEqual([3, 2]);
+});
+
+it('ends a page at its size limit', async () => {
+  await putRecipes(2, { messages: [{ role: 'user', text: '麺'.repeat(4000) }] });
+  expect(listPageSizes(await pullChanges(client))).toEqual([1, 1]);
 });
 
 it('returns a recipe again when it changes between two pages', async () => {

@@ -1,0 +1,1 @@
+ALTER TABLE "recipes" ADD COLUMN "size_bytes" integer DEFAULT 0 NOT NULL;
