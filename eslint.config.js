@@ -97,6 +97,7 @@ export default defineConfig(
         'error',
         {
           mode: 'jsx-only',
+          callees: { exclude: ['t', 'getFieldProps', 'AppError'] },
           'jsx-attributes': {
             include: [
               'aria-label',

@@ -2,7 +2,7 @@ const QUARTER = 1 / 4;
 const EIGHTH = 1 / 8;
 const SIXTEENTH = 1 / 16;
 
-export function isCupOrSpoon(unit: string | null): boolean {
+function isCupOrSpoon(unit: string | null): boolean {
   return unit === 'cup' || unit === 'tbsp' || unit === 'tsp';
 }
 
@@ -13,13 +13,19 @@ function roundToMeasure(quantity: number): number {
   return Math.round(quantity / QUARTER) * QUARTER;
 }
 
+/** A third is often stored as 0.33, which tripled would show as 0.99. */
+function restoreThirds(quantity: number): number {
+  const nearestThird = Math.round(quantity * 3) / 3;
+  return Number(nearestThird.toFixed(2)) === quantity ? nearestThird : quantity;
+}
+
 /**
  * Multiplies `quantity` by `factor` and rounds: cups and spoons to a quarter, other units to two
  * significant figures. A factor of 1 returns the quantity as written.
  */
 export function scaleQuantity(quantity: number, unit: string | null, factor: number): number {
   if (factor === 1) return quantity;
-  const scaledQuantity = quantity * factor;
+  const scaledQuantity = restoreThirds(quantity) * factor;
   return isCupOrSpoon(unit)
     ? roundToMeasure(scaledQuantity)
     : Number(scaledQuantity.toPrecision(2));

@@ -15,7 +15,7 @@ export const INGREDIENT_ART = [
   'apple', 'avocado', 'bacon', 'banana', 'beans', 'bell-pepper', 'blueberries', 'broccoli',
   'butter', 'carrot', 'cheese', 'cherries', 'chestnut', 'chicken', 'chili', 'chocolate', 'coconut',
   'corn', 'cucumber', 'egg', 'eggplant', 'fish', 'garlic', 'ginger', 'grain', 'grapes', 'greens',
-  'herb', 'honey', 'lemon', 'mango', 'meat', 'milk', 'mushroom', 'olive', 'onion', 'orange',
+  'herb', 'honey', 'lemon', 'mango', 'meat', 'milk', 'olive', 'onion', 'orange',
   'peach', 'peanuts', 'pear', 'peas', 'pineapple', 'potato', 'rice', 'salt', 'shrimp',
   'strawberry', 'sweet-potato', 'tomato',
 ] as const;

@@ -1,5 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { useUser } from '@/entities/account';
+
 import type { PhoneMessages } from '../../phone-protocol';
 import { isBrowserOnline } from '../phone/airplane-mode';
 import { deliverLink } from '../phone/incoming-links';
@@ -27,7 +29,8 @@ export function usePhoneMessages(): PolledMessages {
 }
 
 export function MessageBanner({ messages }: { messages: PolledMessages }): ReactNode {
-  const [mail] = messages.mails;
+  const isSignedIn = useUser() !== null;
+  const [mail] = isSignedIn ? [] : messages.mails;
   const alert = messages.deliveredAlerts.at(-1);
   if (alert) {
     return (

@@ -1,14 +1,22 @@
 import type { IncomingLink, IncomingLinks } from '@/modules/incoming-links/incoming-links';
 
-import { usePanelState } from './phone-state';
+import { usePanelState, usePhoneState } from './phone-state';
 
-const undeliveredLinks: IncomingLink[] = [];
 let listener: ((link: IncomingLink) => Promise<void>) | null = null;
+
+/** As on a phone, a link stays queued until the app has acknowledged it. */
+async function offerLink(link: IncomingLink): Promise<void> {
+  if (!listener) return;
+  await listener(link);
+  usePhoneState.setState(({ queuedLinks }) => ({
+    queuedLinks: queuedLinks.filter(({ id }) => id !== link.id),
+  }));
+}
 
 export const panelIncomingLinks: IncomingLinks = {
   subscribe(newListener) {
     listener = newListener;
-    undeliveredLinks.splice(0).forEach(newListener);
+    usePhoneState.getState().queuedLinks.forEach(offerLink);
     return () => {
       listener = null;
     };
@@ -19,6 +27,6 @@ export const panelIncomingLinks: IncomingLinks = {
 export function deliverLink(url: string): void {
   const link = { id: crypto.randomUUID(), url };
   usePanelState.setState({ isOpen: false });
-  if (listener) void listener(link);
-  else undeliveredLinks.push(link);
+  usePhoneState.setState(({ queuedLinks }) => ({ queuedLinks: [...queuedLinks, link] }));
+  void offerLink(link);
 }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import type { IncomingLink } from '@/modules/incoming-links/incoming-links';
 import type { NotificationPermission } from '@/modules/timer-alerts/timer-alerts';
 
 import type { PhoneAlert } from '../../phone-protocol';
@@ -11,6 +12,7 @@ interface PhoneState {
   notificationPermission: NotificationPermission;
   allowsExactAlarms: boolean;
   alerts: PhoneAlert[];
+  queuedLinks: IncomingLink[];
 }
 
 /** The stand-in phone's own settings, which outlast a reload as a phone's outlast the app. */
@@ -22,6 +24,7 @@ export const usePhoneState = create<PhoneState>()(
       notificationPermission: 'undetermined',
       allowsExactAlarms: true,
       alerts: [],
+      queuedLinks: [],
     }),
     { name: 'phone' },
   ),

@@ -1,9 +1,9 @@
-import { LANGUAGES } from '@tamarindo/core';
+import { type Language, LANGUAGES } from '@tamarindo/core';
 
 import type { SearchEntry } from '@/modules/search-index/search-index';
 import { listAppNames, VOICE_CATALOGUE, type VoiceAction } from '@/shared/voice';
 
-export interface VoiceMatch {
+interface VoiceMatch {
   action: VoiceAction;
   recipeId?: string;
 }
@@ -16,22 +16,19 @@ function foldUtterance(text: string): string {
     .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
+function listPhrases(language: Language): { action: VoiceAction; phrase: string }[] {
+  const { phrases } = VOICE_CATALOGUE[language];
+  return (Object.keys(phrases) as VoiceAction[]).flatMap((action) =>
+    phrases[action].flatMap((template) =>
+      listAppNames(language).map((name) => ({ action, phrase: template.replace('{app}', name) })),
+    ),
+  );
+}
+
 /** Matches `utterance` against every phrase of the real catalogue, under every name of the app. */
 export function matchUtterance(utterance: string, recipes: SearchEntry[]): VoiceMatch | null {
   const isSpoken = (phrase: string): boolean => foldUtterance(phrase) === foldUtterance(utterance);
-  const candidates = LANGUAGES.flatMap((language) =>
-    Object.entries<readonly string[]>(VOICE_CATALOGUE[language].phrases).flatMap(
-      ([action, templates]) =>
-        templates.flatMap((template) =>
-          listAppNames(language).map((name) => ({
-            action: action as VoiceAction,
-            phrase: template.replace('{app}', name),
-          })),
-        ),
-    ),
-  );
-
-  for (const { action, phrase } of candidates) {
+  for (const { action, phrase } of LANGUAGES.flatMap(listPhrases)) {
     if (phrase.includes('{recipe}')) {
       const recipe = recipes.find(({ title }) => isSpoken(phrase.replace('{recipe}', () => title)));
       if (recipe) return { action, recipeId: recipe.recipeId };

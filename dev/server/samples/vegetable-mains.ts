@@ -84,7 +84,7 @@ export const VEGETABLE_MAINS = [
     prepMin: 10,
     cookMin: 35,
     difficulty: 'medium',
-    cover: { dish: 'plate', ingredients: ['mushroom', 'rice'] },
+    cover: { dish: 'pan', ingredients: ['cheese', 'herb'] },
     ingredients: [
       [2, 'tbsp', 'olive [oil]', 27],
       [400, 'g', 'mushrooms, sliced'],

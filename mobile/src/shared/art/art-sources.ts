@@ -83,7 +83,6 @@ const INGREDIENT_SOURCES: Record<IngredientArt, number> = {
   mango: require('@lobehub/fluent-emoji-3d/assets/1f96d.webp'),
   meat: require('@lobehub/fluent-emoji-3d/assets/1f969.webp'),
   milk: require('@lobehub/fluent-emoji-3d/assets/1f95b.webp'),
-  mushroom: require('@lobehub/fluent-emoji-3d/assets/1f344.webp'),
   olive: require('@lobehub/fluent-emoji-3d/assets/1fad2.webp'),
   onion: require('@lobehub/fluent-emoji-3d/assets/1f9c5.webp'),
   orange: require('@lobehub/fluent-emoji-3d/assets/1f34a.webp'),

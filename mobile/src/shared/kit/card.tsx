@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '../design/palettes';
 import { useTheme } from '../design/theme';
@@ -23,6 +24,7 @@ export function Card({
     backgroundColor: colors[color],
     padding: SPACE[padding],
     borderRadius: RADIUS[radius],
-  };
-  return <Column {...props} style={[surface, { borderCurve: 'continuous' }, style]} />;
+    borderCurve: 'continuous',
+  } as const;
+  return <Column {...props} style={StyleSheet.flatten([surface, style])} />;
 }

@@ -47,6 +47,7 @@ export function CreateTiles({ large }: { large?: boolean }): ReactNode {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: SPACE.xs,
     padding: 10,

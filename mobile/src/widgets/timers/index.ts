@@ -1,5 +1,5 @@
 export { AlertBanner } from './alert-banner';
-export { StepTimerPill, useStepTimer } from './step-timer-pill';
+export { StepTimerPill, useTimerForStep } from './step-timer-pill';
 export { TimerCard } from './timer-card';
 export { TimerPill, TimersButton } from './timer-pill';
 export { openTimersSheet, TimersSheet } from './timers-sheet';

@@ -8,14 +8,14 @@ import { Pill } from '@/shared/kit';
 
 import { CountdownPill } from './countdown-pill';
 
-export function useStepTimer(recipe: Recipe, step: Step): Timer | undefined {
+export function useTimerForStep(recipe: Recipe, step: Step): Timer | undefined {
   return useTimers().find(({ recipeId, stepId }) => recipeId === recipe.id && stepId === step.id);
 }
 
 /** Starts the step's timer, and then shows its countdown. */
 export function StepTimerPill({ recipe, step }: { recipe: Recipe; step: Step }): ReactNode {
   const { t } = useTranslation();
-  const timer = useStepTimer(recipe, step);
+  const timer = useTimerForStep(recipe, step);
   const { durationSec } = step;
   if (timer) return <CountdownPill timer={timer} />;
   if (durationSec === null) return null;

@@ -8,6 +8,9 @@ import { Card, Row, Text } from '@/shared/kit';
 
 import { formatAmount } from '../model/format-recipe';
 
+/** Marks where a language puts the amount, which is set in bold. Stored text never contains it. */
+const AMOUNT_MARKER = '\0';
+
 interface StepAmountsProps {
   step: Step;
   ingredients: Ingredient[];
@@ -29,11 +32,17 @@ export function StepAmounts({ step, ingredients, factor = 1, large }: StepAmount
         const ingredient = ingredients.find(({ id }) => id === ingredientId);
         if (!ingredient) return null;
         const amount = formatAmount(ingredient, factor * share, t);
+        const { name } = ingredient;
+        const line = amount ? t('recipe.ingredientLine', { amount: AMOUNT_MARKER, name }) : name;
+        const [textBefore, textAfter] = line.split(AMOUNT_MARKER);
         return (
           <Card key={ingredientId} radius="sheet" style={large ? styles.largeChip : styles.chip}>
             <Text variant={variant}>
-              {amount !== '' && <Text variant={variant} bold>{`${amount} `}</Text>}
-              {ingredient.name}
+              {textBefore}
+              <Text variant={variant} bold>
+                {amount}
+              </Text>
+              {textAfter}
               {large && ingredient.note ? (
                 <Text variant={variant} color="muted">{` · ${ingredient.note}`}</Text>
               ) : null}

@@ -55,7 +55,7 @@ export function IngredientsScreen(): ReactNode {
           // A single-line field would turn the line breaks of a pasted list into spaces.
           multiline
           label={t('pantry.heading')}
-          placeholder={t('pantry.placeholder')}
+          placeholder={t(items.length === 0 ? 'pantry.placeholder' : 'pantry.add')}
           value={text}
           error={getError()}
           autoCapitalize="none"

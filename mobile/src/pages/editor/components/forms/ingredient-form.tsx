@@ -80,12 +80,7 @@ export function IngredientForm({
           {...form.getFieldProps('unit')}
         />
       </Row>
-      <TextField
-        label={t('forms.note')}
-        placeholder={t('forms.notePlaceholder')}
-        autoCapitalize="none"
-        {...form.getFieldProps('note')}
-      />
+      <TextField label={t('forms.note')} autoCapitalize="none" {...form.getFieldProps('note')} />
       {ingredient && (
         <Button
           compact

@@ -17,7 +17,7 @@ export function IngredientCells({ ingredient, change = null }: IngredientCellsPr
   const { color, style } = getChangeTextProps(change);
   return (
     <>
-      <Text color={color} bold style={[style, { width: '22%', flexShrink: 0 }]}>
+      <Text color={color} bold style={[style, { minWidth: 66, maxWidth: '45%', flexShrink: 0 }]}>
         {formatAmount(ingredient, 1, t)}
       </Text>
       <Text color={color} fill style={style}>

@@ -92,7 +92,6 @@ export const forms = {
   amount: 'Menge',
   unit: 'Einheit',
   note: 'Notiz',
-  notePlaceholder: 'fein gehackt',
   instruction: 'Anleitung',
   timerMinutes: 'Timer (Min.)',
   stepIngredients: 'Zutaten in diesem Schritt',

@@ -34,7 +34,7 @@ export const errors = {
   mail_unavailable: 'We could not send the email. Try again in a moment.',
   ai_unavailable: 'The assistant is not available right now. Try again in a moment.',
   ai_timeout: 'The assistant took too long to answer. Try again.',
-  ai_refused: 'The assistant cannot help with that. Try other words.',
+  ai_refused: 'The assistant cannot help with that. Try rephrasing it.',
   ai_invalid_reply: 'The recipe did not come out right. Try again.',
   wishes_not_met:
     'The recipe did not fit your diet or the foods you avoid, so we left it out. Try again.',

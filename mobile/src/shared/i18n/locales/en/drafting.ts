@@ -26,7 +26,7 @@ export const pantry = {
   remove: 'Remove {{name}}',
   emptyList: 'Add at least one ingredient.',
   tooMany: 'That is too many. Use {{limit}} ingredients at most.',
-  itemTooLong: 'One ingredient is longer than {{limit}} characters. Separate them with commas.',
+  itemTooLong: 'One item is longer than {{limit}} characters. Put commas between ingredients.',
 };
 
 export const wishes = {
@@ -91,7 +91,6 @@ export const forms = {
   amount: 'Amount',
   unit: 'Unit',
   note: 'Note',
-  notePlaceholder: 'finely chopped',
   instruction: 'What to do',
   timerMinutes: 'Timer (min)',
   stepIngredients: 'Ingredients in this step',

@@ -91,7 +91,6 @@ export const forms = {
   amount: 'Cantidad',
   unit: 'Unidad',
   note: 'Nota',
-  notePlaceholder: 'bien picado',
   instruction: 'Qué hay que hacer',
   timerMinutes: 'Temporizador (min)',
   stepIngredients: 'Ingredientes de este paso',

@@ -92,7 +92,6 @@ export const forms = {
   amount: 'Quantité',
   unit: 'Unité',
   note: 'Note',
-  notePlaceholder: 'finement haché',
   instruction: 'Instructions',
   timerMinutes: 'Minuteur (min)',
   stepIngredients: 'Ingrédients de cette étape',

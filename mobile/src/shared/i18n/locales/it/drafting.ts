@@ -91,7 +91,6 @@ export const forms = {
   amount: 'Quantità',
   unit: 'Unità',
   note: 'Nota',
-  notePlaceholder: 'tritato finemente',
   instruction: 'Cosa fare',
   timerMinutes: 'Timer (min)',
   stepIngredients: 'Ingredienti di questo passaggio',

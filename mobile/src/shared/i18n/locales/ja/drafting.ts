@@ -91,7 +91,6 @@ export const forms = {
   amount: '分量',
   unit: '単位',
   note: 'メモ',
-  notePlaceholder: 'みじん切り',
   instruction: '手順の内容',
   timerMinutes: 'タイマー（分）',
   stepIngredients: 'この手順で使う材料',

@@ -91,7 +91,6 @@ export const forms = {
   amount: '분량',
   unit: '단위',
   note: '메모',
-  notePlaceholder: '잘게 다진 것',
   instruction: '조리 방법',
   timerMinutes: '타이머(분)',
   stepIngredients: '이 단계에 쓰는 재료',

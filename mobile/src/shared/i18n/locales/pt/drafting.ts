@@ -91,7 +91,6 @@ export const forms = {
   amount: 'Quantidade',
   unit: 'Unidade',
   note: 'Observação',
-  notePlaceholder: 'bem picado',
   instruction: 'O que fazer',
   timerMinutes: 'Timer (min)',
   stepIngredients: 'Ingredientes deste passo',

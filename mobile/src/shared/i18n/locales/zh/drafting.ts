@@ -91,7 +91,6 @@ export const forms = {
   amount: '用量',
   unit: '单位',
   note: '备注',
-  notePlaceholder: '切碎',
   instruction: '做法',
   timerMinutes: '计时（分钟）',
   stepIngredients: '这一步用到的食材',
