@@ -1,0 +1,1 @@
+export { exportPreview as default } from '../../support/preview-stack.ts';
