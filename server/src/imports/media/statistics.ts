@@ -12,6 +12,10 @@ export function getMedian(values: ArrayLike<number>): number {
   return getQuantile(values, 0.5);
 }
 
+export function getShare<Item>(items: Item[], predicate: (item: Item) => boolean): number {
+  return items.filter(predicate).length / items.length;
+}
+
 /** Returns the items at most `radius` indexes from `index`, including the item at `index`. */
 export function sliceAround<Item>(items: Item[], index: number, radius: number): Item[] {
   return items.slice(Math.max(0, index - radius), index + radius + 1);

@@ -5,13 +5,16 @@ import { LIMITS } from '@tamarindo/core';
 import { buildInputArguments, type MediaOptions, streamProcessOutput } from '../ffmpeg.ts';
 import type { VideoInfo } from '../probe-video.ts';
 import { readBlocks } from '../read-blocks.ts';
-import { fitSize, type GrayImage, type Size } from './gray-image.ts';
-import { SAMPLES_PER_SECOND, SAMPLES_PER_SNAPSHOT } from './sampling.ts';
+import { fitSize, type Size } from './gray-image.ts';
+import { type Sample, SAMPLES_PER_SECOND, SAMPLES_PER_SNAPSHOT } from './sampling.ts';
 import { buildSnapshotArguments } from './snapshots.ts';
 
 /** The strokes of the smallest legible text are still one pixel wide at this size. */
 const SAMPLE_PIXELS = 360 * 640;
 const SNAPSHOT_PIXELS = 576 * 1024;
+/** Rows are read four pixels at a time, also in the half-width chroma planes. */
+const SAMPLE_SIZE_STEP = 8;
+const SNAPSHOT_SIZE_STEP = 2;
 /** From this rate up, the reference frames alone are dense enough to sample. */
 const MIN_FRAME_RATE_TO_SKIP = 23;
 /** A skipped frame still takes a decoder thread's turn, so one thread a core would leave cores idle. */
@@ -25,8 +28,8 @@ export async function* decodeSamples(
   video: VideoInfo,
   snapshotDirectory: string,
   options: MediaOptions,
-): AsyncGenerator<GrayImage> {
-  const { width, height } = fitSize(video, SAMPLE_PIXELS);
+): AsyncGenerator<Sample> {
+  const { width, height } = fitSize(video, SAMPLE_PIXELS, SAMPLE_SIZE_STEP);
   const output = streamProcessOutput(
     options.ffmpegPath,
     [
@@ -53,7 +56,13 @@ export async function* decodeSamples(
     ].flat(),
     options.signal,
   );
-  for await (const pixels of readBlocks(output, width * height)) yield { width, height, pixels };
+  const pixelCount = width * height;
+  for await (const planes of readBlocks(output, 1.5 * pixelCount)) {
+    yield {
+      luma: { width, height, pixels: planes.subarray(0, pixelCount) },
+      chroma: { width: width / 2, height, pixels: planes.subarray(pixelCount) },
+    };
+  }
 }
 
 function canSkipFrames(video: VideoInfo): boolean {
@@ -61,7 +70,7 @@ function canSkipFrames(video: VideoInfo): boolean {
 }
 
 function buildFilterGraph(video: VideoInfo, sampleSize: Size): string {
-  const snapshotSize = fitSize(video, SNAPSHOT_PIXELS);
+  const snapshotSize = fitSize(video, SNAPSHOT_PIXELS, SNAPSHOT_SIZE_STEP);
   const timingFilters = [
     // A slide show or screen recording has long gaps between frames, which repeats fill.
     canSkipFrames(video) ? 'null' : `fps=${Math.max(video.frameRate, SAMPLES_PER_SECOND)}:round=up`,
@@ -72,7 +81,9 @@ function buildFilterGraph(video: VideoInfo, sampleSize: Size): string {
     // Nearest-neighbour scaling does not blend a thin stroke with the moving scene behind it.
     // Equal ranges skip a conversion that the analysis does not need.
     `scale=${sampleSize.width}:${sampleSize.height}:flags=neighbor:in_range=full:out_range=full`,
-    'format=gray',
+    'format=yuv420p',
+    // Doubling chroma lets it share the thresholds of luma.
+    'hue=s=2',
   ];
   const snapshotFilters = [
     `select='not(mod(n,${SAMPLES_PER_SNAPSHOT}))'`,

@@ -1,14 +1,17 @@
 import type { VideoContent } from './analyze-samples.ts';
-import { countSamples, intersectRanges, type SampleRange } from './sampling.ts';
+import { countSamples, doRangesOverlap, type SampleRange } from './sampling.ts';
 import { classifySpans, type TextKind } from './text/classify-spans.ts';
+import { findLineVersions } from './text/find-line-versions.ts';
 
 /** Lists the ranges that should each contain a frame, the most valuable first. */
 export function rankTargets({ shots, sceneChanges, textSpans }: VideoContent): SampleRange[] {
-  const spans = classifySpans(textSpans).sort((left, right) => right.score - left.score);
+  const spans = classifySpans([...textSpans, ...findLineVersions(textSpans)]).sort(
+    (left, right) => right.score - left.score,
+  );
   const getSpans = (kind: TextKind): SampleRange[] => spans.filter((span) => span.kind === kind);
   const clearTexts = getSpans('clearText');
   const hasText = (shot: SampleRange): boolean =>
-    clearTexts.some((text) => countSamples(intersectRanges(shot, text)) > 0);
+    clearTexts.some((text) => doRangesOverlap(shot, text));
   const longestShots = shots.toSorted((left, right) => countSamples(right) - countSamples(left));
 
   return [

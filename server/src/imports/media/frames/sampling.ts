@@ -1,4 +1,13 @@
-/** A sample is a small gray copy of a frame. At this rate, half a second holds three or more. */
+import type { GrayImage } from './gray-image.ts';
+
+/** A small copy of a frame, for analysis. */
+export interface Sample {
+  luma: GrayImage;
+  /** The U plane above the V plane, each at half the luma's width and height. */
+  chroma: GrayImage;
+}
+
+/** At this rate, half a second holds three samples or more. */
 export const SAMPLES_PER_SECOND = 8;
 
 /** Every third sample is also saved as a JPEG, so any three consecutive samples include one. */
@@ -12,6 +21,10 @@ export interface SampleRange {
 
 export function countSamples({ first, last }: SampleRange): number {
   return Math.max(0, last - first + 1);
+}
+
+export function doRangesOverlap(left: SampleRange, right: SampleRange): boolean {
+  return left.first <= right.last && right.first <= left.last;
 }
 
 export function intersectRanges(left: SampleRange, right: SampleRange): SampleRange {

@@ -1,31 +1,42 @@
-import { getMedian } from '../../statistics.ts';
+import { getQuantile } from '../../statistics.ts';
 import type { GrayImage } from '../gray-image.ts';
 
-/** Luma levels. A tripod's noise stays below this. */
-const MIN_CUT_DIFFERENCE = 2;
+/** A cut is a spike, of at least `minDifference` luma levels, in a quantile of the pixel changes. */
+const CUT_RULES = [
+  // Most of the picture changes, if only slightly: another scene or another framing.
+  { quantile: 0.5, minDifference: 2 },
+  // A quarter of it changes strongly: a fixed camera, and something new in the bowl.
+  { quantile: 0.75, minDifference: 12 },
+];
 /** A cut changes the picture this many times more than the motion around it does. */
-const MIN_CUT_RATIO = 1.7;
-const MOTION_SAMPLE_COUNT = 3;
+const MIN_CUT_RATIO = 1.4;
+const MOTION_RADIUS_SAMPLES = 6;
 
 /** Returns the indexes of the samples that follow a cut, including a jump cut within one scene. */
 export function findCuts(thumbnails: GrayImage[]): Set<number> {
-  const differences = thumbnails.map((thumbnail, index) =>
-    measureDifference(thumbnails[index - 1] ?? thumbnail, thumbnail),
+  const pixelChanges = thumbnails.map((thumbnail, index) =>
+    subtractPixels(thumbnail, thumbnails[index - 1] ?? thumbnail),
   );
   const cutIndexes = new Set<number>();
-  for (const [index, difference] of differences.entries()) {
-    const motion = Math.max(
-      getMedian(differences.slice(Math.max(0, index - MOTION_SAMPLE_COUNT), index)),
-      getMedian(differences.slice(index + 1, index + 1 + MOTION_SAMPLE_COUNT)),
-    );
-    if (difference >= MIN_CUT_DIFFERENCE + MIN_CUT_RATIO * motion) cutIndexes.add(index);
+  for (const { quantile, minDifference } of CUT_RULES) {
+    const differences = pixelChanges.map((changes) => getQuantile(changes, quantile));
+    for (const [index, difference] of differences.entries()) {
+      const threshold = minDifference + MIN_CUT_RATIO * measureMotion(differences, index);
+      if (difference >= threshold) cutIndexes.add(index);
+    }
   }
   return cutIndexes;
 }
 
-/** The median ignores a hand or a text, which changes less than half of the picture. */
-function measureDifference(previous: GrayImage, current: GrayImage): number {
-  return getMedian(
-    current.pixels.map((luma, index) => Math.abs(luma - (previous.pixels[index] ?? 0))),
-  );
+function subtractPixels(current: GrayImage, previous: GrayImage): Uint8Array {
+  return current.pixels.map((luma, index) => Math.abs(luma - (previous.pixels[index] ?? 0)));
+}
+
+/** Returns the second largest difference on either side, since the largest may be a cut. */
+function measureMotion(differences: number[], index: number): number {
+  const before = differences.slice(Math.max(0, index - MOTION_RADIUS_SAMPLES), index);
+  const after = differences.slice(index + 1, index + 1 + MOTION_RADIUS_SAMPLES);
+  const getSecondLargest = (values: number[]): number =>
+    values.sort((left, right) => right - left)[1] ?? 0;
+  return Math.max(getSecondLargest(before), getSecondLargest(after));
 }

@@ -1,5 +1,6 @@
 import { getMedian } from '../../statistics.ts';
 import type { GrayImage } from '../gray-image.ts';
+import { measureChangedShare } from '../measure-changed-share.ts';
 import { countSamples, type SampleRange, SAMPLES_PER_SECOND } from '../sampling.ts';
 
 /** A part of a long shot that looks different from the parts before it. */
@@ -9,7 +10,6 @@ export interface SceneChange extends SampleRange {
 }
 
 const PART_SAMPLES = 4 * SAMPLES_PER_SECOND;
-const MIN_LUMA_CHANGE = 16;
 const MIN_CHANGED_SHARE = 0.05;
 
 /** Finds lasting changes within one shot, such as a pan that fills up under a fixed camera. */
@@ -34,11 +34,4 @@ function getMedianPixels(thumbnails: GrayImage[]): Uint8Array {
   return new Uint8Array(thumbnails[0]?.pixels.length ?? 0).map((_, index) =>
     getMedian(thumbnails.map(({ pixels }) => pixels[index] ?? 0)),
   );
-}
-
-function measureChangedShare(before: Uint8Array, after: Uint8Array): number {
-  const changed = after.filter(
-    (luma, index) => Math.abs(luma - (before[index] ?? 0)) >= MIN_LUMA_CHANGE,
-  );
-  return changed.length / after.length;
 }

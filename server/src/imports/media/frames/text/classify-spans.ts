@@ -1,6 +1,5 @@
-import { countSamples, SAMPLES_PER_SECOND } from '../sampling.ts';
-import type { Bounds } from './group-edges.ts';
-import { isClearText, type TextSpan } from './text-span.ts';
+import { countSamples, doRangesOverlap, SAMPLES_PER_SECOND } from '../sampling.ts';
+import { isClearText, isOnLine, type TextSpan } from './text-span.ts';
 
 /**
  * - `clearText`: a title, an amount or a note.
@@ -20,16 +19,20 @@ export function classifySpans(spans: TextSpan[]): (TextSpan & { kind: TextKind }
   const clearSpans = spans.filter(isClearText).sort((left, right) => left.last - right.last);
   return spans.map((span) => {
     const lineSpans = clearSpans.filter(
-      (other) =>
-        Math.abs(other.first - span.first) <= CONTEXT_SAMPLES &&
-        isOnLine(span.bounds, other.bounds),
+      (other) => Math.abs(other.first - span.first) <= CONTEXT_SAMPLES && isOnLine(span, other),
     );
     return { ...span, kind: classifySpan(span, lineSpans) };
   });
 }
 
 function classifySpan(span: TextSpan, lineSpans: TextSpan[]): TextKind {
-  const wordCount = isWordLength(span) ? countSuccessiveTexts(lineSpans.filter(isWordLength)) : 0;
+  const words = lineSpans.filter(isWordLength);
+  // Strokes that successive words have in common make spans longer than a word.
+  const isWord =
+    isWordLength(span) ||
+    (countSamples(span) <= 2 * MAX_WORD_SAMPLES &&
+      words.some((word) => doRangesOverlap(word, span)));
+  const wordCount = isWord ? countSuccessiveTexts(words) : 0;
   if (wordCount >= MIN_SUBTITLE_COUNT) return 'subtitleWord';
   if (!isClearText(span)) return 'faintText';
   const isRapid =
@@ -39,11 +42,6 @@ function classifySpan(span: TextSpan, lineSpans: TextSpan[]): TextKind {
 
 function isWordLength(span: TextSpan): boolean {
   return countSamples(span) <= MAX_WORD_SAMPLES;
-}
-
-function isOnLine(bounds: Bounds, line: Bounds): boolean {
-  const middle = (bounds.top + bounds.bottom) / 2;
-  return middle >= line.top && middle <= line.bottom;
 }
 
 /** Spans that overlap in time count once. `spans` is ordered by last sample. */

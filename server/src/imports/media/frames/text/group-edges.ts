@@ -9,31 +9,32 @@ export interface Bounds {
   bottom: number;
 }
 
-/** Neighbouring edges of one luma that changed together: a line of text, a digit, or noise. */
+/** Neighbouring edges of one gray level that changed together: a line of text, a digit, or noise. */
 export interface Region {
   edges: Edge[];
   bounds: Bounds;
-  /** The share of the edges in the region's cells that have its luma. */
+  cellCount: number;
+  /** The share of the edges in the region's cells that have its level. */
   purity: number;
 }
 
 interface Cell {
-  /** The luma of the cell's strongest edge. */
-  luma: number;
-  /** The edges of that luma. */
+  /** The level of the cell's strongest edge. */
+  level: number;
+  /** The edges of that level. */
   edges: Edge[];
   totalEdgeCount: number;
 }
 
 const CELL_SIZE = 8;
-const LUMA_TOLERANCE = 14;
+const LEVEL_TOLERANCE = 14;
 const MIN_EDGES_PER_CELL = 3;
 const MIN_EDGES_PER_REGION = 8;
 /** Cells join sideways across the space between words, and vertically only when they touch. */
 const COLUMN_REACH = 4;
 
 /**
- * Groups edges into regions. Light and dark edges are grouped apart, and only edges of one luma
+ * Groups edges into regions. Light and dark edges are grouped apart, and only edges of one gray level
  * join, which separates a text from the scene that a hand uncovers beside it.
  */
 export function groupEdges(edges: Edge[], { width }: Size): Region[] {
@@ -48,15 +49,20 @@ function findRegions(edges: Edge[], width: number): Region[] {
   const unvisitedCells = createCells(edges, width, gridWidth);
   const regions: Region[] = [];
   for (const seed of unvisitedCells) {
+    const cells = takeConnectedCells(unvisitedCells, seed, gridWidth);
     const regionEdges: Edge[] = [];
     let totalEdgeCount = 0;
-    for (const cell of takeConnectedCells(unvisitedCells, seed, gridWidth)) {
+    for (const cell of cells) {
       regionEdges.push(...cell.edges);
       totalEdgeCount += cell.totalEdgeCount;
     }
     if (regionEdges.length < MIN_EDGES_PER_REGION) continue;
-    const purity = regionEdges.length / totalEdgeCount;
-    regions.push({ edges: regionEdges, bounds: getBounds(regionEdges, width), purity });
+    regions.push({
+      edges: regionEdges,
+      bounds: getBounds(regionEdges, width),
+      cellCount: cells.length,
+      purity: regionEdges.length / totalEdgeCount,
+    });
   }
   return regions;
 }
@@ -74,12 +80,14 @@ function createCells(edges: Edge[], width: number, gridWidth: number): Map<numbe
 
   const cells = new Map<number, Cell>();
   for (const [cellIndex, cellEdges] of edgesByCell) {
-    const { luma } = cellEdges.reduce((strongest, edge) =>
+    const { level } = cellEdges.reduce((strongest, edge) =>
       Math.abs(edge.contrast) > Math.abs(strongest.contrast) ? edge : strongest,
     );
-    const matchingEdges = cellEdges.filter((edge) => Math.abs(edge.luma - luma) <= LUMA_TOLERANCE);
+    const matchingEdges = cellEdges.filter(
+      (edge) => Math.abs(edge.level - level) <= LEVEL_TOLERANCE,
+    );
     if (matchingEdges.length >= MIN_EDGES_PER_CELL) {
-      cells.set(cellIndex, { luma, edges: matchingEdges, totalEdgeCount: cellEdges.length });
+      cells.set(cellIndex, { level, edges: matchingEdges, totalEdgeCount: cellEdges.length });
     }
   }
   return cells;
@@ -98,7 +106,7 @@ function takeConnectedCells(
       for (let columnOffset = -COLUMN_REACH; columnOffset <= COLUMN_REACH; columnOffset++) {
         const neighborIndex = cellIndex + rowOffset * gridWidth + columnOffset;
         const neighbor = unvisitedCells.get(neighborIndex);
-        if (!neighbor || Math.abs(neighbor.luma - cell.luma) > LUMA_TOLERANCE) continue;
+        if (!neighbor || Math.abs(neighbor.level - cell.level) > LEVEL_TOLERANCE) continue;
         unvisitedCells.delete(neighborIndex);
         queue.push([neighborIndex, neighbor]);
       }

@@ -1,79 +1,62 @@
-import { getMean, getMedian } from '../../statistics.ts';
+import { getMean, getMedian, getShare } from '../../statistics.ts';
 import type { GrayImage } from '../gray-image.ts';
 import type { Edge } from './find-still-edges.ts';
 import type { Region } from './group-edges.ts';
-import { measureMatch, pickProbes } from './match-edges.ts';
+import { pickProbes } from './match-edges.ts';
+import { SCORE_WEIGHTS } from './score-weights.ts';
 
-/** For each measure of a region, the values at which it scores 0 and 1. */
-const RAMPS = {
-  logEdgeCount: [0, Math.log(1000)],
-  height: [3, 7],
-  contrast: [-140, 180],
-  /** Relative to the contrast. An overlay is steadier than a scene that is nearly still. */
-  flicker: [0.12, 0.03],
-  /** Relative to the contrast. Text has one colour. */
-  lumaSpread: [0.24, 0.02],
-  purity: [-0.3, 1],
-  strokeShare: [0.1, 0.9],
-  /** Letters have both horizontal and vertical edges. A rim or a knife has mostly one kind. */
-  rarerOrientationShare: [0, 0.12],
-} as const;
-
-/** In sample pixels. Covers a bold headline. */
+// Lengths are in sample pixels.
+const MIN_TEXT_HEIGHT = 4;
 const MAX_STROKE_WIDTH = 8;
-/** A scene that held still for three samples is at most this many pixels away in the fourth. */
-const MAX_SCENE_SHIFT = 3;
-const MIN_SHIFTED_MATCH = 0.75;
+const MAX_THIN_STROKE_WIDTH = 4;
+/** Letters have both horizontal and vertical edges. A rim or a knife has only one kind. */
+const MIN_ORIENTATION_SHARE = 0.03;
+/** Beyond these sizes, a larger region is no more likely to be text. */
+const MAX_SCORED_EDGE_COUNT = 1000;
+const MAX_SCORED_EDGES_PER_ROW = 45;
 
-/** Rates from 0 to 1 how much a region looks like text: many steady, strong strokes of one luma. */
-export function scoreRegion({ edges, bounds, purity }: Region, sample: GrayImage): number {
+/** Scores how much a region looks like text in one sample. */
+export function scoreRegion(region: Region, sample: GrayImage): number {
+  const { edges, bounds } = region;
+  const height = bounds.bottom - bounds.top + 1;
+  if (height < MIN_TEXT_HEIGHT) return -Infinity;
   const probes = pickProbes(edges);
+  const verticalShare = getShare(probes, (edge) => isVertical(edge, sample));
+  if (Math.min(verticalShare, 1 - verticalShare) < MIN_ORIENTATION_SHARE) return -Infinity;
+
   const contrast = getMean(probes.map((edge) => Math.abs(edge.contrast)));
+  const medianLevel = getMedian(probes.map((edge) => edge.level));
+  const levelSpread = getMean(probes.map((edge) => Math.abs(edge.level - medianLevel)));
   const flicker = getMean(probes.map((edge) => edge.flicker));
-  const medianLuma = getMedian(probes.map((edge) => edge.luma));
-  const lumaSpread = getMean(probes.map((edge) => Math.abs(edge.luma - medianLuma)));
-  const strokeShare = probes.filter((edge) => isOnStroke(edge, sample)).length / probes.length;
-  const verticalShare = probes.filter((edge) => isVertical(edge, sample)).length / probes.length;
+  const strokeWidths = probes.map((edge) => measureStrokeWidth(edge, sample));
+  const thinStrokeShare = getShare(strokeWidths, (width) => width <= MAX_THIN_STROKE_WIDTH);
+  const edgesPerRow = Math.min(edges.length / height, MAX_SCORED_EDGES_PER_ROW);
   return (
-    applyRamp(Math.log(edges.length), RAMPS.logEdgeCount) *
-    applyRamp(bounds.bottom - bounds.top + 1, RAMPS.height) *
-    applyRamp(contrast, RAMPS.contrast) *
-    applyRamp(flicker / contrast, RAMPS.flicker) *
-    applyRamp(lumaSpread / contrast, RAMPS.lumaSpread) *
-    applyRamp(purity, RAMPS.purity) *
-    applyRamp(strokeShare, RAMPS.strokeShare) *
-    applyRamp(Math.min(verticalShare, 1 - verticalShare), RAMPS.rarerOrientationShare)
+    SCORE_WEIGHTS.intercept +
+    SCORE_WEIGHTS.log2EdgeCount * Math.log2(Math.min(edges.length, MAX_SCORED_EDGE_COUNT)) +
+    SCORE_WEIGHTS.log2EdgesPerRow * Math.log2(edgesPerRow) +
+    SCORE_WEIGHTS.log2Contrast * Math.log2(contrast) +
+    SCORE_WEIGHTS.strokeShare * getShare(strokeWidths, Number.isFinite) +
+    SCORE_WEIGHTS.thinStrokeShare * thinStrokeShare +
+    SCORE_WEIGHTS.edgesPerCell * (edges.length / region.cellCount) +
+    SCORE_WEIGHTS.purity * region.purity +
+    SCORE_WEIGHTS.levelSpread * (levelSpread / contrast) +
+    SCORE_WEIGHTS.flicker * (flicker / contrast)
   );
 }
 
-/** True when the region is in `sample` too, slightly moved: the camera or an object only paused. */
-export function isShiftedInSample({ edges }: Region, sample: GrayImage): boolean {
-  const probes = pickProbes(edges);
-  for (let y = -MAX_SCENE_SHIFT; y <= MAX_SCENE_SHIFT; y++) {
-    for (let x = -MAX_SCENE_SHIFT; x <= MAX_SCENE_SHIFT; x++) {
-      if (measureMatch(sample, probes, y * sample.width + x) >= MIN_SHIFTED_MATCH) return true;
-    }
-  }
-  return false;
-}
-
-/** A stroke has a second, opposite edge close behind the first. An object's outline does not. */
-function isOnStroke(edge: Edge, sample: GrayImage): boolean {
-  const { pixels, width } = sample;
-  const stepSize = isVertical(edge, sample) ? 1 : width;
+/** Returns the distance to the opposite edge of a stroke, or Infinity for an object's outline. */
+function measureStrokeWidth(edge: Edge, sample: GrayImage): number {
+  const stepSize = isVertical(edge, sample) ? 1 : sample.width;
   const step = edge.pixelIndex > edge.neighborIndex ? stepSize : -stepSize;
-  for (let stepCount = 1; stepCount <= MAX_STROKE_WIDTH; stepCount++) {
-    const oppositeContrast = edge.luma - (pixels[edge.pixelIndex + stepCount * step] ?? edge.luma);
-    if (oppositeContrast / edge.contrast >= 0.5) return true;
+  for (let width = 1; width <= MAX_STROKE_WIDTH; width++) {
+    const oppositeLevel = sample.pixels[edge.pixelIndex + width * step] ?? edge.level;
+    if ((edge.level - oppositeLevel) / edge.contrast >= 0.5) return width;
   }
-  return false;
+  return Infinity;
 }
 
 /** A vertical edge lies between two pixels of one row. */
 function isVertical(edge: Edge, { width }: GrayImage): boolean {
   return Math.abs(edge.pixelIndex - edge.neighborIndex) < width;
-}
-
-function applyRamp(value: number, [zeroAt, oneAt]: readonly [number, number]): number {
-  return Math.min(1, Math.max(0, (value - zeroAt) / (oneAt - zeroAt)));
 }

@@ -1,58 +1,72 @@
+import { getMean, getShare } from '../../statistics.ts';
 import type { GrayImage } from '../gray-image.ts';
 import type { SampleRange } from '../sampling.ts';
 import type { Edge } from './find-still-edges.ts';
 import type { Region } from './group-edges.ts';
-import { hasEdge, measureMatch, pickProbes } from './match-edges.ts';
+import { hasContrast, hasEdge, measureMatch, MIN_MATCH, pickProbes } from './match-edges.ts';
+import { SCORE_WEIGHTS } from './score-weights.ts';
 import type { TextSpan } from './text-span.ts';
 
-/** The span lasts while samples have this share of the region's edges. */
-const MIN_MATCH = 0.75;
 /** Fewer edges than one changed digit makes. */
 const MAX_MISSING_EDGES_IN_REPEAT = 2;
-/** What comes back unchanged is usually the scene, which a hand had covered. */
-const REPEAT_SCORE_FACTOR = 0.5;
-/** Text goes at once, and a scene drifts away. A match above this, just past the span, costs score. */
-const MAX_MATCH_PAST_SPAN = 0.35;
+/** Other texts and busy scenes have up to this share of any region's contrasts by chance. */
+const MAX_CHANCE_PERSISTENCE = 0.55;
+const PERSISTENCE_SAMPLE_STRIDE = 4;
 
 /** Follows one region through the samples before and after those it was found in. */
 export class TextTrack {
-  readonly span: TextSpan;
-  private readonly edges: Edge[];
+  readonly range: SampleRange;
+  private readonly region: Region;
+  private readonly initialScore: number;
   private readonly probes: Edge[];
+  /** The share of the edges that remain in the sample just before or after the range. */
+  private matchPastSpan = 0;
   private hasRepeated = false;
+  /** For samples outside the range, the share of the edges that remain at any gray level. */
+  private readonly persistences: number[] = [];
 
-  constructor({ edges, bounds }: Region, range: SampleRange, score: number) {
-    this.span = { ...range, bounds, score };
-    this.edges = edges;
-    this.probes = pickProbes(edges);
+  constructor(region: Region, range: SampleRange, initialScore: number) {
+    this.range = range;
+    this.region = region;
+    this.initialScore = initialScore;
+    this.probes = pickProbes(region.edges);
   }
 
-  /** On each side of the span, samples must be observed from the nearest to the farthest. */
+  /** On each side of the range, samples must be observed from the nearest to the farthest. */
   observeSample(sample: GrayImage, sampleIndex: number): void {
-    const { span } = this;
-    const distance = Math.max(span.first - sampleIndex, sampleIndex - span.last);
-    if (distance === 1) {
-      this.extendSpan(sample, sampleIndex);
-    } else if (distance > 1 && !this.hasRepeated && this.isRepeatedIn(sample)) {
-      this.hasRepeated = true;
-      span.score *= REPEAT_SCORE_FACTOR;
+    const distance = Math.max(this.range.first - sampleIndex, sampleIndex - this.range.last);
+    if (distance === 1) this.extendRange(sample, sampleIndex);
+    if (distance <= 1) return;
+
+    this.hasRepeated ||= this.isRepeatedIn(sample);
+    if (distance % PERSISTENCE_SAMPLE_STRIDE === 0) {
+      this.persistences.push(getShare(this.probes, (edge) => hasContrast(sample, edge)));
     }
   }
 
-  private extendSpan(sample: GrayImage, sampleIndex: number): void {
-    const { span } = this;
+  getSpan(): TextSpan {
+    const persistence = Math.max(0, getMean(this.persistences) - MAX_CHANCE_PERSISTENCE);
+    const score =
+      this.initialScore +
+      SCORE_WEIGHTS.matchPastSpan * this.matchPastSpan +
+      SCORE_WEIGHTS.repeats * Number(this.hasRepeated) +
+      SCORE_WEIGHTS.persistence * persistence;
+    return { ...this.range, bounds: this.region.bounds, score };
+  }
+
+  private extendRange(sample: GrayImage, sampleIndex: number): void {
     const match = measureMatch(sample, this.probes);
     if (match >= MIN_MATCH) {
-      span.first = Math.min(span.first, sampleIndex);
-      span.last = Math.max(span.last, sampleIndex);
+      this.range.first = Math.min(this.range.first, sampleIndex);
+      this.range.last = Math.max(this.range.last, sampleIndex);
     } else {
-      span.score *= 1 - Math.max(0, match - MAX_MATCH_PAST_SPAN);
+      this.matchPastSpan = Math.max(this.matchPastSpan, match);
     }
   }
 
   private isRepeatedIn(sample: GrayImage): boolean {
     let missingCount = 0;
-    for (const edge of this.edges) {
+    for (const edge of this.region.edges) {
       if (!hasEdge(sample, edge)) missingCount++;
       if (missingCount > MAX_MISSING_EDGES_IN_REPEAT) return false;
     }

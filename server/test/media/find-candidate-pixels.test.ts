@@ -1,0 +1,38 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import {
+  findCandidatePixels,
+  type FourSamples,
+} from '../../src/imports/media/frames/text/find-candidate-pixels.ts';
+
+const SIZE = 16;
+
+/** The same rule, one pixel at a time, on levels divided by four. */
+function isCandidate(samples: FourSamples, index: number) {
+  const getLevel = (time: number, offset = 0) => samples[time].pixels[index + offset] >> 2;
+  const [first, middle, last] = [0, 1, 2].map((time) =>
+    Math.abs(getLevel(time) - getLevel(time + 1)),
+  );
+  const isOnEdge = (time: number) =>
+    [-2, 2, -2 * SIZE, 2 * SIZE].some(
+      (offset) => Math.abs(getLevel(time) - getLevel(time, offset)) >= 7,
+    );
+  const [x, y] = [index % SIZE, Math.floor(index / SIZE)];
+  const isInside = x >= 4 && x < SIZE - 4 && y >= 2 && y < SIZE - 2;
+  const jumpsOnce = Math.max(first, last) >= 7 && Math.min(first, last) < 4 && middle < 4;
+  return isInside && jumpsOnce && isOnEdge(1) && isOnEdge(2);
+}
+
+test('findCandidatePixels agrees with a pixel-by-pixel comparison', () => {
+  const level = fc.constantFrom(0, 12, 16, 27, 28, 128, 227, 228, 240, 255);
+  const sample = fc
+    .array(level, { minLength: SIZE * SIZE, maxLength: SIZE * SIZE })
+    .map((levels) => ({ width: SIZE, height: SIZE, pixels: new Uint8Array(levels) }));
+  fc.assert(
+    fc.property(fc.tuple(sample, sample, sample, sample), (samples) => {
+      const expected = [...samples[0].pixels.keys()].filter((index) => isCandidate(samples, index));
+      expect(findCandidatePixels(samples)).toEqual(expected);
+    }),
+  );
+});
