@@ -8,10 +8,8 @@ export const recipeWriteSchema = recipeSchema.omit({ id: true, ownerId: true }).
   /** A draft to remove in the same transaction. */
   replacesDraftId: idSchema.optional(),
 });
-export type RecipeWrite = z.infer<typeof recipeWriteSchema>;
 
-export const tombstoneSchema = z.object({ id: idSchema, deletedAt: timestampSchema });
-export type Tombstone = z.infer<typeof tombstoneSchema>;
+const tombstoneSchema = z.object({ id: idSchema, deletedAt: timestampSchema });
 
 /** One page of `GET /recipes?since=`. */
 export const recipeChangesSchema = z.object({

@@ -7,7 +7,7 @@ export type RadiusName = keyof typeof RADIUS;
 export const TOUCH_TARGET_SIZE = 44;
 
 /** Reading screens and sheets stop growing at this width. */
-export const MAX_CONTENT_WIDTH = 640;
+const MAX_CONTENT_WIDTH = 640;
 
 export const CENTERED_CONTENT = {
   width: '100%',
