@@ -3,8 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { ArtPlate, type ArtScene } from '../art';
 import { RADIUS, SPACE } from '../design/tokens';
+import { useIllustrationScale } from '../design/use-illustration-scale';
 import { Column } from './layout';
 import { Text } from './text';
+
+const PLATE_HEIGHT = 190;
 
 interface EmptyStateProps {
   scene: ArtScene;
@@ -13,9 +16,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ scene, title, message }: EmptyStateProps): ReactNode {
+  const scale = useIllustrationScale();
   return (
-    <Column align="center" gap="sm" style={styles.container}>
-      <ArtPlate scene={scene} style={styles.plate} />
+    <Column align="center" gap="sm" style={{ paddingVertical: SPACE.xxl * scale }}>
+      <ArtPlate scene={scene} style={[styles.plate, { height: PLATE_HEIGHT * scale }]} />
       <Text role="heading" variant="title" centered>
         {title}
       </Text>
@@ -27,10 +31,8 @@ export function EmptyState({ scene, title, message }: EmptyStateProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: SPACE.xxl },
   plate: {
-    width: 250,
-    height: 190,
+    aspectRatio: 1.32,
     marginBottom: SPACE.sm,
     borderRadius: RADIUS.full,
     overflow: 'visible',

@@ -33,7 +33,7 @@ export function ListRow({
         {label}
       </Text>
       {value ? (
-        <Text variant="label" color="muted" numberOfLines={1} style={styles.value}>
+        <Text variant="label" color="muted" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       ) : null}
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderBottomWidth: 1,
   },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -16,7 +16,7 @@ const HEADER_CLEARANCE = 72;
 const toastConfig: ToastConfig = {
   banner: ({ props, isVisible }) => (
     <View aria-hidden={!isVisible} style={[CENTERED_CONTENT, { paddingHorizontal: SPACE.lg }]}>
-      <Banner {...props} />
+      {props.message && <Banner {...props} />}
     </View>
   ),
 };
@@ -42,5 +42,5 @@ export function showErrorToast(error: unknown): void {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + HEADER_CLEARANCE} />;
+  return <Toast type="banner" config={toastConfig} topOffset={insets.top + HEADER_CLEARANCE} />;
 }

@@ -99,7 +99,7 @@ export function TimerCard({ timer, compact }: { timer: Timer; compact?: boolean 
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexBasis: 110 },
+  title: { flexGrow: 1, flexBasis: 80 },
   controls: { marginLeft: 'auto' },
   clock: { fontVariant: ['tabular-nums'], flexShrink: 0 },
   track: { flex: 1, height: 4, marginTop: 4, borderRadius: RADIUS.full, overflow: 'hidden' },

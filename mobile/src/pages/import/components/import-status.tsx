@@ -91,9 +91,9 @@ export function ImportStatus({ jobId, onRestarted }: ImportStatusProps): ReactNo
       {job?.status === 'failed' ? (
         <ImportFailure job={job} onRestarted={onRestarted} />
       ) : (
-        <>
-          <ScreenBody>{job && <ImportProgress job={job} />}</ScreenBody>
-          <ScreenFooter>
+        <ScreenBody>
+          {job && <ImportProgress job={job} />}
+          <Column gap="sm" style={{ marginTop: 'auto' }}>
             {error ? (
               <Banner icon="alert-circle-outline" message={describeError(error, t)} />
             ) : (
@@ -107,8 +107,8 @@ export function ImportStatus({ jobId, onRestarted }: ImportStatusProps): ReactNo
               label={t('common.backToRecipes')}
               onPress={() => openMyRecipes({ tab: 'drafts' })}
             />
-          </ScreenFooter>
-        </>
+          </Column>
+        </ScreenBody>
       )}
     </Screen>
   );

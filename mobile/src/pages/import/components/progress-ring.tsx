@@ -5,11 +5,11 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Picture } from '@/entities/picture';
 import { ArtPlate, type ArtScene } from '@/shared/art';
-import { RADIUS, SPACE, useTheme } from '@/shared/design';
+import { RADIUS, SPACE, useIllustrationScale, useTheme } from '@/shared/design';
 
 const SIZE = 190;
 const STROKE_WIDTH = 6;
-const PICTURE_SIZE = 164;
+const PICTURE_SIZE = '86%';
 const RING = {
   cx: SIZE / 2,
   cy: SIZE / 2,
@@ -31,13 +31,14 @@ export function ProgressRing({
   imageUrl: string | null;
 }): ReactNode {
   const { colors } = useTheme();
+  const size = SIZE * useIllustrationScale();
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: withTiming(CIRCUMFERENCE * (1 - progress), { duration: 600 }),
   }));
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { width: size, height: size }]}>
       <View style={styles.ring}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size} viewBox={`0 0 ${SIZE} ${SIZE}`}>
           <Circle {...RING} stroke={colors.line} />
           <AnimatedCircle
             {...RING}
@@ -59,8 +60,6 @@ export function ProgressRing({
 
 const styles = StyleSheet.create({
   container: {
-    width: SIZE,
-    height: SIZE,
     marginTop: SPACE.sm,
     alignSelf: 'center',
     alignItems: 'center',

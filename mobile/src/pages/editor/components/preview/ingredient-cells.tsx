@@ -1,9 +1,10 @@
 import type { Ingredient, RowChange } from '@tamarindo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { formatAmount } from '@/entities/recipe';
-import { Text } from '@/shared/kit';
+import { Row, Text } from '@/shared/kit';
 
 import { getChangeTextProps } from './preview-row';
 
@@ -16,16 +17,22 @@ export function IngredientCells({ ingredient, change = null }: IngredientCellsPr
   const { t } = useTranslation();
   const { color, style } = getChangeTextProps(change);
   return (
-    <>
-      <Text color={color} bold style={[style, { minWidth: 66, maxWidth: '45%', flexShrink: 0 }]}>
+    <Row gap="sm" wrap fill>
+      <Text color={color} bold style={[style, styles.amount]}>
         {formatAmount(ingredient, 1, t)}
       </Text>
-      <Text color={color} fill style={style}>
+      <Text color={color} style={[style, styles.name]}>
         {ingredient.name}
         {ingredient.note ? (
           <Text variant="caption" color="muted">{` · ${ingredient.note}`}</Text>
         ) : null}
       </Text>
-    </>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { minWidth: 66 },
+  // With less room than this, the name moves under the amount.
+  name: { flexGrow: 1, flexBasis: 100 },
+});

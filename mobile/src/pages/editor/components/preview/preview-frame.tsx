@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { RecipeCover } from '@/entities/recipe';
-import { RADIUS, SPACE, useTheme } from '@/shared/design';
+import { RADIUS, SPACE, useIllustrationScale, useTheme } from '@/shared/design';
 import { Card, Column, IconButton, Pill, Row } from '@/shared/kit';
 
+const COVER_SIZE = 60;
 const SECTIONS = ['ingredients', 'steps'] as const;
 export type PreviewSection = (typeof SECTIONS)[number];
 
@@ -44,6 +45,7 @@ export function PreviewFrame({
 }: PreviewFrameProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const coverSize = COVER_SIZE * useIllustrationScale();
   const isFull = layout.size === 'full';
   return (
     <Card
@@ -54,7 +56,7 @@ export function PreviewFrame({
       style={[styles.card, styles[layout.size], { borderColor: colors.line }]}
     >
       <Row gap="md">
-        <RecipeCover recipe={recipe} style={styles.cover} />
+        <RecipeCover recipe={recipe} style={[styles.cover, { width: coverSize }]} />
         <Column fill>{heading}</Column>
         <IconButton
           icon={isFull ? 'chevron-collapse' : 'chevron-expand'}
@@ -98,6 +100,6 @@ const styles = StyleSheet.create({
   folded: {},
   normal: { height: '58%', minHeight: 240 },
   full: { flex: 1 },
-  cover: { width: 60, height: 60, borderRadius: RADIUS.field },
+  cover: { aspectRatio: 1, borderRadius: RADIUS.field },
   sizeButton: { marginHorizontal: -SPACE.sm },
 });
