@@ -32,6 +32,8 @@ export function createPool(
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     query_timeout: QUERY_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    // In another zone, the end of the year 9999 prints as a year that Date cannot parse.
+    options: '-c timezone=UTC',
     ...overrides,
   });
   // Without listeners, a dropped connection is an uncaught exception.

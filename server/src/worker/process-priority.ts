@@ -9,5 +9,5 @@ import type { Settings } from '../settings.ts';
 export function applyProcessPriority(role: Settings['ROLE']): void {
   if (role !== 'worker') return;
   // A higher number is a lower priority, and only a privileged process may lower the number.
-  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_LOW));
 }

@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 
-import getPort from 'get-port';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { findLatestCode, generateEmail } from '../../../test/support/api-client.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createLogger } from '../../src/logger.ts';
+
+const CLOSED_PORT = 1;
 
 const server = await startTestServer({ environment: { ROLE: 'api' } });
 const refusingServer = new SMTPServer({
@@ -19,7 +20,7 @@ await once(refusingServer.listen(0, '127.0.0.1'), 'listening');
 afterAll(() => Promise.all([server.close(), refusingServer.close()]));
 
 describe.each([
-  ['is down', await getPort({ host: '127.0.0.1' })],
+  ['is down', CLOSED_PORT],
   ['refuses the recipient', refusingServer.server.address().port],
 ])('when the SMTP server %s', async (_name, smtpPort) => {
   const write = vi.fn();

@@ -1,4 +1,5 @@
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 
 import { buildRecipe } from '../../../test/support/recipe-builder.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
@@ -67,6 +68,18 @@ describe('PUT /recipes/:id', () => {
     const { body } = await putRecipe(client, recipe, { updatedAt: FUTURE });
     expect(Date.parse(body.updatedAt)).toBeGreaterThanOrEqual(startMs);
     expect(Date.parse(body.updatedAt)).toBeLessThanOrEqual(Date.now());
+  });
+
+  it("reads the latest valid time back when PostgreSQL's own zone is east of UTC", async () => {
+    const [{ name }] = await server.runSql`select current_database() as name`;
+    await server.runSql`alter database ${sql.identifier(name)} set timezone = 'Asia/Tokyo'`;
+    const peer = await server.startPeer({ environment: { ROLE: 'api' } });
+    onTestFinished(() => peer.close());
+    client = await peer.signIn();
+
+    const messages = [{ role: 'user', text: 'Less salt', createdAt: '9999-12-31T23:59:59.999Z' }];
+    await putRecipe(client, buildRecipe({ messages }));
+    expect(await listRecipes()).toMatchObject([{ messages }]);
   });
 
   it('takes the order of steps from the array, not from position', async () => {

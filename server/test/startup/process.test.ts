@@ -55,9 +55,7 @@ it('names each missing setting and exits with code 1', async () => {
 });
 
 it('says what to do when PostgreSQL is not running', async () => {
-  const environment = {
-    DATABASE_URL: `postgres://127.0.0.1:${await getPort({ host: '127.0.0.1' })}/tamarindo`,
-  };
+  const environment = { DATABASE_URL: 'postgres://127.0.0.1:1/tamarindo' };
   await expect(server.startPeer({ environment })).rejects.toThrow('Start it, or set DATABASE_URL');
 });
 
