@@ -1,4 +1,6 @@
-import { buildPostUrl } from '@tamarindo/core';
+import { setTimeout } from 'node:timers/promises';
+
+import { buildPostUrl, importListSchema, type Recipe, recipeChangesSchema } from '@tamarindo/core';
 import { createSession, revokeSession } from '@tamarindo/server/accounts/sessions';
 import { findOrCreateUser } from '@tamarindo/server/accounts/users';
 import type { ServerContext } from '@tamarindo/server/context';
@@ -11,24 +13,44 @@ export const SAMPLE_EMAIL = 'sample@example.com';
 
 /** The narrated reel is left for the developer to import. */
 const IMPORTED_POST_CODES: SamplePostCode[] = ['MusicOnly', 'Caption'];
+const DRAFT_COUNT = 2;
+const POLL_INTERVAL_MS = 300;
 
+/** Imports the reels through the API, as the app would, and returns their drafts. */
 async function importSampleReels(
   { database, settings }: ServerContext,
   userId: string,
-): Promise<void> {
+): Promise<Recipe[]> {
   const token = await createSession(database, userId);
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'application/json',
+    'x-timezone': Intl.DateTimeFormat().resolvedOptions().timeZone,
+  };
+  async function sendRequest(path: string, options?: RequestInit): Promise<unknown> {
+    const response = await fetch(`http://${settings.HOST}:${settings.PORT}${path}`, {
+      ...options,
+      headers,
+    });
+    return response.json();
+  }
+
   for (const postCode of IMPORTED_POST_CODES) {
-    await fetch(`http://${settings.HOST}:${settings.PORT}/imports`, {
+    await sendRequest('/imports', {
       method: 'POST',
-      headers: {
-        authorization: `Bearer ${token}`,
-        'content-type': 'application/json',
-        'x-timezone': Intl.DateTimeFormat().resolvedOptions().timeZone,
-      },
       body: JSON.stringify({ url: buildPostUrl(postCode) }),
     });
   }
+  while (
+    importListSchema
+      .parse(await sendRequest('/imports'))
+      .imports.some(({ status }) => status !== 'failed')
+  ) {
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  const { recipes } = recipeChangesSchema.parse(await sendRequest('/recipes'));
   await revokeSession(database, token);
+  return recipes;
 }
 
 /** Creates the sample account with a full cookbook, unless it exists already. */
@@ -38,6 +60,19 @@ export async function seedSampleAccount(
 ): Promise<void> {
   const { user, isNewUser } = await findOrCreateUser(context.database, SAMPLE_EMAIL, 'en');
   if (!isNewUser) return;
-  for (const recipe of buildSampleRecipes(user.id)) await writeRecipe(context, recipe);
-  if (importsReels) await importSampleReels(context, user.id);
+
+  const importedRecipes =
+    importsReels && context.settings.ROLE === 'all'
+      ? await importSampleReels(context, user.id)
+      : [];
+  const recipes = [
+    ...importedRecipes.map((recipe) => ({ ...recipe, updatedAt: new Date().toISOString() })),
+    ...buildSampleRecipes(user.id),
+  ];
+  for (const [index, recipe] of recipes.entries()) {
+    await writeRecipe(context, {
+      ...recipe,
+      status: index < recipes.length - DRAFT_COUNT ? 'saved' : 'draft',
+    });
+  }
 }
