@@ -1,9 +1,12 @@
-/** Regroups a byte stream into new arrays of `blockSize` bytes. An incomplete last block is dropped. */
+/**
+ * Regroups a byte stream into blocks of `blockSize` bytes. An incomplete last block is dropped.
+ * One array is reused, to spare the garbage collector, so a block is valid only until the next.
+ */
 export async function* readBlocks(
   chunks: AsyncIterable<Buffer>,
   blockSize: number,
 ): AsyncGenerator<Uint8Array> {
-  let block = new Uint8Array(blockSize);
+  const block = new Uint8Array(blockSize);
   let blockOffset = 0;
   for await (const chunk of chunks) {
     let chunkOffset = 0;
@@ -13,7 +16,6 @@ export async function* readBlocks(
       blockOffset += copiedCount;
       if (blockOffset === blockSize) {
         yield block;
-        block = new Uint8Array(blockSize);
         blockOffset = 0;
       }
     }

@@ -3,13 +3,9 @@ export function getMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / Math.max(1, values.length);
 }
 
-/** Returns the value that `fraction` of the values lie below, or 0 for no values. */
-export function getQuantile(values: ArrayLike<number>, fraction: number): number {
-  return new Float64Array(values).sort()[Math.floor(values.length * fraction)] ?? 0;
-}
-
-export function getMedian(values: ArrayLike<number>): number {
-  return getQuantile(values, 0.5);
+/** Returns the upper median, or 0 for no values. */
+export function getMedian(values: number[]): number {
+  return new Float64Array(values).sort()[Math.floor(values.length / 2)] ?? 0;
 }
 
 export function getShare<Item>(items: Item[], predicate: (item: Item) => boolean): number {

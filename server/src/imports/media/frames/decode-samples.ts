@@ -10,7 +10,7 @@ import { type Sample, SAMPLES_PER_SECOND, SAMPLES_PER_SNAPSHOT } from './samplin
 import { buildSnapshotArguments } from './snapshots.ts';
 
 /** The strokes of the smallest legible text are still one pixel wide at this size. */
-const SAMPLE_PIXELS = 360 * 640;
+const SAMPLE_PIXELS = 288 * 512;
 const SNAPSHOT_PIXELS = 576 * 1024;
 /** Rows are read four pixels at a time, also in the half-width chroma planes. */
 const SAMPLE_SIZE_STEP = 8;
@@ -23,6 +23,7 @@ const DECODER_THREAD_COUNT = Math.min(16, 3 * availableParallelism());
 /**
  * Decodes the video once. Yields its samples, and writes its snapshots to `snapshotDirectory`,
  * because seeking back to the selected frames afterwards would cost more than a second decode.
+ * A sample's pixels are valid only until the next sample.
  */
 export async function* decodeSamples(
   video: VideoInfo,

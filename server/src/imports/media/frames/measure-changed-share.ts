@@ -1,5 +1,5 @@
 const MIN_LEVEL_CHANGE = 16;
-const MAX_READ_COUNT = 4000;
+const MAX_READ_COUNT = 1000;
 
 /** Returns the share of pixels that differ visibly. A large image is read sparsely. */
 export function measureChangedShare(before: Uint8Array, after: Uint8Array): number {

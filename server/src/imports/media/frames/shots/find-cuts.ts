@@ -1,4 +1,3 @@
-import { getQuantile } from '../../statistics.ts';
 import type { GrayImage } from '../gray-image.ts';
 
 /** A cut is a spike, of at least `minDifference` luma levels, in a quantile of the pixel changes. */
@@ -11,15 +10,16 @@ const CUT_RULES = [
 /** A cut changes the picture this many times more than the motion around it does. */
 const MIN_CUT_RATIO = 1.4;
 const MOTION_RADIUS_SAMPLES = 6;
+const LUMA_LEVEL_COUNT = 256;
 
 /** Returns the indexes of the samples that follow a cut, including a jump cut within one scene. */
 export function findCuts(thumbnails: GrayImage[]): Set<number> {
-  const pixelChanges = thumbnails.map((thumbnail, index) =>
-    subtractPixels(thumbnail, thumbnails[index - 1] ?? thumbnail),
+  const histograms = thumbnails.map((thumbnail, index) =>
+    createChangeHistogram(thumbnail, thumbnails[index - 1] ?? thumbnail),
   );
   const cutIndexes = new Set<number>();
   for (const { quantile, minDifference } of CUT_RULES) {
-    const differences = pixelChanges.map((changes) => getQuantile(changes, quantile));
+    const differences = histograms.map((histogram) => getQuantile(histogram, quantile));
     for (const [index, difference] of differences.entries()) {
       const threshold = minDifference + MIN_CUT_RATIO * measureMotion(differences, index);
       if (difference >= threshold) cutIndexes.add(index);
@@ -28,8 +28,22 @@ export function findCuts(thumbnails: GrayImage[]): Set<number> {
   return cutIndexes;
 }
 
-function subtractPixels(current: GrayImage, previous: GrayImage): Uint8Array {
-  return current.pixels.map((luma, index) => Math.abs(luma - (previous.pixels[index] ?? 0)));
+/** Returns the share of the pixels that changed by each number of luma levels. */
+function createChangeHistogram({ pixels }: GrayImage, previous: GrayImage): Float32Array {
+  const histogram = new Float32Array(LUMA_LEVEL_COUNT);
+  for (let index = 0; index < pixels.length; index++) {
+    const change = Math.abs((pixels[index] ?? 0) - (previous.pixels[index] ?? 0));
+    histogram[change] = (histogram[change] ?? 0) + 1 / pixels.length;
+  }
+  return histogram;
+}
+
+function getQuantile(histogram: Float32Array, quantile: number): number {
+  let cumulativeShare = 0;
+  return histogram.findIndex((share) => {
+    cumulativeShare += share;
+    return cumulativeShare > quantile;
+  });
 }
 
 /** Returns the second largest difference on either side, since the largest may be a cut. */

@@ -33,12 +33,11 @@ export function findCandidatePixels(samples: FourSamples): number[] {
     for (let index = row * wordsPerRow + 1; index < endIndex; index++) {
       const firstChange = subtract(first[index] ?? 0, second[index] ?? 0);
       const lastChange = subtract(third[index] ?? 0, fourth[index] ?? 0);
-      let flags =
-        (isAtLeast(firstChange, MIN_CONTRAST) & ~isAtLeast(lastChange, MIN_MOTION)) |
-        (isAtLeast(lastChange, MIN_CONTRAST) & ~isAtLeast(firstChange, MIN_MOTION));
+      let flags = isAtLeast(firstChange, MIN_CONTRAST) | isAtLeast(lastChange, MIN_CONTRAST);
+      if (flags === 0) continue;
+      flags &= ~(isAtLeast(firstChange, MIN_MOTION) & isAtLeast(lastChange, MIN_MOTION));
       flags &= ~isAtLeast(subtract(second[index] ?? 0, third[index] ?? 0), MIN_MOTION);
       if (flags === 0) continue;
-
       flags &= isOnEdge(second, index, wordsPerRow) & isOnEdge(third, index, wordsPerRow);
       for (let pixelIndex = index * PIXELS_PER_WORD; flags !== 0; pixelIndex++, flags >>>= 8) {
         if (flags & 0x80) pixelIndexes.push(pixelIndex);

@@ -29,7 +29,7 @@ interface Cell {
 const CELL_SIZE = 8;
 const LEVEL_TOLERANCE = 14;
 const MIN_EDGES_PER_CELL = 3;
-const MIN_EDGES_PER_REGION = 8;
+const MIN_EDGES_PER_REGION = 6;
 /** Cells join sideways across the space between words, and vertically only when they touch. */
 const COLUMN_REACH = 4;
 
@@ -80,6 +80,7 @@ function createCells(edges: Edge[], width: number, gridWidth: number): Map<numbe
 
   const cells = new Map<number, Cell>();
   for (const [cellIndex, cellEdges] of edgesByCell) {
+    if (cellEdges.length < MIN_EDGES_PER_CELL) continue;
     const { level } = cellEdges.reduce((strongest, edge) =>
       Math.abs(edge.contrast) > Math.abs(strongest.contrast) ? edge : strongest,
     );

@@ -16,7 +16,7 @@ const HISTORY_SAMPLES = 5 * SAMPLES_PER_SECOND;
 /** Finds on-screen text in one channel of a stream of samples, without reading it. */
 export class TextDetector {
   /** Newest first. */
-  private history: GrayImage[] = [];
+  private readonly history: GrayImage[] = [];
   private sampleIndex = -1;
   private activeTracks: TextTrack[] = [];
   private readonly finishedSpans: TextSpan[] = [];
@@ -28,7 +28,7 @@ export class TextDetector {
 
   addSample(sample: GrayImage): void {
     this.sampleIndex++;
-    this.history = [sample, ...this.history.slice(0, HISTORY_SAMPLES)];
+    this.copyToHistory(sample);
     this.finishOldTracks();
     for (const track of this.activeTracks) track.observeSample(sample, this.sampleIndex);
 
@@ -42,6 +42,13 @@ export class TextDetector {
   /** One text usually has several spans: for its appearance, its removal, its fill and its outline. */
   getSpans(): TextSpan[] {
     return [...this.finishedSpans, ...getLikelySpans(this.activeTracks)];
+  }
+
+  private copyToHistory(sample: GrayImage): void {
+    const expiredSample = this.history.length > HISTORY_SAMPLES ? this.history.pop() : undefined;
+    const pixels = expiredSample?.pixels ?? new Uint8Array(sample.pixels.length);
+    pixels.set(sample.pixels);
+    this.history.unshift({ width: sample.width, height: sample.height, pixels });
   }
 
   private finishOldTracks(): void {
