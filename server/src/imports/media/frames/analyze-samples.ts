@@ -7,7 +7,11 @@ import { createThumbnail } from './shots/thumbnail.ts';
 import { TextDetector } from './text/text-detector.ts';
 import type { TextSpan } from './text/text-span.ts';
 
+/** Spans are later compared in pairs. Only the best are kept, which bounds that work. */
+const MAX_SPAN_COUNT = 12_000;
+
 export interface VideoContent {
+  sampleCount: number;
   shots: SampleRange[];
   sceneChanges: SceneChange[];
   textSpans: TextSpan[];
@@ -35,8 +39,10 @@ export async function analyzeSamples(samples: AsyncIterable<Sample>): Promise<Vi
   const textSpans = [
     ...lumaDetector.getSpans(),
     ...chromaDetector.getSpans().map((span) => scaleChromaSpan(span, sampleHeight)),
-  ];
-  return { shots, sceneChanges, textSpans, sharpnessBySnapshot };
+  ]
+    .sort((left, right) => right.score - left.score)
+    .slice(0, MAX_SPAN_COUNT);
+  return { sampleCount: thumbnails.length, shots, sceneChanges, textSpans, sharpnessBySnapshot };
 }
 
 /** Converts bounds in either of the stacked chroma planes to luma pixels. */

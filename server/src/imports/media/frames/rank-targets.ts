@@ -4,7 +4,8 @@ import { classifySpans, type TextKind } from './text/classify-spans.ts';
 import { findLineVersions } from './text/find-line-versions.ts';
 
 /** Lists the ranges that should each contain a frame, the most valuable first. */
-export function rankTargets({ shots, sceneChanges, textSpans }: VideoContent): SampleRange[] {
+export function rankTargets(content: VideoContent): SampleRange[] {
+  const { sampleCount, shots, sceneChanges, textSpans } = content;
   const spans = classifySpans([...textSpans, ...findLineVersions(textSpans)]).sort(
     (left, right) => right.score - left.score,
   );
@@ -22,5 +23,7 @@ export function rankTargets({ shots, sceneChanges, textSpans }: VideoContent): S
     ...getSpans('rapidText'),
     ...sceneChanges.toSorted((left, right) => right.changedShare - left.changedShare),
     ...getSpans('faintText'),
+    // Guarantees one frame, also when every shot is too short to hold a snapshot.
+    { first: 0, last: sampleCount - 1 },
   ];
 }

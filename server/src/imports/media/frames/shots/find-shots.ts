@@ -1,5 +1,10 @@
 import type { GrayImage } from '../gray-image.ts';
-import { countSamples, type SampleRange, SAMPLES_PER_SECOND } from '../sampling.ts';
+import {
+  countSamples,
+  type SampleRange,
+  SAMPLES_PER_SECOND,
+  SAMPLES_PER_SNAPSHOT,
+} from '../sampling.ts';
 import { findCuts } from './find-cuts.ts';
 import { correlateThumbnails, type Shift } from './thumbnail.ts';
 
@@ -24,7 +29,9 @@ export function findShots(thumbnails: GrayImage[]): SampleRange[] {
     if (!isCut && alignment.correlation >= MIN_SHOT_CORRELATION) continue;
 
     const margin = isCut ? 0 : TRANSITION_SAMPLES;
-    shots.push({ first, last: index - 1 - margin });
+    // In constant fast motion every shot is short, and the margin must leave it a snapshot.
+    const trimmedEnd = Math.max(index - margin, first + SAMPLES_PER_SNAPSHOT);
+    shots.push({ first, last: Math.min(index, trimmedEnd) - 1 });
     first = index + margin;
     cameraShift = NO_SHIFT;
   }
