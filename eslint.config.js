@@ -53,6 +53,7 @@ export default defineConfig(
   {
     plugins: { 'import-sort': importSort },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'import-sort/imports': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],

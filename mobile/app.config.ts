@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   version,
   scheme: APP_SCHEME,
   platforms: ['ios', 'android'],
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/brand/icon.png',
   primaryColor: lightColors.accent,

@@ -8,6 +8,10 @@ import { expect, test } from './support/fixtures.ts';
 
 test.use({ allowsFailedRequests: true });
 
+function listAlerts(phone) {
+  return phone.page.evaluate(() => JSON.parse(localStorage.phone).state.alerts);
+}
+
 async function openSignOutDialog(phone) {
   await phone.tap('Settings');
   await phone.tap('Sign out');
@@ -64,7 +68,7 @@ test('the next account on the phone sees nothing of the previous one', async ({
 
   await expect(phone.getHeading('No recipes yet')).toBeVisible();
   await expect(phone.getButton('Timers')).toBeVisible();
-  expect(await phone.page.evaluate(() => JSON.parse(localStorage.phone).state.alerts)).toEqual([]);
+  expect(await listAlerts(phone)).toEqual([]);
   await phone.submitInPanel('Phone search', 'rice');
   await expect(phone.panel).toContainText('No results');
 });
@@ -117,6 +121,26 @@ test('deleting the account ends its other sessions', async ({
 
   await expect(phone.getField('Email')).toBeVisible();
   expect((await account.get('/me')).status).toBe(401);
+});
+
+test('a deletion whose reply is lost still erases the phone', async ({
+  phone,
+  signInWithRecipes,
+}) => {
+  await signInWithRecipes(buildRecipe());
+  await phone.getRow('Steamed rice').click();
+  await phone.tap('Start 12 min timer');
+  await phone.tap('Back');
+  await phone.tap('Settings');
+  await phone.page.route('**/me', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await phone.tap('Delete account');
+  await phone.tap('Delete everything');
+  await phone.getText('Could not reach').waitFor();
+
+  await phone.app.getByRole('radio', { name: 'Dark' }).click();
+
+  await expect(phone.getField('Email')).toBeVisible();
+  expect(await listAlerts(phone)).toEqual([]);
 });
 
 test('theme and language follow the account to another phone', async ({

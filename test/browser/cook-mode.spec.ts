@@ -74,8 +74,9 @@ test('the eleventh timer is refused with a message', async ({ phone, signInWithR
   );
   await phone.getRow('Steamed rice').click();
 
-  for (let count = 0; count < 11; count += 1)
+  for (let count = 0; count < 11; count += 1) {
     await phone.getButton('Start 10 min timer').first().click();
+  }
 
   await expect(phone.app.getByRole('alert')).toContainText('Up to 10 timers');
 });

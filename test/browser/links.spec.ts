@@ -48,7 +48,7 @@ test('a share to a closed, signed-out app opens Import filled in, once', async (
 
   await phone.restart();
 
-  await expect(phone.getHeading('No recipes yet')).toBeVisible();
+  await expect(phone.getTab('Drafts 1')).toBeVisible();
 });
 
 test('a link fills Describe in without spending a request', async ({ phone }) => {

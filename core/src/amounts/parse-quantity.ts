@@ -25,7 +25,8 @@ export function parseQuantity(typedText: string): ParsedQuantity {
 
   const quantity = readNumber(text);
   if (Number.isNaN(quantity)) return { isValid: false, problem: 'not_a_number' };
-  if (quantity <= 0 || quantity > LIMITS.quantity)
+  if (quantity <= 0 || quantity > LIMITS.quantity) {
     return { isValid: false, problem: 'out_of_range' };
+  }
   return { isValid: true, quantity };
 }

@@ -10,6 +10,11 @@ html body {
   contain: paint;
 }
 
+/* A phone draws no focus ring; the field's own border shows the focus. */
+body :is(input, textarea) {
+  outline: none;
+}
+
 #dev-panel {
   color: #f7f2ec;
   font:

@@ -21,8 +21,9 @@ export function VoiceSection(): ReactNode {
 
   async function handleUtterance(text: string): Promise<void> {
     setTurn({});
-    if (turn.pendingAction)
+    if (turn.pendingAction) {
       return deliverLink(buildAppLink(getVoiceActionLink(turn.pendingAction, { text })));
+    }
 
     const match = matchUtterance(text, await browserSearchIndex.list());
     if (!match) return setTurn({ reply: 'No phrase in the voice catalogue matches that.' });

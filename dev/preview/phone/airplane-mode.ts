@@ -27,6 +27,7 @@ Object.defineProperty(navigator, 'onLine', {
 });
 
 usePhoneState.subscribe(({ isAirplaneMode }, previousState) => {
-  if (isAirplaneMode !== previousState.isAirplaneMode)
+  if (isAirplaneMode !== previousState.isAirplaneMode) {
     window.dispatchEvent(new Event(isAirplaneMode ? 'offline' : 'online'));
+  }
 });

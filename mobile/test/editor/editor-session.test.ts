@@ -89,6 +89,16 @@ describe('on a draft', () => {
     expect(editor.listStoredTitles()).toEqual(['draft Late', 'draft Other']);
   });
 
+  test('a reply that arrives after leaving does not bring a deleted draft back', async () => {
+    const request = editor.sendMessage();
+    void editor.session.leave();
+    await editor.repository.deleteRecipe(draft.id);
+
+    await request.replyWithEdit('Late');
+
+    expect(editor.listStoredTitles()).toEqual([]);
+  });
+
   test('cancel aborts the request', () => {
     editor.sendMessage();
 

@@ -70,9 +70,11 @@ describe('alerts', () => {
   });
 
   test.each([
-    ['leaves the ringing to an active app', 'active', false],
-    ['lets the system ring for an inactive app', 'inactive', true],
-  ])('%s', async (_name, appState, expected) => {
+    ['leaves the ringing to an active iOS app', 'ios', 'active', false],
+    ['rings for an inactive iOS app', 'ios', 'inactive', true],
+    ['rings for an active Android app', 'android', 'active', true],
+  ])('%s', async (_name, platform, appState, expected) => {
+    jest.replaceProperty(Platform, 'OS', platform);
     AppState.currentState = appState;
     const [handler] = notifications.setNotificationHandler.mock.lastCall;
     expect(await handler.handleNotification({})).toMatchObject({

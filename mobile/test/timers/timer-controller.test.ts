@@ -92,6 +92,16 @@ test('the timer is stored even when its alert cannot be scheduled', async () => 
   expect(getTimers()).toMatchObject([{ endsAt: 420_000 }]);
 });
 
+test('an alert is scheduled only once permission is granted', async () => {
+  timerAlerts.getPermission.mockResolvedValueOnce('undetermined');
+  await startTimer('a');
+  expect(timerAlerts.schedule).not.toHaveBeenCalled();
+
+  await controller.rescheduleAlerts();
+
+  expect(await timerAlerts.listPending()).toEqual([{ id: 'a', endsAt: 420_000 }]);
+});
+
 test('a double tap starts one timer', async () => {
   await Promise.all([startTimer('a', 60, 'step'), startTimer('b', 60, 'step')]);
 
@@ -137,6 +147,7 @@ test('each running timer has exactly one alert, at its endsAt, after any sequenc
         schedule: delayCall(timerAlerts.schedule),
         cancel: delayCall(timerAlerts.cancel),
         listPending: delayCall(timerAlerts.listPending),
+        getPermission: timerAlerts.getPermission,
       };
       await restartApp(slowAlerts);
 
@@ -145,8 +156,9 @@ test('each running timer has exactly one alert, at its endsAt, after any sequenc
         { name, timerIndex, seconds, completedCallCount },
       ] of commands.entries()) {
         const timerId = getTimers()[timerIndex % getTimers().length]?.id;
-        if (name === 'start')
+        if (name === 'start') {
           void startTimer(`timer-${commandIndex}`, seconds, `step-${timerIndex}`);
+        }
         if (name === 'pause') void controller.pause(timerId);
         if (name === 'resume') void controller.resume(timerId);
         if (name === 'extend') void controller.extend(timerId, 60);
@@ -162,6 +174,10 @@ test('each running timer has exactly one alert, at its endsAt, after any sequenc
       }
       await scheduler.waitIdle();
 
+      // The phone has delivered the alerts that are due.
+      for (const { id, endsAt } of timerAlerts.alerts.values()) {
+        if (endsAt <= now) timerAlerts.alerts.delete(id);
+      }
       const runningTimers = getTimers().filter(({ state }) => state === 'running');
       expect(timerAlerts.alerts).toEqual(
         new Map(runningTimers.map(({ id, endsAt }) => [id, { id, endsAt }])),

@@ -10,8 +10,9 @@ async function closeSheet(phone) {
 
 async function signInToFullCookbook(phone) {
   const account = await signInByMail(phone.stack.config.apiUrl, phone.stack.inbox);
-  for (const recipe of buildSampleRecipes(account.user.id))
+  for (const recipe of buildSampleRecipes(account.user.id)) {
     await account.put(`/recipes/${recipe.id}`, recipe);
+  }
   await account.patch('/me', { locale: phone.language, displayName: 'Sample' });
   await phone.signIn(account.user.email);
 }

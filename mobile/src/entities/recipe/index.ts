@@ -1,10 +1,12 @@
 export { createRecipeApi, type RecipeApi } from './api/recipe-api';
 export { RecipeCover } from './components/recipe-cover';
+export { RecipeSkeleton } from './components/recipe-skeleton';
 export { ServingsStepper } from './components/servings-stepper';
 export { StepAmounts } from './components/step-amounts';
 export { StepNumber } from './components/step-number';
-export { getRecipes, useRecipe, useRecipes } from './hooks/use-recipes';
+export { getRecipes, useIsPullComplete, useRecipe, useRecipes } from './hooks/use-recipes';
 export { useRequiredRecipe } from './hooks/use-required-recipe';
+export { findImportedRecipe } from './model/find-imported-recipe';
 export { formatAmount, formatIngredientLine, formatRecipeFacts } from './model/format-recipe';
 export { groupConsecutive } from './model/group-consecutive';
 export { formatRecipeAsText } from './model/recipe-as-text';

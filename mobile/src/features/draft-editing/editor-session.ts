@@ -19,6 +19,7 @@ export class EditorSession {
   readonly store: StoreApi<EditorState>;
   private requestController: AbortController | null = null;
   private runningRequest: Promise<void> = Promise.resolve();
+  private isOnScreen = true;
 
   constructor(
     private readonly dependencies: EditorDependencies,
@@ -65,9 +66,20 @@ export class EditorSession {
 
   /** Autosaves. A running request is paid for, so its result still goes to Drafts. */
   async leave(): Promise<void> {
+    this.isOnScreen = false;
     await this.openDraft?.flush();
     await this.runningRequest;
-    this.openDraft?.close();
+    if (!this.isOnScreen) this.openDraft?.close();
+  }
+
+  /** Shows a session again that was left while its request was running. */
+  resume(): void {
+    this.isOnScreen = true;
+  }
+
+  private listStoredIds(draft: Recipe | null): (string | null)[] {
+    const ids = draft ? [draft.id, draft.originalId] : [];
+    return ids.filter((id) => this.dependencies.repository.findRecipe(id));
   }
 
   private async runRequest(input: AssistantInput, signal: AbortSignal): Promise<void> {
@@ -76,6 +88,7 @@ export class EditorSession {
       if (request && !signal.aborted) this.store.setState({ request: { ...request, ...changes } });
     };
     const sentDraft = this.openDraft?.draft ?? null;
+    const storedIdsAtSend = this.listStoredIds(sentDraft);
     const slowTimeout = setTimeout(() => updateRequest({ status: 'slow' }), SLOW_REQUEST_MS);
     this.store.setState({ request: { input, status: 'running', partial: null } });
 
@@ -87,6 +100,9 @@ export class EditorSession {
         onPartial: (partial) => updateRequest({ partial }),
       });
       if (signal.aborted) return;
+      const wasDeleted = this.listStoredIds(sentDraft).length < storedIdsAtSend.length;
+      // A reply must not bring back what the cook deleted after leaving.
+      if (wasDeleted && !this.isOnScreen) this.openDraft?.discard();
       this.applyResponse(response, input, sentDraft);
       this.store.setState({ request: null });
     } catch (error) {
@@ -123,15 +139,17 @@ export class EditorSession {
     repository.saveRecipe(nextDraft).catch(onStorageError);
     void this.openDraft?.flush();
     this.store.setState({ nextDraft });
-    if (!this.openDraft || !hasUnsavedChanges(repository, this.openDraft.draft))
+    if (!this.openDraft || !hasUnsavedChanges(repository, this.openDraft.draft)) {
       this.openNextDraft('discard');
+    }
   }
 
   private receiveReply(repliedDraft: Recipe, sentDraft: Recipe, isEdit: boolean): void {
     const { openDraft } = this;
     if (!openDraft) return;
-    if (isEdit && openDraft.draft.draftVersion !== sentDraft.draftVersion)
+    if (isEdit && openDraft.draft.draftVersion !== sentDraft.draftVersion) {
       throw new AppError('draft_changed');
+    }
 
     const sentMessageIds = new Set(sentDraft.messages.map(({ id }) => id));
     const newMessages = repliedDraft.messages.filter(({ id }) => !sentMessageIds.has(id));

@@ -60,7 +60,7 @@ export function upsertIngredient(content: RecipeContent, fields: IngredientField
       ...fields,
       food: isSameFood ? previous.food : null,
       grams: scaleGrams(previous, fields),
-      // The video no longer vouches for this line.
+      // The evidence was for the previous amount.
       evidence: null,
     }),
   );

@@ -57,6 +57,11 @@ export class OpenDraft {
     return this.store.getState().draft;
   }
 
+  /** The id of the recipe being edited: the saved original's, or else the draft's own. */
+  get recipeId(): string {
+    return this.draft.originalId ?? this.draft.id;
+  }
+
   /** Makes `content` the next version, which undo can take back. */
   edit(content: RecipeContent): void {
     if (hasSameContent(content, this.draft)) return;
@@ -85,10 +90,15 @@ export class OpenDraft {
     const { draft, undoVersions, isDirty } = this.store.getState();
     if (!isDirty) return;
     this.store.setState({ isDirty: false });
-    await Promise.all([
-      repository.saveRecipe(draft),
-      history.writeVersions(draft.id, undoVersions),
-    ]).catch(onStorageError);
+    try {
+      await Promise.all([
+        repository.saveRecipe(draft),
+        history.writeVersions(draft.id, undoVersions),
+      ]);
+    } catch (error) {
+      this.store.setState({ isDirty: !this.isFinished });
+      onStorageError(error);
+    }
   }
 
   /** Moves the draft to the cookbook, over its original if it has one. Returns the recipe's id. */
@@ -102,8 +112,9 @@ export class OpenDraft {
       status: 'saved',
       originalId: null,
     };
-    if (this.finish())
+    if (this.finish()) {
       repository.saveRecipe(recipe, original ? draft.id : undefined).catch(onStorageError);
+    }
     return recipe.id;
   }
 

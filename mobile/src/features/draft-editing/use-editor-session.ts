@@ -28,6 +28,20 @@ const dependencies = {
   askAssistant,
 };
 
+/** Sessions that were left with a request running. Reopening their recipe shows them again. */
+const busySessions = new Set<EditorSession>();
+
+function isEditing(session: EditorSession, recipeId: string | undefined): boolean {
+  const { openDraft } = session.store.getState();
+  return openDraft !== null && (openDraft.recipeId === recipeId || openDraft.draft.id === recipeId);
+}
+
+async function leaveSession(session: EditorSession): Promise<void> {
+  if (session.store.getState().request) busySessions.add(session);
+  await session.leave();
+  busySessions.delete(session);
+}
+
 function getInitialDraft({ id, start }: EditorParams): Recipe | null {
   if (id) return resolveDraft(recipeRepository, id, randomUUID);
   const { user } = accountStore.getState();
@@ -41,6 +55,12 @@ function getInitialDraft({ id, start }: EditorParams): Recipe | null {
 }
 
 async function startSession(params: EditorParams): Promise<EditorSession> {
+  const busySession = [...busySessions].find((session) => isEditing(session, params.id));
+  if (busySession) {
+    busySession.resume();
+    return busySession;
+  }
+
   const input = takeQueuedInput();
   const draft = getInitialDraft(params);
   const openDraft =
@@ -58,7 +78,7 @@ export function useEditorSession(params: EditorParams): EditorSession | null {
   useEffect(() => {
     const sessionStart = startSession(initialParams);
     void sessionStart.then(setSession);
-    return () => void sessionStart.then((startedSession) => startedSession.leave());
+    return () => void sessionStart.then(leaveSession);
   }, [initialParams]);
 
   // The app may be killed at any time once it is in the background.

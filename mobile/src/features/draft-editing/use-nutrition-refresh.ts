@@ -32,8 +32,9 @@ export function useNutritionRefresh(openDraft: OpenDraft): void {
       // On failure the figures stay marked as estimated.
       .catch(() => null)
       .then((settledNutrition) => {
-        if (settledNutrition && !controller.signal.aborted)
+        if (settledNutrition && !controller.signal.aborted) {
           openDraft.amend({ nutrition: settledNutrition });
+        }
       });
     return () => controller.abort();
   }, [isUnsettled, isOnline, servings, ingredients, openDraft]);

@@ -5,18 +5,20 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { addWaitingShare } from '@/entities/import';
+import { findImportedRecipe, getRecipes } from '@/entities/recipe';
 import { trackEvent } from '@/entities/usage';
 import { type AppLink, parseAppLink } from '@/shared/links/app-link';
 
 import { linkInboxStore, takePendingUrls } from './link-inbox-store';
 import { openAppLink, openMyRecipes } from './open-app-link';
 
-/** Keeps a shared reel as a card in Drafts. Returns false for any other link. */
+/** Keeps a newly shared reel as a card in Drafts until its import starts. False for any other link. */
 function keepSharedReel(link: AppLink): boolean {
   if (link.screen !== 'import') return false;
   const reel = parseInstagramLink(link.text ?? '');
-  if (reel.isValid) addWaitingShare(reel.url);
-  return reel.isValid;
+  if (!reel.isValid || findImportedRecipe(getRecipes(), reel.url)) return false;
+  addWaitingShare(reel.url);
+  return true;
 }
 
 /** Only the latest link can have the screen, but no shared reel is dropped. */
@@ -27,7 +29,8 @@ function openPendingLinks(): void {
   links.forEach(keepSharedReel);
   trackEvent('link_opened');
 
-  if (!onlineManager.isOnline() && keepSharedReel(latestLink)) openMyRecipes({ tab: 'drafts' });
+  const isWaitingReel = keepSharedReel(latestLink);
+  if (isWaitingReel && !onlineManager.isOnline()) openMyRecipes({ tab: 'drafts' });
   else openAppLink(latestLink);
 }
 

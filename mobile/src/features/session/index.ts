@@ -1,8 +1,8 @@
 export {
   deleteAccountAndData,
-  expireSession,
+  endSession,
   restoreSession,
-  sendUnsyncedChanges,
+  countUnsyncedChanges,
   signIn,
   signOut,
 } from './session';

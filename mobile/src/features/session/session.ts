@@ -18,6 +18,7 @@ import {
   getSettings,
   settingsStore,
 } from '@/entities/settings';
+import { timerController } from '@/entities/timer';
 import { serverClock } from '@/shared/api';
 import { getDeviceStorage, type StorageClient } from '@/shared/storage';
 
@@ -51,29 +52,39 @@ export async function signIn(email: string, code: string): Promise<void> {
   await accountStore.update({ user });
 }
 
-/** Returns to Sign-in. The outbox stays on disk for the same account's next sign-in. */
-export async function expireSession(): Promise<void> {
-  await Promise.all([clearCredentials(), closeUserData(), detachAccountSettings()]);
-}
+/** The user whose sign-out or deletion request has been sent. Any response after it can be a 401. */
+let departingUserId: string | undefined;
 
-async function endSessionAndEraseData(): Promise<void> {
+/**
+ * Returns to Sign-in. After a sign-out or deletion request the user's data is erased. After a mere
+ * expiry it stays on disk, outbox included, for the same account's next sign-in.
+ */
+export async function endSession(): Promise<void> {
   const { user } = accountStore.getState();
-  if (user) await Promise.all([expireSession(), eraseUserData(user.id)]);
+  if (!user) return;
+  const erasesData = user.id === departingUserId;
+
+  if (erasesData) await timerController.removeAll();
+  await Promise.all([clearCredentials(), closeUserData()]);
+  if (erasesData) await Promise.all([eraseUserData(user.id), detachAccountSettings()]);
+  departingUserId = undefined;
 }
 
-/** Tries to empty the outbox, and returns the number of changes that a sign-out would lose. */
-export async function sendUnsyncedChanges(): Promise<number> {
+/** Tries one more sync, then counts the changes that a sign-out would lose. */
+export async function countUnsyncedChanges(): Promise<number> {
   if (onlineManager.isOnline()) await syncEverything().catch(() => {});
   return recipeRepository.listOutboxIds().length;
 }
 
 export async function signOut(): Promise<void> {
+  departingUserId = accountStore.getState().user?.id;
   // Offline, the server's session is left to expire; its token is erased here either way.
   if (onlineManager.isOnline()) await deleteSession().catch(() => {});
-  await endSessionAndEraseData();
+  await endSession();
 }
 
 export async function deleteAccountAndData(): Promise<void> {
+  departingUserId = accountStore.getState().user?.id;
   await deleteAccount();
-  await endSessionAndEraseData();
+  await endSession();
 }

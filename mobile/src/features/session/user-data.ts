@@ -36,11 +36,7 @@ export async function closeUserData(): Promise<void> {
   await updateSystemSearch();
 }
 
-/** Removes what closed data leaves on the phone: stored values, pictures and timer alerts. */
+/** Removes what closed data leaves on the phone: stored values and pictures. */
 export async function eraseUserData(userId: string): Promise<void> {
-  await Promise.all([
-    clearStorage(getUserStorage(userId)),
-    removePicturesExcept([]),
-    timerController.rescheduleAlerts(),
-  ]);
+  await Promise.all([clearStorage(getUserStorage(userId)), removePicturesExcept([])]);
 }

@@ -5,7 +5,7 @@ import { configureApi, serverClock } from '@/shared/api';
 import { applyLanguage, getDeviceTimeZone } from '@/shared/i18n';
 import { type KeyValueStorage, setRootStorage } from '@/shared/storage';
 
-import { expireSession } from '../session';
+import { endSession } from '../session';
 
 export interface AppEnvironment {
   apiUrl: string;
@@ -20,7 +20,7 @@ export function configureApp({ apiUrl, storage, services }: AppEnvironment): voi
     baseUrl: apiUrl,
     getToken: getSessionToken,
     getTimeZone: getDeviceTimeZone,
-    onSessionExpired: expireSession,
+    onSessionExpired: endSession,
     onServerTime: serverClock.correct,
   });
   applyLanguage(getSettings().language);

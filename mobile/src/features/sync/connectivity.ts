@@ -16,7 +16,7 @@ function refreshNetworkState(): void {
   void Network.getNetworkStateAsync().then(applyNetworkState);
 }
 
-/** Android can go on reporting "offline" after the app was in the background; the server knows better. */
+/** Android can go on reporting "offline" after the app was in the background. A response from the API overrides that. */
 async function probeServerIfOffline(): Promise<void> {
   if (onlineManager.isOnline() || !focusManager.isFocused()) return;
   const response = await getApi()

@@ -1,3 +1,3 @@
 export { monitorConnectivity } from './connectivity';
-export { syncEverything, syncRecipesNow } from './sync-tasks';
+export { syncEverything, syncRecipesNow, useRecipeSyncFailure } from './sync-tasks';
 export { useAutomaticSync } from './use-automatic-sync';

@@ -12,7 +12,7 @@ interface SyncDependencies {
 }
 
 /** Whether `error` would fail every request, as opposed to the server refusing one change. */
-function isConnectionFailure(error: unknown): boolean {
+export function isConnectionFailure(error: unknown): boolean {
   return hasErrorCode(error, 'network', 'service_unavailable', 'rate_limited', 'unauthorized');
 }
 
@@ -59,7 +59,7 @@ async function pullChanges({ repository, api }: SyncDependencies): Promise<void>
     await repository.applyServerVersions(
       versions.filter(([id]) => !repository.findEntry(id)?.pendingChange),
     );
-    await repository.cursorStore.update({ cursor: page.cursor });
+    await repository.cursorStore.update({ cursor: page.cursor, hasMore: page.more });
     hasMore = page.more;
   }
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
+import { create } from 'zustand';
 
 import { fetchAccount, getSessionToken, updateAccount } from '@/entities/account';
 import { createRecipeApi, recipeRepository } from '@/entities/recipe';
@@ -18,22 +19,28 @@ function createSyncTask(task: () => Promise<void>): () => Promise<void> {
   });
 }
 
-export const syncRecipesNow = createSyncTask(() =>
-  syncRecipes({
-    repository: recipeRepository,
-    api: createRecipeApi(getApi()),
-    generateId: randomUUID,
-    onConflict: ({ title }) => showToast(t('cookbook.conflictKept', { title })),
-  }),
-);
+/** Why the latest recipe sync failed, or null when it did not. */
+export const useRecipeSyncFailure = create<{ error: unknown }>(() => ({ error: null }));
+
+export const syncRecipesNow = createSyncTask(async () => {
+  try {
+    await syncRecipes({
+      repository: recipeRepository,
+      api: createRecipeApi(getApi()),
+      generateId: randomUUID,
+      onConflict: ({ title }) => showToast(t('cookbook.conflictKept', { title })),
+    });
+    useRecipeSyncFailure.setState({ error: null });
+  } catch (error) {
+    useRecipeSyncFailure.setState({ error });
+    throw error;
+  }
+});
 
 export const syncSettingsNow = createSyncTask(async () => {
   const { unsynced } = settingsStore.getState();
   const hasChanges = Object.keys(unsynced).length > 0;
-  await adoptAccountSettings(
-    await (hasChanges ? updateAccount(unsynced) : fetchAccount()),
-    unsynced,
-  );
+  await adoptAccountSettings(await (hasChanges ? updateAccount(unsynced) : fetchAccount()));
 });
 
 const syncUsageNow = createSyncTask(sendUsageEvents);

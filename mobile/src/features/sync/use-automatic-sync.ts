@@ -8,6 +8,7 @@ import { hasErrorCode } from '@/shared/api';
 import { showErrorToast } from '@/shared/kit';
 
 import { createPictureSync } from './picture-sync';
+import { isConnectionFailure } from './recipe-sync';
 import { syncEverything, syncRecipesNow, syncSettingsNow } from './sync-tasks';
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -24,8 +25,9 @@ function startAutomaticSync(): () => void {
 
   function scheduleNextRun(delayMs: number): void {
     clearTimeout(nextRun);
-    if (!stopController.signal.aborted)
+    if (!stopController.signal.aborted) {
       nextRun = setTimeout(() => runSync(syncEverything), delayMs);
+    }
   }
 
   async function runSync(task: () => Promise<void>): Promise<void> {
@@ -36,10 +38,13 @@ function startAutomaticSync(): () => void {
       scheduleNextRun(POLL_INTERVAL_MS);
       void syncPictures();
     } catch (error) {
-      if (failureCount === 0 && hasErrorCode(error, 'recipe_limit', 'storage_failed'))
+      if (failureCount === 0 && hasErrorCode(error, 'recipe_limit', 'storage_failed')) {
         showErrorToast(error);
+      }
       scheduleNextRun(Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS));
       failureCount += 1;
+      // After a refused change, the pull has still succeeded.
+      if (!isConnectionFailure(error)) void syncPictures();
     }
   }
 
@@ -70,13 +75,13 @@ function startAutomaticSync(): () => void {
 export function useAutomaticSync(): void {
   useEffect(() => startAutomaticSync(), []);
 
-  // The server writes an import's draft itself, so a job that stops running calls for a pull.
+  // The server writes an import's draft itself, so pull whenever the set of running jobs changes.
   const runningJobIds = useImportJobs()
     .filter(isImportRunning)
     .map(({ id }) => id)
     .join();
   useEffect(() => {
-    // A failure is made up for by the next automatic run.
+    // The next automatic run retries a failure.
     syncRecipesNow().catch(() => {});
   }, [runningJobIds]);
 }

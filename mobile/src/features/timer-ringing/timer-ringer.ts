@@ -2,8 +2,15 @@ import { focusManager } from '@tanstack/react-query';
 import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
-import { formatTimerTitle, type Timer, timerController, useTimers } from '@/entities/timer';
+import {
+  formatTimerTitle,
+  type Timer,
+  timerController,
+  useAlertStatus,
+  useTimers,
+} from '@/entities/timer';
 import { getDeviceServices } from '@/modules/device-services';
 import { playHaptic } from '@/shared/design';
 import { showToast } from '@/shared/kit';
@@ -30,6 +37,7 @@ export function TimerRinger(): null {
   const { t } = useTranslation();
   const player = useAudioPlayer(CHIME);
   const timers = useTimers();
+  const alertStatus = useAlertStatus();
   const hasRunningTimer = timers.some(({ state }) => state === 'running');
   const hasFinishedTimer = timers.some(({ state }) => state === 'done');
   useAlertReconciliation(t('timers.channelName'));
@@ -37,6 +45,10 @@ export function TimerRinger(): null {
   const ringTimer = useEffectEvent(async (timer: Timer) => {
     showToast(t('timers.finished', { title: formatTimerTitle(timer, t) }), 'alarm-outline');
     playHaptic('success');
+    // On Android, a punctual notification plays the chime at alarm volume.
+    if (Platform.OS === 'android' && alertStatus?.permission === 'granted' && alertStatus.isExact) {
+      return;
+    }
     // A kitchen timer must be heard with the mute switch on, and must not stop the cook's music.
     await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' });
     await player.seekTo(0);
@@ -46,7 +58,7 @@ export function TimerRinger(): null {
   useEffect(() => {
     if (!hasRunningTimer) return;
     const interval = setInterval(() => {
-      // Finishing a timer cancels its alert, which is all that rings in the background.
+      // In the background, the notification rings instead.
       if (!focusManager.isFocused()) return;
       const timer = timerController
         .finishDueTimers()

@@ -58,11 +58,11 @@ async function canScheduleExactly(): Promise<boolean> {
 }
 
 /**
- * An active app rings and shows its own notice. iOS also asks about an inactive one, for example
- * under Control Center, and then the system must ring.
+ * Android always rings, because only its channel plays at alarm volume. An active iOS app plays the
+ * chime itself, which the mute switch does not silence.
  */
 async function getForegroundBehavior(): Promise<Notifications.NotificationBehavior> {
-  const shouldAlert = AppState.currentState !== 'active';
+  const shouldAlert = Platform.OS === 'android' || AppState.currentState !== 'active';
   return {
     shouldShowBanner: shouldAlert,
     shouldShowList: shouldAlert,

@@ -59,8 +59,8 @@ export function ThemeProvider({
   );
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
-  // Makes the keyboard and the share sheet follow the mode. react-native-web lacks the call.
-  useEffect(() => Appearance.setColorScheme?.(mode === 'system' ? 'unspecified' : mode), [mode]);
+  // Makes the keyboard and the share sheet follow the mode.
+  useEffect(() => Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode), [mode]);
   useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);
 
   return (

@@ -6,6 +6,7 @@ import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 const TONES = {
   neutral: { background: 'text', foreground: 'page' },
@@ -22,6 +23,7 @@ export interface BannerProps {
 
 export function Banner({ icon, message, tone = 'warning', action }: BannerProps): ReactNode {
   const { background, foreground } = TONES[tone];
+  useAnnouncement(message);
   return (
     <Card role="alert" color={background} radius="field" style={styles.banner}>
       <Icon name={icon} color={foreground} />

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { RADIUS, SPACE } from '../design/tokens';
 import { Button } from './button';
 import { Card } from './card';
 import { Column } from './layout';
+import { useOverlay } from './overlay';
 import { Text } from './text';
-import { type Disclosure, useCloseOnNavigation } from './use-disclosure';
+import type { Disclosure } from './use-disclosure';
+
+const MAX_WIDTH = 340;
 
 interface ConfirmDialogProps {
   disclosure: Disclosure;
@@ -28,7 +31,9 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const { isOpen, close } = disclosure;
-  useCloseOnNavigation(disclosure);
+  // In points, because on iOS Paper applies `width` and `maxWidth` to different views.
+  const width = Math.min(useWindowDimensions().width - 2 * SPACE.xl, MAX_WIDTH);
+  useOverlay(disclosure);
   if (!isOpen) return null;
 
   function handleConfirm(): void {
@@ -42,7 +47,8 @@ export function ConfirmDialog({
         visible
         onDismiss={close}
         overlayAccessibilityLabel={t('common.dismiss')}
-        contentContainerStyle={styles.container}
+        style={styles.overlay}
+        contentContainerStyle={[styles.container, { width }]}
       >
         <ScrollView bounces={false}>
           <Card
@@ -70,12 +76,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  container: {
-    alignSelf: 'center',
-    width: '86%',
-    maxWidth: 380,
-    maxHeight: '90%',
-    borderRadius: RADIUS.sheet,
-  },
+  overlay: { paddingVertical: SPACE.xl },
+  container: { alignSelf: 'center', maxHeight: '100%', borderRadius: RADIUS.sheet },
   actions: { marginTop: SPACE.md },
 });

@@ -10,13 +10,21 @@ import { Text } from './text';
 
 interface FormModalProps {
   title: string;
+  /** Android's Back submits a form with typed changes, so that they are not lost. */
+  isChanged: boolean;
   onCancel: () => void;
   onSubmit: () => void;
   children: ReactNode;
 }
 
 /** A full-screen form whose buttons stay above the keyboard. It is open while it is mounted. */
-export function FormModal({ title, onCancel, onSubmit, children }: FormModalProps): ReactNode {
+export function FormModal({
+  title,
+  isChanged,
+  onCancel,
+  onSubmit,
+  children,
+}: FormModalProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Modal
@@ -24,7 +32,7 @@ export function FormModal({ title, onCancel, onSubmit, children }: FormModalProp
       animationType="slide"
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onCancel}
+      onRequestClose={isChanged ? onSubmit : onCancel}
     >
       <Screen>
         <HeaderPanel>

@@ -14,8 +14,9 @@ import { useTheme } from '../design/theme';
 import { CENTERED_CONTENT, RADIUS, SPACE } from '../design/tokens';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { useOverlay } from './overlay';
 import { Text } from './text';
-import { type Disclosure, useCloseOnNavigation } from './use-disclosure';
+import type { Disclosure } from './use-disclosure';
 
 interface SheetProps {
   title: string;
@@ -65,7 +66,7 @@ export function Sheet({ title, disclosure, children }: SheetProps): ReactNode {
   const isPresentedRef = useRef(false);
   const { isOpen, close } = disclosure;
   useAndroidBackToClose(disclosure);
-  useCloseOnNavigation(disclosure);
+  useOverlay(disclosure);
 
   useEffect(() => {
     if (isOpen) {
@@ -98,6 +99,7 @@ export function Sheet({ title, disclosure, children }: SheetProps): ReactNode {
         <Column
           role="dialog"
           aria-modal
+          onAccessibilityEscape={close}
           aria-label={title}
           gap="md"
           style={[styles.content, { paddingBottom: insets.bottom + SPACE.xxl }]}

@@ -8,5 +8,5 @@ import { useTheme } from '../design/theme';
 export function Spinner({ color = 'accent' }: { color?: ColorName }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  return <ActivityIndicator aria-label={t('common.loading')} color={colors[color]} />;
+  return <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors[color]} />;
 }

@@ -102,8 +102,5 @@ const styles = StyleSheet.create({
     paddingLeft: 0,
     paddingRight: SPACE.sm,
     fontSize: TEXT_VARIANTS.body.fontSize,
-    // The box's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
 });

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -16,14 +16,14 @@ const HEADER_CLEARANCE = 72;
 const toastConfig: ToastConfig = {
   banner: ({ props, isVisible }) => (
     <View aria-hidden={!isVisible} style={[CENTERED_CONTENT, { paddingHorizontal: SPACE.lg }]}>
-      {props.message && <Banner {...props} />}
+      {props.message && <Banner key={props.shownAt} {...props} />}
     </View>
   ),
 };
 
 function showBanner(props: BannerProps, visibilityTime: number): void {
-  Toast.show({ type: 'banner', props, visibilityTime });
-  AccessibilityInfo.announceForAccessibility(props.message);
+  // `shownAt` remounts the banner, so that a repeated message is announced again.
+  Toast.show({ type: 'banner', props: { ...props, shownAt: Date.now() }, visibilityTime });
 }
 
 export function showToast(

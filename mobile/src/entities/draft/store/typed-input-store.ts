@@ -39,7 +39,10 @@ export function clearAnsweredInput(input: AssistantInput): void {
   const wishes = { ...NO_WISHES, diets: typed.wishes.diets };
   if (input.route === 'describe' && input.prompt === typed.prompt) {
     void typedInputStore.update({ prompt: '', wishes });
-  } else if (input.route === 'ingredients' && input.ingredients === typed.pantryItems) {
+  } else if (
+    input.route === 'ingredients' &&
+    input.ingredients.join() === typed.pantryItems.join()
+  ) {
     void typedInputStore.update({ pantryItems: [], wishes });
   } else if (input.route === 'chat' && input.message === typed.chat?.text) {
     void typedInputStore.update({ chat: null });

@@ -9,7 +9,7 @@ import {
 import { refreshQuota } from '@/entities/quota';
 import { getSettings } from '@/entities/settings';
 import { trackEvent } from '@/entities/usage';
-import { buildQueryKey, queryClient } from '@/shared/api';
+import { buildQueryKey, hasErrorCode, queryClient } from '@/shared/api';
 import { showErrorToast } from '@/shared/kit';
 
 import { createImport, deleteImport, fetchImport, fetchImports } from '../api/import-api';
@@ -43,8 +43,10 @@ export function useImportJob(jobId: string): UseQueryResult<ImportJob> {
   return useQuery({
     queryKey: buildQueryKey('import', jobId),
     queryFn: () => fetchImport(jobId),
-    refetchInterval: ({ state }) =>
-      state.data && isImportRunning(state.data) ? JOB_POLL_INTERVAL_MS : false,
+    refetchInterval({ state: { data: job, error } }) {
+      const hasEnded = (job && !isImportRunning(job)) || hasErrorCode(error, 'not_found');
+      return hasEnded ? false : JOB_POLL_INTERVAL_MS;
+    },
     placeholderData: () =>
       queryClient
         .getQueryData<ImportJob[]>(buildQueryKey('imports'))

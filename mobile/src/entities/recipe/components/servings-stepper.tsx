@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, useTheme } from '@/shared/design';
-import { IconButton, Row, Text } from '@/shared/kit';
+import { IconButton, Row, Text, useChangeAnnouncement } from '@/shared/kit';
 
 interface ServingsStepperProps {
   servings: number;
@@ -21,6 +21,8 @@ export function ServingsStepper({
 }: ServingsStepperProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const text = valueText ?? t('recipe.servings', { count: servings });
+  useChangeAnnouncement(text);
   return (
     <Row style={{ backgroundColor: colors.panel, borderRadius: RADIUS.full, maxWidth: '100%' }}>
       <IconButton
@@ -30,8 +32,8 @@ export function ServingsStepper({
         disabled={servings <= minServings}
         onPress={() => onChange(servings - 1)}
       />
-      <Text aria-live="polite" bold style={{ fontVariant: ['tabular-nums'] }}>
-        {valueText ?? t('recipe.servings', { count: servings })}
+      <Text bold style={{ fontVariant: ['tabular-nums'] }}>
+        {text}
       </Text>
       <IconButton
         icon="add"

@@ -23,3 +23,8 @@ export function useRecipes(): Recipe[] {
 export function useRecipe(recipeId: string | null): Recipe | null {
   return useStore(recipeRepository.store, () => recipeRepository.findRecipe(recipeId));
 }
+
+/** False until the phone has pulled all of the account's recipes once. */
+export function useIsPullComplete(): boolean {
+  return useStore(recipeRepository.cursorStore, ({ hasMore }) => !hasMore);
+}

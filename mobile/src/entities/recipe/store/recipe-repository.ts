@@ -19,16 +19,14 @@ interface RepositoryState {
  */
 export class RecipeRepository implements StorageClient {
   readonly store = createStore<RepositoryState>(() => ({ entries: new Map(), lastSequence: 0 }));
-  readonly cursorStore = createPersistedStore('sync', z.object({ cursor: z.string() }), {
-    cursor: '',
-  });
+  readonly cursorStore = createPersistedStore(
+    'sync',
+    z.object({ cursor: z.string(), hasMore: z.boolean() }),
+    { cursor: '', hasMore: true },
+  );
   private storage: KeyValueStorage | null = null;
 
   constructor(private readonly getServerTime: () => number) {}
-
-  get isOpen(): boolean {
-    return this.storage !== null;
-  }
 
   async open(storage: KeyValueStorage): Promise<void> {
     const [{ entries, damagedIds }] = await Promise.all([
@@ -37,7 +35,7 @@ export class RecipeRepository implements StorageClient {
     ]);
     if (damagedIds.length > 0) {
       // Pulling from the start brings back the server's copy of each damaged entry.
-      await this.cursorStore.update({ cursor: '' });
+      await this.cursorStore.update(this.cursorStore.getInitialState());
       await removeEntries(storage, damagedIds);
     }
     const lastSequence = [...entries.values()].reduce(

@@ -15,6 +15,8 @@ import { getDeviceLanguage } from '@/shared/i18n';
 import { createPersistedStore } from '@/shared/storage';
 
 const settingsStateSchema = z.object({
+  /** The account that the settings belong to. It stays set when its session expires. */
+  accountId: z.string().nullable(),
   /** What the account held when it was last read. */
   synced: userUpdateSchema,
   /** Choices made on this phone that the account does not have yet. */
@@ -26,6 +28,7 @@ type Settings = Pick<User, 'displayName' | 'theme' | 'mode' | 'sharesUsage'> & {
 };
 
 export const settingsStore = createPersistedStore('settings', settingsStateSchema, {
+  accountId: null,
   synced: {},
   unsynced: {},
 });
@@ -54,17 +57,26 @@ export function changeSettings(changes: UserUpdate): void {
   void settingsStore.update({ unsynced: { ...settingsStore.getState().unsynced, ...changes } });
 }
 
-/** Takes the account's settings. `sentChanges` stop being unsynced, unless more were made since. */
-export async function adoptAccountSettings(user: User, sentChanges?: UserUpdate): Promise<void> {
-  const { unsynced } = settingsStore.getState();
+/** Takes the account's settings. A choice stays unsynced until the account has the same value. */
+export async function adoptAccountSettings(user: User): Promise<void> {
+  const { accountId, unsynced } = settingsStore.getState();
+  const isOtherAccount = accountId !== null && accountId !== user.id;
+  const pendingChoices = Object.entries(isOtherAccount ? {} : unsynced).filter(
+    ([name, value]) => user[name as keyof UserUpdate] !== value,
+  );
   await settingsStore.update({
+    accountId: user.id,
     synced: userUpdateSchema.parse(user),
-    unsynced: unsynced === sentChanges ? {} : unsynced,
+    unsynced: Object.fromEntries(pendingChoices),
   });
 }
 
 /** Keeps the theme and language on screen after a sign-out, without passing them to the next account. */
 export async function detachAccountSettings(): Promise<void> {
   const { theme, mode, language } = getSettings();
-  await settingsStore.update({ synced: { theme, mode, locale: language }, unsynced: {} });
+  await settingsStore.update({
+    accountId: null,
+    synced: { theme, mode, locale: language },
+    unsynced: {},
+  });
 }

@@ -17,7 +17,7 @@ import {
 } from '../model/timer';
 
 interface TimerDependencies {
-  getAlerts(): Pick<TimerAlerts, 'schedule' | 'cancel' | 'listPending'>;
+  getAlerts(): Pick<TimerAlerts, 'schedule' | 'cancel' | 'listPending' | 'getPermission'>;
   buildLabel(timer: Timer): TimerAlertLabel;
   getTime(): number;
 }
@@ -64,6 +64,10 @@ export class TimerController {
     await this.dependencies.getAlerts().cancel(timerId);
   }
 
+  async removeAll(): Promise<void> {
+    await Promise.all(this.timers.map(({ id }) => this.remove(id)));
+  }
+
   /** Marks the timers whose time has passed as done, and returns them. */
   finishDueTimers(): Timer[] {
     const dueTimers = this.timers.filter((timer) => isTimerDue(timer, this.dependencies.getTime()));
@@ -94,8 +98,9 @@ export class TimerController {
   }
 
   private async setTimers(timers: Timer[]): Promise<boolean> {
-    if (timers.filter(({ state }) => state !== 'done').length > LIMITS.activeTimerCount)
+    if (timers.filter(({ state }) => state !== 'done').length > LIMITS.activeTimerCount) {
       return false;
+    }
     // The alert is still scheduled when the disk is full.
     await this.store.update({ timers }).finally(this.reconcileAlerts);
     return true;
@@ -105,13 +110,20 @@ export class TimerController {
     const { getAlerts, buildLabel, getTime } = this.dependencies;
     const mustRescheduleAll = this.mustRescheduleAll;
     this.mustRescheduleAll = false;
-    const pendingAlerts = await getAlerts().listPending();
-    const runningTimers = this.timers.filter(({ state }) => state === 'running');
+    const [pendingAlerts, permission] = await Promise.all([
+      getAlerts().listPending(),
+      getAlerts().getPermission(),
+    ]);
+    const { timers } = this;
 
+    // The alert of a finished timer is due, and cancelling it would race with its delivery.
     for (const alert of pendingAlerts) {
-      if (!runningTimers.some(({ id }) => id === alert.id)) await getAlerts().cancel(alert.id);
+      const isNeeded = timers.some(({ id, state }) => id === alert.id && state !== 'paused');
+      if (!isNeeded) await getAlerts().cancel(alert.id);
     }
-    for (const timer of runningTimers) {
+    // iOS rejects a request made without permission.
+    if (permission !== 'granted') return;
+    for (const timer of timers.filter(({ state }) => state === 'running')) {
       const isScheduled = pendingAlerts.some(
         ({ id, endsAt }) => id === timer.id && endsAt === timer.endsAt,
       );

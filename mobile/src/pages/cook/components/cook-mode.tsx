@@ -1,5 +1,6 @@
 import type { Recipe } from '@tamarindo/core';
-import { type ReactNode, useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -28,6 +29,7 @@ import { IngredientChecklist } from './ingredient-checklist';
 export function CookMode({ recipe }: { recipe: Recipe }): ReactNode {
   const { t } = useTranslation();
   const progress = useCookingProgress(recipe.id);
+  const navigation = useNavigation();
   const checklist = useDisclosure();
   const [isFinished, setIsFinished] = useState(false);
   const { steps, cover } = recipe;
@@ -48,10 +50,11 @@ export function CookMode({ recipe }: { recipe: Recipe }): ReactNode {
     if (nextStep) updateCookingProgress(recipe.id, { stepId: nextStep.id });
   }
 
-  function leaveCookMode(): void {
-    navigateBack();
-    if (isFinished) resetCookingProgress(recipe.id);
-  }
+  // Leaving from the finish screen, by any means, ends this cooking session.
+  useEffect(() => {
+    if (!isFinished) return;
+    return navigation.addListener('beforeRemove', () => resetCookingProgress(recipe.id));
+  }, [isFinished, navigation, recipe.id]);
 
   return (
     <Screen>
@@ -60,7 +63,7 @@ export function CookMode({ recipe }: { recipe: Recipe }): ReactNode {
         stepCount={steps.length}
         onSelectStep={showPage}
         onShowIngredients={checklist.open}
-        onClose={leaveCookMode}
+        onClose={navigateBack}
       />
       <SwipePager pageIndex={pageIndex} pageCount={steps.length + 1} onPageChange={showPage}>
         <ScreenBody key={pageIndex} contentContainerStyle={{ paddingTop: 0 }}>
@@ -94,7 +97,7 @@ export function CookMode({ recipe }: { recipe: Recipe }): ReactNode {
               onPress={() => showPage(pageIndex + 1)}
             />
           ) : (
-            <Button fill haptic="success" label={t('common.done')} onPress={leaveCookMode} />
+            <Button fill haptic="success" label={t('common.done')} onPress={navigateBack} />
           )}
         </Row>
       </ScreenFooter>

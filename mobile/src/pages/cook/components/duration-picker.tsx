@@ -2,7 +2,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDuration } from '@/shared/i18n';
-import { Button, type Disclosure, IconButton, Pill, Row, Sheet, Text } from '@/shared/kit';
+import {
+  Button,
+  type Disclosure,
+  IconButton,
+  Pill,
+  Row,
+  Sheet,
+  Text,
+  useChangeAnnouncement,
+} from '@/shared/kit';
 
 const PRESETS_MIN = [1, 3, 5, 10, 15, 20, 30, 45, 60, 90];
 const DEFAULT_MIN = 5;
@@ -17,6 +26,7 @@ export function DurationPicker({
   const { t } = useTranslation();
   const [minutes, setMinutes] = useState(DEFAULT_MIN);
   const duration = formatDuration(minutes * 60, t);
+  useChangeAnnouncement(duration);
 
   function pickDuration(): void {
     disclosure.close();
@@ -33,7 +43,7 @@ export function DurationPicker({
           disabled={minutes <= 1}
           onPress={() => setMinutes(minutes - 1)}
         />
-        <Text aria-live="polite" variant="cookStep" color="accent" centered fill>
+        <Text variant="cookStep" color="accent" centered fill>
           {duration}
         </Text>
         <IconButton

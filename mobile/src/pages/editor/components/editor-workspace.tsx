@@ -12,6 +12,7 @@ import { Column, ScreenHeader } from '@/shared/kit';
 import { ChatComposer } from './chat/chat-composer';
 import { ChatThread } from './chat/chat-thread';
 import { DraftToolbar } from './draft-toolbar';
+import { type EditTarget, HandEditForm } from './forms/hand-edit-form';
 import { DraftPreview } from './preview/draft-preview';
 import type { PreviewLayout, PreviewSize } from './preview/preview-frame';
 import { StreamingPreview } from './preview/streaming-preview';
@@ -34,8 +35,9 @@ export function EditorWorkspace({ session }: { session: EditorSession }): ReactN
   const isWriting = request !== null && request.status !== 'failed';
   const partial = request?.partial ?? null;
   const isStreamingEdit = partial?.kind === 'edit' && partial.ingredients.length > 0;
-  // An editing copy gets a new id at each visit until it is stored; its original's id is stable.
-  const recipeId = openDraft ? (openDraft.draft.originalId ?? openDraft.draft.id) : null;
+  const recipeId = openDraft?.recipeId ?? null;
+  // Held here, so that an open form outlives the preview while a reply streams in.
+  const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
 
   // Keeps the route on the visible draft, so that a restored route reopens that draft.
   useEffect(() => {
@@ -48,7 +50,13 @@ export function EditorWorkspace({ session }: { session: EditorSession }): ReactN
     }
     return (
       openDraft && (
-        <DraftPreview key={recipeId} openDraft={openDraft} layout={layout} isWriting={isWriting} />
+        <DraftPreview
+          key={recipeId}
+          openDraft={openDraft}
+          layout={layout}
+          isWriting={isWriting}
+          onEdit={setEditTarget}
+        />
       )
     );
   }
@@ -72,6 +80,14 @@ export function EditorWorkspace({ session }: { session: EditorSession }): ReactN
           </>
         )}
       </Column>
+      {openDraft && editTarget && (
+        <HandEditForm
+          key={recipeId}
+          target={editTarget}
+          openDraft={openDraft}
+          onClose={() => setEditTarget(null)}
+        />
+      )}
     </>
   );
 }

@@ -15,6 +15,7 @@ interface FieldProps {
 }
 
 interface TextForm<Name extends string, Values> {
+  isChanged: boolean;
   getFieldProps: (name: Name) => FieldProps;
   /** Calls `onValid` with the parsed values, or starts showing each field's error. */
   submit: (onValid: (values: Values) => void) => void;
@@ -30,6 +31,7 @@ export function useTextForm<Name extends string, Values extends Record<Name, unk
   const errors = isSubmitted && result.error ? z.flattenError(result.error).fieldErrors : null;
 
   return {
+    isChanged: (Object.keys(texts) as Name[]).some((name) => texts[name] !== initialTexts[name]),
     getFieldProps: (name) => ({
       value: texts[name],
       error: errors?.[name]?.[0],

@@ -4,10 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useStartImport } from '@/entities/import';
+import { findImportedRecipe, useRecipes } from '@/entities/recipe';
 import { Pill, showToast, Text, TextField } from '@/shared/kit';
 import { DraftRequestScreen, useCanUseAssistant } from '@/widgets/creation';
 
-import { ExistingRecipeOffer, useImportedRecipe } from './existing-recipe-offer';
+import { ExistingRecipeOffer } from './existing-recipe-offer';
 import { ShareHint } from './share-hint';
 
 interface ImportFormProps {
@@ -17,12 +18,13 @@ interface ImportFormProps {
 
 export function ImportForm({ initialText, onStarted }: ImportFormProps): ReactNode {
   const { t } = useTranslation();
-  // Text that is still being typed is not judged yet.
+  // Errors show only for complete input: shared, pasted or submitted.
   const [input, setInput] = useState({ text: initialText, isComplete: initialText !== '' });
   const startImport = useStartImport();
   const canImport = useCanUseAssistant() && !startImport.isPending;
   const link = parseInstagramLink(input.text);
-  const existingRecipe = useImportedRecipe(link.isValid ? link.postCode : null);
+  const recipes = useRecipes();
+  const existingRecipe = link.isValid ? findImportedRecipe(recipes, link.url) : undefined;
 
   async function pasteLink(): Promise<void> {
     // On iOS, refusing the paste prompt either rejects or gives an empty string.

@@ -26,8 +26,9 @@ export function IngredientsScreen(): ReactNode {
 
   function getError(): string | null {
     if (allItems.length === 0) return isSubmitted ? t('pantry.emptyList') : null;
-    if (allItems.length > LIMITS.pantryItemCount)
+    if (allItems.length > LIMITS.pantryItemCount) {
       return t('pantry.tooMany', { limit: LIMITS.pantryItemCount });
+    }
     return isValid ? null : t('pantry.itemTooLong', { limit: LIMITS.nameLength });
   }
 

@@ -9,7 +9,7 @@ import { useUser } from '@/entities/account';
 import { ChosenThemeProvider } from '@/entities/settings';
 import { useStartup } from '@/features/startup';
 import { queryClient } from '@/shared/api';
-import { ToastHost } from '@/shared/kit';
+import { OverlaidContent, ToastHost } from '@/shared/kit';
 
 import { useStackOptions } from '../hooks/use-stack-options';
 
@@ -35,7 +35,9 @@ export function RootLayout(): ReactNode {
         <QueryClientProvider client={queryClient}>
           <ChosenThemeProvider>
             <BottomSheetModalProvider>
-              <GuardedStack />
+              <OverlaidContent>
+                <GuardedStack />
+              </OverlaidContent>
             </BottomSheetModalProvider>
             <ToastHost />
           </ChosenThemeProvider>

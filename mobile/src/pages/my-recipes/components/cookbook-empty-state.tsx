@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { recipeRepository } from '@/entities/recipe';
-import { useIsOnline } from '@/shared/api';
+import { useIsPullComplete } from '@/entities/recipe';
+import { syncRecipesNow, useRecipeSyncFailure } from '@/features/sync';
+import { describeError, useIsOnline } from '@/shared/api';
 import type { ArtScene } from '@/shared/art';
 import { CENTERED_CONTENT } from '@/shared/design';
-import { Button, Column, EmptyState, Row, Skeleton } from '@/shared/kit';
+import { Banner, Button, Column, EmptyState, Row, showErrorToast, Skeleton } from '@/shared/kit';
 import { CreateTiles } from '@/widgets/creation';
 
 import type { CookbookView } from '../hooks/use-cookbook-view';
@@ -33,6 +33,19 @@ function CardSkeletons(): ReactNode {
       ))}
     </Row>
   ));
+}
+
+function FirstPullStatus(): ReactNode {
+  const { t } = useTranslation();
+  const { error } = useRecipeSyncFailure();
+  if (!error) return <CardSkeletons />;
+  return (
+    <Banner
+      icon="cloud-offline-outline"
+      message={describeError(error, t)}
+      action={{ label: t('common.retry'), onPress: () => syncRecipesNow().catch(showErrorToast) }}
+    />
+  );
 }
 
 function EmptyMessage({ view }: { view: CookbookView }): ReactNode {
@@ -65,13 +78,13 @@ function EmptyMessage({ view }: { view: CookbookView }): ReactNode {
 
 export function CookbookEmptyState({ view }: { view: CookbookView }): ReactNode {
   const isOnline = useIsOnline();
-  const hasPulled = useStore(recipeRepository.cursorStore, ({ cursor }) => cursor !== '');
+  const hasPulled = useIsPullComplete();
   // The Drafts tab can hold import cards without any recipe.
   if (view.counts[view.tab] > 0) return null;
   return (
     <Column gap="md" style={[CENTERED_CONTENT, { paddingHorizontal: CARD_MARGIN }]}>
       {view.isCookbookEmpty && isOnline && !hasPulled ? (
-        <CardSkeletons />
+        <FirstPullStatus />
       ) : (
         <EmptyMessage view={view} />
       )}

@@ -30,7 +30,7 @@ export function PrivacyScreen(): ReactNode {
               {t('privacy.switch')}
             </Text>
             <Switch
-              aria-label={t('privacy.switch')}
+              accessibilityLabel={t('privacy.switch')}
               value={sharesUsage}
               onValueChange={(value) => changeSettings({ sharesUsage: value })}
             />

@@ -2,13 +2,13 @@ import type { Recipe } from '@tamarindo/core';
 import { router } from 'expo-router';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { updateCookingProgress, useCookingProgress } from '@/entities/cooking';
 import { RecipeCover, ServingsStepper } from '@/entities/recipe';
 import { trackEvent } from '@/entities/usage';
-import { CENTERED_CONTENT, FLOATING_BUTTON_CLEARANCE, RADIUS } from '@/shared/design';
+import { CENTERED_CONTENT, FLOATING_BUTTON_CLEARANCE, RADIUS, useTheme } from '@/shared/design';
 import { Card, Column, FloatingButton, Row, Text } from '@/shared/kit';
 
 import { IngredientTiles } from './ingredient-tiles';
@@ -21,11 +21,21 @@ const COVER_HEIGHT = 250;
 /** The scroll offset at which the toolbar no longer lies on the cover. */
 const SOLID_TOOLBAR_OFFSET = COVER_HEIGHT - 90;
 
+/** The stepper's value. It starts again from `defaultServings` when Cook Mode or an edit changes that. */
+function useChosenServings(defaultServings: number): [number, (servings: number) => void] {
+  const [choice, setChoice] = useState({ defaultServings, servings: defaultServings });
+  if (choice.defaultServings !== defaultServings) {
+    setChoice({ defaultServings, servings: defaultServings });
+  }
+  return [choice.servings, (servings) => setChoice({ defaultServings, servings })];
+}
+
 export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const progress = useCookingProgress(recipe.id);
-  const [servings, setServings] = useState(progress.servings ?? recipe.servings);
+  const [servings, setServings] = useChosenServings(progress.servings ?? recipe.servings);
   const [isScrolled, setIsScrolled] = useState(false);
   // The steps start below the fold, so the first frame does not wait for them.
   const showsSteps = useDeferredValue(true, false) && recipe.steps.length > 0;
@@ -63,6 +73,7 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
           </Column>
         </Card>
       </ScrollView>
+      <View style={[styles.statusBarScrim, { height: insets.top, backgroundColor: colors.page }]} />
       {recipe.steps.length > 0 && (
         <FloatingButton
           icon="flame"
@@ -74,4 +85,8 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ sheet: { marginTop: -RADIUS.sheet } });
+const styles = StyleSheet.create({
+  sheet: { marginTop: -RADIUS.sheet },
+  // Keeps the status bar readable on any cover.
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.6 },
+});

@@ -8,7 +8,8 @@ import { FormModal, ListRow, Text, TextField, useDisclosure } from '@/shared/kit
 
 function AccountForm({ email, onClose }: { email: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const [displayName, setDisplayName] = useState(useSettings().displayName);
+  const storedName = useSettings().displayName;
+  const [displayName, setDisplayName] = useState(storedName);
   const { data: update } = userUpdateSchema.safeParse({ displayName });
 
   function saveDisplayName(): void {
@@ -18,7 +19,12 @@ function AccountForm({ email, onClose }: { email: string; onClose: () => void })
   }
 
   return (
-    <FormModal title={t('account.title')} onCancel={onClose} onSubmit={saveDisplayName}>
+    <FormModal
+      isChanged={displayName !== storedName}
+      title={t('account.title')}
+      onCancel={onClose}
+      onSubmit={saveDisplayName}
+    >
       <TextField
         label={t('account.displayName')}
         value={displayName}

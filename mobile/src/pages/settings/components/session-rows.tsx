@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteAccountAndData, sendUnsyncedChanges, signOut } from '@/features/session';
+import { countUnsyncedChanges, deleteAccountAndData, signOut } from '@/features/session';
 import { ConfirmDialog, ListRow, showErrorToast, Spinner, useDisclosure } from '@/shared/kit';
 
 export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const dialog = useDisclosure();
-  const lastSync = useMutation({ mutationFn: sendUnsyncedChanges, onSuccess: dialog.open });
+  const lastSync = useMutation({ mutationFn: countUnsyncedChanges, onSuccess: dialog.open });
   const signingOut = useMutation({ mutationFn: signOut, onError: showErrorToast });
   const unsyncedCount = lastSync.data ?? 0;
   const isBusy = lastSync.isPending || signingOut.isPending;

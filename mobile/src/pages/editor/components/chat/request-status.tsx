@@ -33,7 +33,7 @@ export function RequestStatus({
   const statusText = status === 'failed' ? describeError(error, t) : describeProgress(request, t);
   const canWriteByHand =
     input.route !== 'chat' && hasErrorCode(error, 'daily_limit', 'service_limit');
-  useAnnouncement(statusText);
+  useAnnouncement(status === 'failed' ? null : statusText);
 
   function cancelRequest(): void {
     session.cancelRequest();

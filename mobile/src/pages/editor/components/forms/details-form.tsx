@@ -32,7 +32,12 @@ export function DetailsForm({ content, onCancel, onSubmit }: HandEditProps): Rea
   }
 
   return (
-    <FormModal title={t('forms.editDetails')} onCancel={onCancel} onSubmit={submitDetails}>
+    <FormModal
+      isChanged={form.isChanged}
+      title={t('forms.editDetails')}
+      onCancel={onCancel}
+      onSubmit={submitDetails}
+    >
       <TextField
         label={t('forms.title')}
         selectTextOnFocus={content.title === t('editor.untitled')}

@@ -54,6 +54,7 @@ export function IngredientForm({
 
   return (
     <FormModal
+      isChanged={form.isChanged}
       title={t(ingredient ? 'forms.editIngredient' : 'editor.add.ingredients')}
       onCancel={onCancel}
       onSubmit={submitIngredient}

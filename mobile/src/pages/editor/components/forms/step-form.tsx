@@ -48,6 +48,7 @@ export function StepForm({
 
   return (
     <FormModal
+      isChanged={form.isChanged}
       title={t(step ? 'forms.editStep' : 'editor.add.steps')}
       onCancel={onCancel}
       onSubmit={submitStep}

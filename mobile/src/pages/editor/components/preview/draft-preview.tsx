@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
+import { updateCookingProgress } from '@/entities/cooking';
 import { formatRecipeFacts } from '@/entities/recipe';
 import { trackEvent } from '@/entities/usage';
 import { type OpenDraft, useNutritionRefresh } from '@/features/draft-editing';
 import { joinFacts } from '@/shared/i18n';
 import { Button, Text, Touchable } from '@/shared/kit';
 
-import { type EditTarget, HandEditForm } from '../forms/hand-edit-form';
+import type { EditTarget } from '../forms/hand-edit-form';
 import { IngredientRows } from './ingredient-rows';
 import { PreviewFrame, type PreviewLayout, type PreviewSection } from './preview-frame';
 import { StepRows } from './step-rows';
@@ -20,6 +21,7 @@ interface DraftPreviewProps {
   openDraft: OpenDraft;
   layout: PreviewLayout;
   isWriting: boolean;
+  onEdit: (target: EditTarget) => void;
 }
 
 /** Opens on the steps only when the latest change touched nothing else. */
@@ -31,12 +33,17 @@ function getInitialSection(previous: RecipeContent, current: RecipeContent): Pre
   return areStepsChanged && !areIngredientsChanged ? 'steps' : 'ingredients';
 }
 
-export function DraftPreview({ openDraft, layout, isWriting }: DraftPreviewProps): ReactNode {
+export function DraftPreview({
+  openDraft,
+  layout,
+  isWriting,
+  onEdit,
+}: DraftPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { draft, previousVersion } = useStore(openDraft.store);
   const previous = previousVersion ?? draft;
   const [section, setSection] = useState(() => getInitialSection(previous, draft));
-  const [editTarget, setEditTarget] = useState<EditTarget | null>(null);
+
   const scrollRef = useRef<ScrollView>(null);
   useNutritionRefresh(openDraft);
 
@@ -49,14 +56,16 @@ export function DraftPreview({ openDraft, layout, isWriting }: DraftPreviewProps
 
   function saveDraft(): void {
     trackEvent('recipe_saved');
+    const recipeId = openDraft.save();
+    updateCookingProgress(recipeId, { servings: null });
     // Returns to the recipe's screen if the Editor was opened from it, else replaces the Editor.
-    router.dismissTo({ pathname: '/recipe/[id]', params: { id: openDraft.save() } });
+    router.dismissTo({ pathname: '/recipe/[id]', params: { id: recipeId } });
   }
 
   const heading = (
     <Touchable
       accessibilityHint={t('editor.editHint')}
-      onPress={() => setEditTarget({ section: 'details' })}
+      onPress={() => onEdit({ section: 'details' })}
     >
       <Text variant="subheading" numberOfLines={2}>
         {draft.title}
@@ -68,54 +77,43 @@ export function DraftPreview({ openDraft, layout, isWriting }: DraftPreviewProps
   );
 
   return (
-    <>
-      <PreviewFrame
-        layout={layout}
-        recipe={draft}
-        heading={heading}
-        section={section}
-        rowCounts={rowCounts}
-        scrollRef={scrollRef}
-        onSelectSection={setSection}
-        footer={
-          <Button compact label={t('editor.save')} disabled={isWriting} onPress={saveDraft} />
-        }
-      >
-        {/* A new version lays its rows out again, which scrolls to its first change. */}
-        <Fragment key={draft.draftVersion}>
-          {section === 'ingredients' ? (
-            <IngredientRows
-              ingredients={draft.ingredients}
-              previousIngredients={previous.ingredients}
-              onEdit={(row) => setEditTarget({ section, row })}
-              onFirstChangeLayout={scrollToRow}
-            />
-          ) : (
-            <StepRows
-              content={draft}
-              previousSteps={previous.steps}
-              onEdit={(row) => setEditTarget({ section, row })}
-              onFirstChangeLayout={scrollToRow}
-            />
-          )}
-        </Fragment>
-        {rowCounts[section] < rowLimit && (
-          <Button
-            compact
-            tone="plain"
-            icon="add"
-            label={t(`editor.add.${section}`)}
-            onPress={() => setEditTarget({ section })}
+    <PreviewFrame
+      layout={layout}
+      recipe={draft}
+      heading={heading}
+      section={section}
+      rowCounts={rowCounts}
+      scrollRef={scrollRef}
+      onSelectSection={setSection}
+      footer={<Button compact label={t('editor.save')} disabled={isWriting} onPress={saveDraft} />}
+    >
+      {/* A new version lays its rows out again, which scrolls to its first change. */}
+      <Fragment key={draft.draftVersion}>
+        {section === 'ingredients' ? (
+          <IngredientRows
+            ingredients={draft.ingredients}
+            previousIngredients={previous.ingredients}
+            onEdit={(row) => onEdit({ section, row })}
+            onFirstChangeLayout={scrollToRow}
+          />
+        ) : (
+          <StepRows
+            content={draft}
+            previousSteps={previous.steps}
+            onEdit={(row) => onEdit({ section, row })}
+            onFirstChangeLayout={scrollToRow}
           />
         )}
-      </PreviewFrame>
-      {editTarget && (
-        <HandEditForm
-          target={editTarget}
-          openDraft={openDraft}
-          onClose={() => setEditTarget(null)}
+      </Fragment>
+      {rowCounts[section] < rowLimit && (
+        <Button
+          compact
+          tone="plain"
+          icon="add"
+          label={t(`editor.add.${section}`)}
+          onPress={() => onEdit({ section })}
         />
       )}
-    </>
+    </PreviewFrame>
   );
 }
