@@ -19,9 +19,9 @@ function isCandidate(samples: FourSamples, index: number) {
       (offset) => Math.abs(getLevel(time) - getLevel(time, offset)) >= 7,
     );
   const [x, y] = [index % SIZE, Math.floor(index / SIZE)];
-  const isInside = x >= 4 && x < SIZE - 4 && y >= 2 && y < SIZE - 2;
+  const isScanned = x >= 4 && x < SIZE - 4 && y >= 2 && y < SIZE - 2 && y % 2 === 0;
   const jumpsOnce = Math.max(first, last) >= 7 && Math.min(first, last) < 4 && middle < 4;
-  return isInside && jumpsOnce && isOnEdge(1) && isOnEdge(2);
+  return isScanned && jumpsOnce && isOnEdge(1) && isOnEdge(2);
 }
 
 test('findCandidatePixels agrees with a pixel-by-pixel comparison', () => {

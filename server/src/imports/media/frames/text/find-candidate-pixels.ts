@@ -1,6 +1,6 @@
 import type { GrayImage } from '../gray-image.ts';
 
-// This loop visits every pixel of every sample, so it compares four pixels at once: each 32-bit
+// This is the hottest loop of the analysis, so it compares four pixels at once: each 32-bit
 // word holds four bytes, and a comparison sets the top bit of each byte where it is true.
 
 export type FourSamples = [GrayImage, GrayImage, GrayImage, GrayImage];
@@ -11,6 +11,8 @@ const MIN_MOTION = 16;
 export const MIN_CONTRAST = 28;
 /** Half a word. It steps over the anti-aliased pixel at the side of a stroke. */
 export const NEIGHBOR_DISTANCE = 2;
+/** Letters are many rows high, so every second row finds them at half the cost. */
+export const ROW_STRIDE = 2;
 
 const PIXELS_PER_WORD = 4;
 const HALF_WORD_BITS = 16;
@@ -28,7 +30,7 @@ export function findCandidatePixels(samples: FourSamples): number[] {
   const wordsPerRow = width / PIXELS_PER_WORD;
   const pixelIndexes: number[] = [];
 
-  for (let row = NEIGHBOR_DISTANCE; row < height - NEIGHBOR_DISTANCE; row++) {
+  for (let row = NEIGHBOR_DISTANCE; row < height - NEIGHBOR_DISTANCE; row += ROW_STRIDE) {
     const endIndex = (row + 1) * wordsPerRow - 1;
     for (let index = row * wordsPerRow + 1; index < endIndex; index++) {
       const firstChange = subtract(first[index] ?? 0, second[index] ?? 0);
@@ -38,7 +40,9 @@ export function findCandidatePixels(samples: FourSamples): number[] {
       flags &= ~(isAtLeast(firstChange, MIN_MOTION) & isAtLeast(lastChange, MIN_MOTION));
       flags &= ~isAtLeast(subtract(second[index] ?? 0, third[index] ?? 0), MIN_MOTION);
       if (flags === 0) continue;
-      flags &= isOnEdge(second, index, wordsPerRow) & isOnEdge(third, index, wordsPerRow);
+      flags &= isOnEdge(second, index, wordsPerRow);
+      if (flags === 0) continue;
+      flags &= isOnEdge(third, index, wordsPerRow);
       for (let pixelIndex = index * PIXELS_PER_WORD; flags !== 0; pixelIndex++, flags >>>= 8) {
         if (flags & 0x80) pixelIndexes.push(pixelIndex);
       }

@@ -28,8 +28,8 @@ interface Cell {
 
 const CELL_SIZE = 8;
 const LEVEL_TOLERANCE = 14;
-const MIN_EDGES_PER_CELL = 3;
-const MIN_EDGES_PER_REGION = 6;
+const MIN_EDGES_PER_CELL = 2;
+const MIN_EDGES_PER_REGION = 4;
 /** Cells join sideways across the space between words, and vertically only when they touch. */
 const COLUMN_REACH = 4;
 

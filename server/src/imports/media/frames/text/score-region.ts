@@ -1,5 +1,6 @@
 import { getMean, getMedian, getShare } from '../../statistics.ts';
 import type { GrayImage } from '../gray-image.ts';
+import { ROW_STRIDE } from './find-candidate-pixels.ts';
 import type { Edge } from './find-still-edges.ts';
 import type { Region } from './group-edges.ts';
 import { pickProbes } from './match-edges.ts';
@@ -18,7 +19,7 @@ const MAX_SCORED_EDGES_PER_ROW = 45;
 /** Scores how much a region looks like text in one sample. */
 export function scoreRegion(region: Region, sample: GrayImage): number {
   const { edges, bounds } = region;
-  const height = bounds.bottom - bounds.top + 1;
+  const height = bounds.bottom - bounds.top + ROW_STRIDE;
   if (height < MIN_TEXT_HEIGHT) return -Infinity;
   const probes = pickProbes(edges);
   const verticalShare = getShare(probes, (edge) => isVertical(edge, sample));
@@ -30,15 +31,16 @@ export function scoreRegion(region: Region, sample: GrayImage): number {
   const flicker = getMean(probes.map((edge) => edge.flicker));
   const strokeWidths = probes.map((edge) => measureStrokeWidth(edge, sample));
   const thinStrokeShare = getShare(strokeWidths, (width) => width <= MAX_THIN_STROKE_WIDTH);
-  const edgesPerRow = Math.min(edges.length / height, MAX_SCORED_EDGES_PER_ROW);
+  const edgeCount = edges.length * ROW_STRIDE;
+  const edgesPerRow = Math.min(edgeCount / height, MAX_SCORED_EDGES_PER_ROW);
   return (
     SCORE_WEIGHTS.intercept +
-    SCORE_WEIGHTS.log2EdgeCount * Math.log2(Math.min(edges.length, MAX_SCORED_EDGE_COUNT)) +
+    SCORE_WEIGHTS.log2EdgeCount * Math.log2(Math.min(edgeCount, MAX_SCORED_EDGE_COUNT)) +
     SCORE_WEIGHTS.log2EdgesPerRow * Math.log2(edgesPerRow) +
     SCORE_WEIGHTS.log2Contrast * Math.log2(contrast) +
     SCORE_WEIGHTS.strokeShare * getShare(strokeWidths, Number.isFinite) +
     SCORE_WEIGHTS.thinStrokeShare * thinStrokeShare +
-    SCORE_WEIGHTS.edgesPerCell * (edges.length / region.cellCount) +
+    SCORE_WEIGHTS.edgesPerCell * (edgeCount / region.cellCount) +
     SCORE_WEIGHTS.purity * region.purity +
     SCORE_WEIGHTS.levelSpread * (levelSpread / contrast) +
     SCORE_WEIGHTS.flicker * (flicker / contrast)

@@ -8,7 +8,7 @@ import { SCORE_WEIGHTS } from './score-weights.ts';
 import type { TextSpan } from './text-span.ts';
 
 /** Fewer edges than one changed digit makes. */
-const MAX_MISSING_EDGES_IN_REPEAT = 2;
+const MAX_MISSING_EDGES_IN_REPEAT = 1;
 /** Other texts and busy scenes have up to this share of any region's contrasts by chance. */
 const MAX_CHANCE_PERSISTENCE = 0.55;
 const PERSISTENCE_SAMPLE_STRIDE = 4;
