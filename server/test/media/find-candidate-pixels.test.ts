@@ -7,6 +7,7 @@ import {
 } from '../../src/imports/media/frames/text/find-candidate-pixels.ts';
 
 const SIZE = 16;
+const ROWS = [2, 3, 4, 6, 8, 12, 13];
 
 /** The same rule, one pixel at a time, on levels divided by four. */
 function isCandidate(samples: FourSamples, index: number) {
@@ -19,7 +20,7 @@ function isCandidate(samples: FourSamples, index: number) {
       (offset) => Math.abs(getLevel(time) - getLevel(time, offset)) >= 7,
     );
   const [x, y] = [index % SIZE, Math.floor(index / SIZE)];
-  const isScanned = x >= 4 && x < SIZE - 4 && y >= 2 && y < SIZE - 2 && y % 2 === 0;
+  const isScanned = x >= 4 && x < SIZE - 4 && ROWS.includes(y);
   const jumpsOnce = Math.max(first, last) >= 7 && Math.min(first, last) < 4 && middle < 4;
   return isScanned && jumpsOnce && isOnEdge(1) && isOnEdge(2);
 }
@@ -32,7 +33,7 @@ test('findCandidatePixels agrees with a pixel-by-pixel comparison', () => {
   fc.assert(
     fc.property(fc.tuple(sample, sample, sample, sample), (samples) => {
       const expected = [...samples[0].pixels.keys()].filter((index) => isCandidate(samples, index));
-      expect(findCandidatePixels(samples)).toEqual(expected);
+      expect(findCandidatePixels(samples, ROWS)).toEqual(expected);
     }),
   );
 });

@@ -11,26 +11,23 @@ const MIN_MOTION = 16;
 export const MIN_CONTRAST = 28;
 /** Half a word. It steps over the anti-aliased pixel at the side of a stroke. */
 export const NEIGHBOR_DISTANCE = 2;
-/** Letters are many rows high, so every second row finds them at half the cost. */
-export const ROW_STRIDE = 2;
 
 const PIXELS_PER_WORD = 4;
 const HALF_WORD_BITS = 16;
 
 /**
- * Returns the pixels on an edge that jump and then hold still twice, or hold still twice and then
- * jump. The samples' width must be a multiple of four.
+ * Returns the edge pixels in `rows` that jump and then hold still twice, or hold still twice and
+ * then jump. The samples' width must be a multiple of four.
  */
-export function findCandidatePixels(samples: FourSamples): number[] {
+export function findCandidatePixels(samples: FourSamples, rows: number[]): number[] {
   const first = getWords(samples[0]);
   const second = getWords(samples[1]);
   const third = getWords(samples[2]);
   const fourth = getWords(samples[3]);
-  const { width, height } = samples[0];
-  const wordsPerRow = width / PIXELS_PER_WORD;
+  const wordsPerRow = samples[0].width / PIXELS_PER_WORD;
   const pixelIndexes: number[] = [];
 
-  for (let row = NEIGHBOR_DISTANCE; row < height - NEIGHBOR_DISTANCE; row += ROW_STRIDE) {
+  for (const row of rows) {
     const endIndex = (row + 1) * wordsPerRow - 1;
     for (let index = row * wordsPerRow + 1; index < endIndex; index++) {
       const firstChange = subtract(first[index] ?? 0, second[index] ?? 0);

@@ -22,11 +22,14 @@ export interface Edge {
  * first (`appeared`) or from the last (`vanished`). A moving scene does not hold still, and a
  * tripod's scene or a watermark is never missing, so most of what remains is text.
  */
-export function findStillEdges(samples: FourSamples): { appeared: Edge[]; vanished: Edge[] } {
+export function findStillEdges(
+  samples: FourSamples,
+  rows: number[],
+): { appeared: Edge[]; vanished: Edge[] } {
   const reversedSamples: FourSamples = [samples[3], samples[2], samples[1], samples[0]];
   const appeared: Edge[] = [];
   const vanished: Edge[] = [];
-  for (const pixelIndex of findCandidatePixels(samples)) {
+  for (const pixelIndex of findCandidatePixels(samples, rows)) {
     const hasAppeared =
       getChange(samples[0], samples[1], pixelIndex) > getChange(samples[2], samples[3], pixelIndex);
     const edge = findNewEdge(hasAppeared ? samples : reversedSamples, pixelIndex);

@@ -1,6 +1,6 @@
 import { getMean, getMedian, getShare } from '../../statistics.ts';
 import type { GrayImage } from '../gray-image.ts';
-import { ROW_STRIDE } from './find-candidate-pixels.ts';
+import { SPARSE_ROW_STRIDE } from './choose-rows.ts';
 import type { Edge } from './find-still-edges.ts';
 import type { Region } from './group-edges.ts';
 import { pickProbes } from './match-edges.ts';
@@ -19,7 +19,11 @@ const MAX_SCORED_EDGES_PER_ROW = 45;
 /** Scores how much a region looks like text in one sample. */
 export function scoreRegion(region: Region, sample: GrayImage): number {
   const { edges, bounds } = region;
-  const height = bounds.bottom - bounds.top + ROW_STRIDE;
+  const isSparse = edges.every(
+    (edge) => Math.floor(edge.pixelIndex / sample.width) % SPARSE_ROW_STRIDE === 0,
+  );
+  const rowStride = isSparse ? SPARSE_ROW_STRIDE : 1;
+  const height = bounds.bottom - bounds.top + rowStride;
   if (height < MIN_TEXT_HEIGHT) return -Infinity;
   const probes = pickProbes(edges);
   const verticalShare = getShare(probes, (edge) => isVertical(edge, sample));
@@ -31,7 +35,7 @@ export function scoreRegion(region: Region, sample: GrayImage): number {
   const flicker = getMean(probes.map((edge) => edge.flicker));
   const strokeWidths = probes.map((edge) => measureStrokeWidth(edge, sample));
   const thinStrokeShare = getShare(strokeWidths, (width) => width <= MAX_THIN_STROKE_WIDTH);
-  const edgeCount = edges.length * ROW_STRIDE;
+  const edgeCount = edges.length * rowStride;
   const edgesPerRow = Math.min(edgeCount / height, MAX_SCORED_EDGES_PER_ROW);
   return (
     SCORE_WEIGHTS.intercept +

@@ -1,13 +1,14 @@
 import type { GrayImage } from '../gray-image.ts';
 import { measureChangedShare } from '../measure-changed-share.ts';
 import { type Sample, SAMPLES_PER_SECOND } from '../sampling.ts';
+import { chooseRows } from './choose-rows.ts';
 import type { FourSamples } from './find-candidate-pixels.ts';
 import { type Edge, findStillEdges } from './find-still-edges.ts';
-import { groupEdges } from './group-edges.ts';
+import { type Bounds, groupEdges } from './group-edges.ts';
 import { hasShiftedEdges } from './match-edges.ts';
 import { scoreRegion } from './score-region.ts';
 import { SCORE_WEIGHTS } from './score-weights.ts';
-import { MIN_TEXT_SCORE, type TextSpan } from './text-span.ts';
+import { isClearText, MIN_TEXT_SCORE, type TextSpan } from './text-span.ts';
 import { TextTrack } from './text-track.ts';
 
 /** How far a track looks before and after its span. This bounds memory for any video length. */
@@ -34,7 +35,8 @@ export class TextDetector {
 
     const [, third, second, first] = this.history;
     if (!first || !second || !third) return;
-    const { appeared, vanished } = findStillEdges([first, second, third, sample]);
+    const rows = chooseRows(sample.height, this.getVisibleTexts());
+    const { appeared, vanished } = findStillEdges([first, second, third, sample], rows);
     this.startTracks(appeared, this.sampleIndex - 1, [first, second, third, sample]);
     this.startTracks(vanished, this.sampleIndex - 2, [sample, third, second, first]);
   }
@@ -42,6 +44,13 @@ export class TextDetector {
   /** One text usually has several spans: for its appearance, its removal, its fill and its outline. */
   getSpans(): TextSpan[] {
     return [...this.finishedSpans, ...getLikelySpans(this.activeTracks)];
+  }
+
+  private getVisibleTexts(): Bounds[] {
+    const visibleTracks = this.activeTracks.filter(({ range }) => range.last === this.sampleIndex);
+    return getLikelySpans(visibleTracks)
+      .filter(isClearText)
+      .map((span) => span.bounds);
   }
 
   private copyToHistory(sample: GrayImage): void {
