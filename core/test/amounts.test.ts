@@ -1,7 +1,13 @@
 import { describe, expect, test } from 'vitest';
 
 import { buildRecipe } from '../../test/support/recipe-builder.ts';
-import { formatQuantity, parseQuantity, rescaleRecipe, scaleQuantity } from '../src/index.ts';
+import {
+  formatQuantity,
+  parseIngredientLine,
+  parseQuantity,
+  rescaleRecipe,
+  scaleQuantity,
+} from '../src/index.ts';
 
 describe('scaled amounts', () => {
   test.each([
@@ -70,4 +76,17 @@ describe('parseQuantity', () => {
   ])('refuses %j as %s', (text, problem) => {
     expect(parseQuantity(text)).toEqual({ isValid: false, problem });
   });
+});
+
+test.each([
+  ['2 cups flour', { quantity: 2, unit: 'cup', name: 'flour' }],
+  ['1 1/2 Tablespoons olive oil', { quantity: 1.5, unit: 'tbsp', name: 'olive oil' }],
+  ['200g Mehl', { quantity: 200, unit: 'g', name: 'Mehl' }],
+  ['3 large eggs', { quantity: 3, unit: null, name: 'large eggs' }],
+  ['00 flour', null],
+  ['2% milk', null],
+  ['5-spice powder', null],
+  ['salt', null],
+])('parseIngredientLine reads %j', (line, expected) => {
+  expect(parseIngredientLine(line)).toEqual(expected);
 });

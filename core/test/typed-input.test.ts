@@ -6,6 +6,7 @@ describe('parsePantryItems', () => {
   test.each([
     'eggs, spinach, feta',
     'eggs; spinach; feta.',
+    'Shopping list:\neggs\nspinach\nfeta',
     'eggs\r\nspinach\nfeta\n',
     '• eggs • spinach • feta',
     '- eggs\n* spinach\n- [x] feta',
@@ -14,6 +15,13 @@ describe('parsePantryItems', () => {
     'eggs,, spinach, Eggs, , feta',
   ])('splits %j into three items', (text) => {
     expect(parsePantryItems([text])).toEqual(['eggs', 'spinach', 'feta']);
+  });
+
+  test('keeps a comma inside brackets', () => {
+    expect(parsePantryItems(['spinach (fresh, washed), feta'])).toEqual([
+      'spinach (fresh, washed)',
+      'feta',
+    ]);
   });
 
   test('keeps a decimal comma', () => {

@@ -59,8 +59,9 @@ export async function startDevStack(options: DevStackOptions): Promise<DevStack>
       delayMs: options.fetchDelayMs,
     });
   }
-  if (!(await canRunFfmpeg(settings.FFMPEG_PATH)))
+  if (!(await canRunFfmpeg(settings.FFMPEG_PATH))) {
     overrides.importRunner = createStagedImportRunner();
+  }
 
   const standIns = [
     !environment.SMTP_URL && 'mail inbox',

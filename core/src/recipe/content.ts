@@ -9,6 +9,7 @@ export const recipeContentSchema = recipeSchema.omit({
   ownerId: true,
   status: true,
   originalId: true,
+  originalVersion: true,
   draftVersion: true,
   messages: true,
   createdAt: true,

@@ -46,6 +46,8 @@ export const recipeSchema = z.object({
   creatorHandle: createTextSchema(LIMITS.nameLength).nullable().default(null),
   /** On a draft that edits a saved recipe: the id of that recipe. */
   originalId: idSchema.nullable().default(null),
+  /** The `draftVersion` that the original had when this draft was made from it. */
+  originalVersion: draftVersionSchema.nullable().default(null),
   draftVersion: draftVersionSchema.default(1),
   servings: servingsSchema,
   prepMin: minutesSchema,

@@ -7,6 +7,8 @@ import { recipeSchema } from './recipe.ts';
 export const recipeWriteSchema = recipeSchema.omit({ id: true, ownerId: true }).extend({
   /** A draft to remove in the same transaction. */
   replacesDraftId: idSchema.optional(),
+  /** When true, a stored recipe that is saved wins whatever its `updatedAt`. */
+  draftOnly: z.boolean().optional(),
 });
 
 const tombstoneSchema = z.object({ id: idSchema, deletedAt: timestampSchema });

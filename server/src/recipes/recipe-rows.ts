@@ -45,16 +45,16 @@ export function matchRecipe(ownerId: string, recipeId: string): SQL | undefined 
   return and(eq(recipes.ownerId, ownerId), eq(recipes.id, recipeId));
 }
 
-export async function findUpdateTime(
+export async function findRecipeState(
   database: Database,
   ownerId: string,
   recipeId: string,
-): Promise<Date | undefined> {
+): Promise<Pick<RecipeRow, 'status' | 'updatedAt'> | undefined> {
   const [row] = await database
-    .select({ updatedAt: recipes.updatedAt })
+    .select({ status: recipes.status, updatedAt: recipes.updatedAt })
     .from(recipes)
     .where(matchRecipe(ownerId, recipeId));
-  return row?.updatedAt;
+  return row;
 }
 
 export async function getRecipe(

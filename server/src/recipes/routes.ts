@@ -39,8 +39,12 @@ export function registerRecipeRoutes(router: Router, context: ServerContext): vo
         response: { 200: recipeSchema },
       },
     },
-    ({ user, params, body: { replacesDraftId, ...fields } }) =>
-      writeRecipe(context, { ...fields, id: params.id, ownerId: user.id }, replacesDraftId),
+    ({ user, params, body: { replacesDraftId, draftOnly, ...fields } }) =>
+      writeRecipe(
+        context,
+        { ...fields, id: params.id, ownerId: user.id },
+        { replacesDraftId, draftOnly },
+      ),
   );
 
   router.delete(
@@ -49,7 +53,10 @@ export function registerRecipeRoutes(router: Router, context: ServerContext): vo
       schema: {
         summary: 'Delete a recipe, unless it was edited after deletedAt',
         params: idParamsSchema,
-        querystring: z.object({ deletedAt: timestampSchema.optional() }),
+        querystring: z.object({
+          deletedAt: timestampSchema.optional(),
+          draftOnly: z.stringbool().optional(),
+        }),
         response: { 200: recipeSchema, 204: noContentSchema },
       },
     },

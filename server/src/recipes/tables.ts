@@ -41,6 +41,7 @@ export const recipes = pgTable(
     creatorHandle: text(),
     /** Not a foreign key: a draft can sync before its original, and can outlive it. */
     originalId: uuid(),
+    originalVersion: integer(),
     draftVersion: integer().notNull(),
     servings: integer().notNull(),
     prepMin: integer().notNull(),

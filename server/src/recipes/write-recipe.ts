@@ -7,7 +7,7 @@ import type { Database } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import { allocateChangeNumber } from './change-log.ts';
 import { clampToNow } from './client-time.ts';
-import { findUpdateTime, getRecipe, insertRecipe, matchRecipe } from './recipe-rows.ts';
+import { findRecipeState, getRecipe, insertRecipe, matchRecipe } from './recipe-rows.ts';
 import { recipes, recipeTombstones } from './tables.ts';
 import { matchTombstone, replaceWithTombstone } from './tombstones.ts';
 
@@ -49,7 +49,7 @@ async function checkRecipeCount(
 export async function writeRecipe(
   { database, limits }: Pick<ServerContext, 'database' | 'limits'>,
   incomingRecipe: Recipe,
-  replacesDraftId?: string,
+  { replacesDraftId, draftOnly }: { replacesDraftId?: string; draftOnly?: boolean } = {},
 ): Promise<Recipe> {
   const { id, ownerId } = incomingRecipe;
 
@@ -63,10 +63,12 @@ export async function writeRecipe(
       updatedAt: updatedAt.toISOString(),
     };
 
-    const storedUpdatedAt = await findUpdateTime(transaction, ownerId, id);
-    if (storedUpdatedAt && storedUpdatedAt >= updatedAt) return getRecipe(transaction, ownerId, id);
+    const stored = await findRecipeState(transaction, ownerId, id);
+    if (stored && (stored.updatedAt >= updatedAt || (draftOnly && stored.status === 'saved'))) {
+      return getRecipe(transaction, ownerId, id);
+    }
 
-    if (storedUpdatedAt) {
+    if (stored) {
       await transaction.delete(recipes).where(matchRecipe(ownerId, id));
     } else {
       await supersedeTombstone(transaction, recipe);

@@ -64,6 +64,7 @@ export function buildDraft(written: WrittenRecipe, ownerId: string): Recipe {
     sourceUrl: null,
     creatorHandle: null,
     originalId: null,
+    originalVersion: null,
     draftVersion: 1,
     servings,
     prepMin,

@@ -4,7 +4,6 @@ export { checkWishes } from './checks/wishes.ts';
 export { createFault, type Fault } from './fault.ts';
 export { loadPrompt } from './load-prompt.ts';
 export { createReplyFormat } from './reply-format.ts';
-export { normalizeUnit } from './units.ts';
 export {
   IMPORT_FORMAT,
   type ImportedRecipe,

@@ -1,4 +1,5 @@
-import { normalizeUnit } from './units.ts';
+import { normalizeUnit } from '@tamarindo/core';
+
 import type { WrittenIngredient, WrittenRecipe, WrittenStep } from './written-recipe.ts';
 
 /** How far two measures of one amount may differ through rounding, as a share of the first. */

@@ -19,8 +19,9 @@ beforeEach(async () => {
 
 async function putRecipes(recipeCount, overrides = {}) {
   const recipes = [];
-  while (recipes.length < recipeCount)
+  while (recipes.length < recipeCount) {
     recipes.push((await putRecipe(client, buildRecipe(overrides))).body);
+  }
   return recipes;
 }
 

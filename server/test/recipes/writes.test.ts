@@ -221,3 +221,21 @@ describe('DELETE /recipes/:id', () => {
     expect(await listRecipes()).toEqual([recipe]);
   });
 });
+
+describe('a draftOnly change from a phone that has not seen the Save', () => {
+  beforeEach(() => putRecipe(client, recipe, { status: 'saved', updatedAt: WEDNESDAY }));
+
+  it('does not overwrite the saved recipe', async () => {
+    const response = await putRecipe(client, recipe, {
+      status: 'draft',
+      draftOnly: true,
+      updatedAt: FUTURE,
+    });
+    expect(response.body).toMatchObject({ status: 'saved', updatedAt: WEDNESDAY });
+  });
+
+  it('does not delete the saved recipe', async () => {
+    const response = await client.delete(`/recipes/${recipe.id}?draftOnly=true`);
+    expect(response).toMatchObject({ status: 200, body: { status: 'saved' } });
+  });
+});

@@ -1,5 +1,9 @@
 import type { Diet, Wishes } from '@tamarindo/core';
-import { containsExcludedFood, isFoodAllowed } from '@tamarindo/server/nutrition/index';
+import {
+  calculateNutrition,
+  containsExcludedFood,
+  isFoodAllowed,
+} from '@tamarindo/server/nutrition/index';
 import type { WrittenRecipe } from '@tamarindo/server/writer/index';
 
 import { removeIngredient, replaceIngredient } from './edit-recipe.ts';
@@ -44,9 +48,14 @@ export function adaptRecipe(original: WrittenRecipe, wishes: Wishes): Adaptation
         : `left out the ${ingredient.name}`,
     );
   }
+  const { kcal, proteinG, carbsG, fatG } = calculateNutrition(recipe) ?? recipe.nutrition;
   const coverIngredients = recipe.cover.ingredients.filter((art) => !breaksWishes(art, wishes));
   return {
-    recipe: { ...recipe, cover: { ...recipe.cover, ingredients: coverIngredients } },
+    recipe: {
+      ...recipe,
+      nutrition: { kcal, proteinG, carbsG, fatG },
+      cover: { ...recipe.cover, ingredients: coverIngredients },
+    },
     changes,
   };
 }

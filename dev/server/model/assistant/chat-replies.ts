@@ -109,8 +109,9 @@ export function buildChatReply(brief: Brief): ChatReply {
   if (draft && !NEW_REQUEST.test(text)) {
     const editRequest = parseEditRequest(text, draft);
     if (editRequest) return buildEditReply(editRequest, draft, brief);
-    if (!namesSample(text) || /\?$|\b(add|more|less|it)\b/.test(text))
+    if (!namesSample(text) || /\?$|\b(add|more|less|it)\b/.test(text)) {
       return buildAnswer(HELP_ANSWER);
+    }
   }
   const standingWishes = { ...brief.standingWishes, maxTotalMin: null };
   const { kind, recipe, reply } = buildDescribeReply({ ...brief, standingWishes });

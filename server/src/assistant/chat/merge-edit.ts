@@ -1,6 +1,12 @@
-import { type Ingredient, type Recipe, rescaleRecipe, type Step } from '@tamarindo/core';
+import {
+  type Ingredient,
+  normalizeUnit,
+  type Recipe,
+  rescaleRecipe,
+  type Step,
+} from '@tamarindo/core';
 
-import { buildDraft, normalizeUnit, type WrittenRecipe } from '../../writer/index.ts';
+import { buildDraft, type WrittenRecipe } from '../../writer/index.ts';
 import { matchIngredients, matchSteps } from './match-rows.ts';
 
 function hasSameAmount(edited: Ingredient, previous: Ingredient | undefined): boolean {

@@ -1,8 +1,6 @@
-import { type PartialReply, partialReplySchema } from '@tamarindo/core';
+import { normalizeUnit, type PartialReply, partialReplySchema } from '@tamarindo/core';
 import { Allow, parse } from 'partial-json';
 import { z } from 'zod';
-
-import { normalizeUnit } from '../../writer/index.ts';
 
 const textSchema = z.string().catch('');
 const numberSchema = z.number().positive().nullable().catch(null);

@@ -1,6 +1,5 @@
-import { type Ingredient, isKnownUnit, type Unit } from '@tamarindo/core';
+import { type Ingredient, isKnownUnit, normalizeUnit, type Unit } from '@tamarindo/core';
 
-import { normalizeUnit } from '../../writer/index.ts';
 import { findNumbers } from './find-numbers.ts';
 import { tokenizeText } from './tokenize.ts';
 

@@ -1,5 +1,6 @@
+import { normalizeUnit } from '@tamarindo/core';
+
 import { createFault, type Fault } from '../fault.ts';
-import { normalizeUnit } from '../units.ts';
 import type { WrittenIngredient, WrittenRecipe } from '../written-recipe.ts';
 
 /** Generous limits that catch a wrong unit or a misplaced digit. The first match applies. */

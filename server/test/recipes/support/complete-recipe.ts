@@ -15,6 +15,7 @@ export function buildCompleteRecipe(overrides = {}) {
     sourceUrl: 'https://www.instagram.com/reel/C/',
     creatorHandle: 'sample.kitchen',
     originalId: randomUUID(),
+    originalVersion: 2,
     draftVersion: 3,
     wishes: { diets: ['vegetarian'], excludedFoods: ['gelatin'], maxTotalMin: 90, servings: 2 },
     ingredients: [

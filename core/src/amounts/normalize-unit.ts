@@ -1,4 +1,4 @@
-import { type Unit, UNITS } from '@tamarindo/core';
+import { type Unit, UNITS } from './units.ts';
 
 /** Spellings in the app's nine languages. A plural that only adds "s" needs no entry. */
 // prettier-ignore

@@ -1,7 +1,6 @@
-import { UNITS } from '@tamarindo/core';
 import { expect, it } from 'vitest';
 
-import { normalizeUnit } from '../../src/writer/index.ts';
+import { normalizeUnit, UNITS } from '../src/index.ts';
 
 it('keeps every unit key', () => {
   expect(UNITS.map(normalizeUnit)).toEqual(UNITS);
