@@ -55,6 +55,7 @@ export default defineConfig(
     rules: {
       curly: ['error', 'multi-line'],
       eqeqeq: 'error',
+      'no-duplicate-imports': 'error',
       'import-sort/imports': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': [
@@ -98,7 +99,7 @@ export default defineConfig(
         'error',
         {
           mode: 'jsx-only',
-          callees: { exclude: ['t', 'getFieldProps', 'AppError'] },
+          callees: { exclude: ['t', 'getFieldProps', 'AppError', 'hasErrorCode'] },
           'jsx-attributes': {
             include: [
               'aria-label',

@@ -47,6 +47,15 @@ test('an unreachable server shows an error, and Retry sends the code', async ({ 
   await expect(phone.getHeading('Check your email')).toBeVisible();
 });
 
+test('the code step survives a restart', async ({ phone }) => {
+  const email = generateEmail();
+  await phone.requestCode(email);
+
+  await phone.restart();
+
+  await expect(phone.getText(`We sent a code to ${email}`)).toBeVisible();
+});
+
 test('a guest who opens a signed-in screen gets Sign-in', async ({ phone }) => {
   await phone.open('/settings');
 

@@ -26,7 +26,11 @@ export function VoiceSection(): ReactNode {
     }
 
     const match = matchUtterance(text, await browserSearchIndex.list());
-    if (!match) return setTurn({ reply: 'No phrase in the voice catalogue matches that.' });
+    if (!match) {
+      return setTurn({
+        reply: 'No phrase matches. Each one needs the app’s name; see Settings > Voice shortcuts.',
+      });
+    }
     const question = FOLLOW_UP_QUESTIONS[match.action];
     if (question) setTurn({ reply: question, pendingAction: match.action });
     else deliverLink(buildAppLink(getVoiceActionLink(match.action, match)));

@@ -3,6 +3,8 @@ import { type Language, LANGUAGES } from '@tamarindo/core';
 import type { SearchEntry } from '@/modules/search-index/search-index';
 import { listAppNames, VOICE_CATALOGUE, type VoiceAction } from '@/shared/voice';
 
+const WAKE_WORDS = /^\s*(hey |ok )?(siri|google)/i;
+
 interface VoiceMatch {
   action: VoiceAction;
   recipeId?: string;
@@ -27,7 +29,8 @@ function listPhrases(language: Language): { action: VoiceAction; phrase: string 
 
 /** Matches `utterance` against every phrase of the real catalogue, under every name of the app. */
 export function matchUtterance(utterance: string, recipes: SearchEntry[]): VoiceMatch | null {
-  const isSpoken = (phrase: string): boolean => foldUtterance(phrase) === foldUtterance(utterance);
+  const isSpoken = (phrase: string): boolean =>
+    foldUtterance(phrase) === foldUtterance(utterance.replace(WAKE_WORDS, ''));
   for (const { action, phrase } of LANGUAGES.flatMap(listPhrases)) {
     if (phrase.includes('{recipe}')) {
       const recipe = recipes.find(({ title }) => isSpoken(phrase.replace('{recipe}', () => title)));

@@ -13,7 +13,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test.each([
   ['/import', 'Found something tasty?'],
-  ['/describe', 'Need an idea?'],
+  ['/describe', 'What do you feel like?'],
   ['/ingredients', 'Ready in'],
   [`/editor?id=${SAVED_RECIPE.id}`, 'Save to cookbook'],
   [`/recipe/${SAVED_RECIPE.id}`, 'Per serving'],
@@ -100,9 +100,9 @@ test('with ten timers running, a tick redraws only the countdowns', async () => 
 
   await act(() => jest.advanceTimersByTimeAsync(1000));
 
-  // Ten cards, and the pill of the current step.
+  // The current step's timer, and the two most urgent others.
   expect(renderText.mock.calls.map(([{ children }]) => children)).toEqual(
-    Array(11).fill(expect.stringMatching(/^11:5\d$/)),
+    Array(3).fill(expect.stringMatching(/^11:5\d$/)),
   );
 });
 

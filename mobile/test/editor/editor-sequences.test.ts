@@ -12,6 +12,8 @@ function recordEdit({ drafts }, draft, title) {
 }
 
 async function reopenEditor(editor, model, recipeIndex) {
+  const { id, originalId, title } = editor.draft;
+  if (model.saved.get(originalId) === title) model.drafts.delete(id);
   await editor.session.leave();
   const recipeIds = [...model.saved.keys(), ...model.drafts.keys()];
   await editor.openEditor(recipeIds[recipeIndex % recipeIds.length]);
@@ -47,7 +49,7 @@ const COMMANDS = {
   undo(editor, model) {
     const titles = model.drafts.get(editor.draft.id) ?? [];
     if (titles.length > 1) titles.pop();
-    editor.state.openDraft.undo();
+    editor.state.openDraft.undo('Undone');
   },
   async save(editor, model, { recipeIndex }) {
     const { id, originalId } = editor.draft;

@@ -122,7 +122,7 @@ describe('on a draft', () => {
     await editor.restartApp();
     await editor.openEditor(draft.id);
 
-    for (let count = 0; count < 20; count += 1) editor.state.openDraft.undo();
+    for (let count = 0; count < 20; count += 1) editor.state.openDraft.undo('Undone');
 
     expect(editor.draft.title).toBe('Chilli');
   });

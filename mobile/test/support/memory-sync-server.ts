@@ -14,7 +14,7 @@ export function createMemorySyncServer() {
   return {
     findRecipe: (id) => records.get(id)?.recipe ?? null,
     putRecipe: jest.fn(async (recipe) => writeIfLater(recipe.id, recipe, recipe.updatedAt)),
-    deleteRecipe: jest.fn(async (id, deletedAt) => writeIfLater(id, null, deletedAt)),
+    deleteRecipe: jest.fn(async (id, { changedAt }) => writeIfLater(id, null, changedAt)),
     /** One change a page, so that every pull exercises paging. */
     async fetchChanges(cursor) {
       const [record, nextRecord] = [...records.values()]

@@ -95,7 +95,7 @@ async function tourCookingScreens(phone, visit) {
     .click();
   await visit('recipe-steps');
   await phone
-    .getRow(new RegExp(t('timers.pillLabel', { status: '.+' })))
+    .getRow(t('timers.pillLabel', { status: '' }))
     .first()
     .click();
   await visit('timers');

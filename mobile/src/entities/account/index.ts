@@ -14,3 +14,5 @@ export {
   storeSessionToken,
   useUser,
 } from './store/account-store';
+
+export { codeRequestStore, getAwaitedEmail, setAwaitedEmail } from './store/code-request-store';

@@ -10,7 +10,6 @@ export { findImportedRecipe } from './model/find-imported-recipe';
 export { formatAmount, formatIngredientLine, formatRecipeFacts } from './model/format-recipe';
 export { groupConsecutive } from './model/group-consecutive';
 export { formatRecipeAsText } from './model/recipe-as-text';
-export type { PendingChange, RecipeEntry } from './model/recipe-entry';
 export { buildSchemaOrgRecipe } from './model/schema-org';
 export { searchRecipes } from './model/search-recipes';
 export { recipeRepository } from './store/app-recipe-repository';

@@ -23,7 +23,13 @@ export function createBlankDraft(
 
 /** Returns a draft that edits `recipe`, leaving `recipe` itself as it is until the draft is saved. */
 export function createEditingCopy(recipe: Recipe, draftId: string): Recipe {
-  return { ...recipe, id: draftId, status: 'draft', originalId: recipe.id };
+  return {
+    ...recipe,
+    id: draftId,
+    status: 'draft',
+    originalId: recipe.id,
+    originalVersion: recipe.draftVersion,
+  };
 }
 
 /** Returns the draft to open for a recipe: itself, the draft that already edits it, or a new copy. */

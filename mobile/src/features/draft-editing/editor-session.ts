@@ -1,4 +1,4 @@
-import { type AssistantResponse, getRecipeContent, LIMITS, type Recipe } from '@tamarindo/core';
+import { type AssistantResponse, getRecipeContent, type Recipe } from '@tamarindo/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AskAssistant, AssistantInput } from '@/entities/draft';
@@ -69,7 +69,11 @@ export class EditorSession {
     this.isOnScreen = false;
     await this.openDraft?.flush();
     await this.runningRequest;
-    if (!this.isOnScreen) this.openDraft?.close();
+    const { openDraft } = this;
+    if (this.isOnScreen || !openDraft) return;
+    // An unchanged copy of a saved recipe would be a duplicate in Drafts.
+    if (hasUnsavedChanges(this.dependencies.repository, openDraft.draft)) openDraft.close();
+    else openDraft.discard();
   }
 
   /** Shows a session again that was left while its request was running. */
@@ -154,9 +158,7 @@ export class EditorSession {
     const sentMessageIds = new Set(sentDraft.messages.map(({ id }) => id));
     const newMessages = repliedDraft.messages.filter(({ id }) => !sentMessageIds.has(id));
     if (isEdit) openDraft.edit(getRecipeContent(repliedDraft));
-    openDraft.amend({
-      messages: [...openDraft.draft.messages, ...newMessages].slice(-LIMITS.messageCount),
-    });
+    openDraft.appendMessages(newMessages);
     void openDraft.flush();
   }
 }

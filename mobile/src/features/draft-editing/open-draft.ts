@@ -1,4 +1,11 @@
-import { getRecipeContent, hasSameContent, type Recipe, type RecipeContent } from '@tamarindo/core';
+import {
+  type ChatMessage,
+  getRecipeContent,
+  hasSameContent,
+  LIMITS,
+  type Recipe,
+  type RecipeContent,
+} from '@tamarindo/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { DraftHistory } from '@/entities/draft';
@@ -62,6 +69,15 @@ export class OpenDraft {
     return this.draft.originalId ?? this.draft.id;
   }
 
+  /** Whether the saved original was changed after this draft was made from it. */
+  get isOutdated(): boolean {
+    const { originalId, originalVersion } = this.draft;
+    const original = this.dependencies.repository.findRecipe(originalId);
+    return (
+      original !== null && originalVersion !== null && original.draftVersion !== originalVersion
+    );
+  }
+
   /** Makes `content` the next version, which undo can take back. */
   edit(content: RecipeContent): void {
     if (hasSameContent(content, this.draft)) return;
@@ -76,12 +92,25 @@ export class OpenDraft {
     this.scheduleAutosave();
   }
 
-  undo(): void {
+  appendMessages(messages: ChatMessage[]): void {
+    this.amend({ messages: [...this.draft.messages, ...messages].slice(-LIMITS.messageCount) });
+  }
+
+  /** Restores the previous version. `note` joins the thread, whose last reply may no longer hold. */
+  undo(note: string): void {
     const { undoVersions } = this.store.getState();
     const content = undoVersions.at(-1);
     if (!content) return;
     this.store.setState({ undoVersions: undoVersions.slice(0, -1), previousVersion: null });
-    this.amend({ ...content, draftVersion: this.draft.draftVersion + 1 });
+    const draftVersion = this.draft.draftVersion + 1;
+    const lastMessage = this.draft.messages.at(-1);
+    this.amend({ ...content, draftVersion });
+    if (lastMessage && lastMessage.text !== note) {
+      const id = this.dependencies.generateId();
+      this.appendMessages([
+        { id, role: 'assistant', text: note, draftVersion, createdAt: new Date().toISOString() },
+      ]);
+    }
   }
 
   /** Stores the draft now, if it has changed. */
@@ -111,6 +140,7 @@ export class OpenDraft {
       id: (original ?? draft).id,
       status: 'saved',
       originalId: null,
+      originalVersion: null,
     };
     if (this.finish()) {
       repository.saveRecipe(recipe, original ? draft.id : undefined).catch(onStorageError);

@@ -37,9 +37,13 @@ function isEditing(session: EditorSession, recipeId: string | undefined): boolea
 }
 
 async function leaveSession(session: EditorSession): Promise<void> {
-  if (session.store.getState().request) busySessions.add(session);
+  const status = session.store.getState().request?.status;
+  if (status === 'running' || status === 'slow') busySessions.add(session);
   await session.leave();
-  busySessions.delete(session);
+
+  const wasBusy = busySessions.delete(session);
+  const error = session.store.getState().request?.error;
+  if (wasBusy && error && accountStore.getState().user) showErrorToast(error);
 }
 
 function getInitialDraft({ id, start }: EditorParams): Recipe | null {
@@ -57,6 +61,7 @@ function getInitialDraft({ id, start }: EditorParams): Recipe | null {
 async function startSession(params: EditorParams): Promise<EditorSession> {
   const busySession = [...busySessions].find((session) => isEditing(session, params.id));
   if (busySession) {
+    busySessions.delete(busySession);
     busySession.resume();
     return busySession;
   }

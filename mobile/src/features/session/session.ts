@@ -3,11 +3,13 @@ import { onlineManager } from '@tanstack/react-query';
 import {
   accountStore,
   clearCredentials,
+  codeRequestStore,
   createSession,
   deleteAccount,
   deleteSession,
   getSessionToken,
   loadSessionToken,
+  setAwaitedEmail,
   storeSessionToken,
 } from '@/entities/account';
 import { recipeRepository } from '@/entities/recipe';
@@ -26,7 +28,13 @@ import { linkInboxStore } from '../link-inbox';
 import { syncEverything } from '../sync';
 import { closeUserData, eraseUserData, openUserData } from './user-data';
 
-const DEVICE_STORES: StorageClient[] = [accountStore, settingsStore, serverClock, linkInboxStore];
+const DEVICE_STORES: StorageClient[] = [
+  codeRequestStore,
+  accountStore,
+  settingsStore,
+  serverClock,
+  linkInboxStore,
+];
 
 /** Loads what the first screen needs. It makes no request, so the app opens offline. */
 export async function restoreSession(): Promise<void> {
@@ -43,6 +51,7 @@ export async function signIn(email: string, code: string): Promise<void> {
   const { token, user, isNewUser } = await createSession(email, code);
   await openUserData(user.id);
   await storeSessionToken(token);
+  setAwaitedEmail('');
 
   if (isNewUser) {
     const { theme, mode, language } = getSettings();

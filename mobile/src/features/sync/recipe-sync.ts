@@ -34,12 +34,19 @@ async function pushChange(
   const isSuperseded = (): boolean => repository.findEntry(recipeId) !== entry;
 
   const serverRecipe = recipe
-    ? await api.putRecipe(recipe, pendingChange.replacesDraftId)
-    : await api.deleteRecipe(recipeId, pendingChange.changedAt);
+    ? await api.putRecipe(recipe, pendingChange)
+    : await api.deleteRecipe(recipeId, pendingChange);
 
   if (!isSuperseded() && recipe && !containsEdit(serverRecipe, recipe)) {
     const originalId = serverRecipe?.status === 'saved' ? recipeId : recipe.originalId;
-    const draft: Recipe = { ...recipe, id: generateId(), status: 'draft', originalId };
+    // Version 0 matches no saved recipe, so Save asks before it replaces the winner.
+    const draft: Recipe = {
+      ...recipe,
+      id: generateId(),
+      status: 'draft',
+      originalId,
+      originalVersion: 0,
+    };
     await repository.saveRecipe(draft);
     onConflict(draft);
   }

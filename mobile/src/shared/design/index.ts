@@ -9,4 +9,4 @@ export {
   TOUCH_TARGET_SIZE,
 } from './tokens';
 export { FONT_SOURCES } from './typography';
-export { useIllustrationScale } from './use-illustration-scale';
+export { useIllustrationScale, useIsNarrowScreen, useIsShortScreen } from './screen-size';

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ArtPlate, type ArtScene } from '../art';
+import { useIllustrationScale } from '../design/screen-size';
 import { RADIUS, SPACE } from '../design/tokens';
-import { useIllustrationScale } from '../design/use-illustration-scale';
 import { Column } from './layout';
 import { Text } from './text';
 

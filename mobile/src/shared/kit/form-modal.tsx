@@ -7,6 +7,7 @@ import { Row } from './layout';
 import { Screen, ScreenBody, ScreenFooter } from './screen';
 import { HeaderPanel } from './screen-header';
 import { Text } from './text';
+import { ToastHost } from './toast';
 
 interface FormModalProps {
   title: string;
@@ -48,6 +49,8 @@ export function FormModal({
           </Row>
         </ScreenFooter>
       </Screen>
+      {/* A native modal covers the app's own toast host. */}
+      <ToastHost />
     </Modal>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useQuota } from '@/entities/quota';
-import { openBlankEditor } from '@/features/draft-editing';
 import { AppError, describeError, useIsOnline } from '@/shared/api';
 import { Banner } from '@/shared/kit';
 
@@ -14,7 +13,11 @@ export function useCanUseAssistant(): boolean {
 }
 
 /** Says why imports and the assistant cannot be used now, if they cannot. */
-export function AssistantAvailability(): ReactNode {
+export function AssistantAvailability({
+  onWriteByHand,
+}: {
+  onWriteByHand?: () => void;
+}): ReactNode {
   const { t } = useTranslation();
   const quota = useQuota();
   if (quota?.remaining !== 0) return <OfflineNote />;
@@ -22,7 +25,7 @@ export function AssistantAvailability(): ReactNode {
     <Banner
       icon="hourglass-outline"
       message={describeError(new AppError('daily_limit', quota), t)}
-      action={{ label: t('create.writeMyself'), onPress: openBlankEditor }}
+      action={onWriteByHand && { label: t('create.writeMyself'), onPress: onWriteByHand }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { QuotaNote } from '@/entities/quota';
+import { openBlankEditor } from '@/features/draft-editing';
 import { Button, Screen, ScreenBody, ScreenFooter, ScreenHeader } from '@/shared/kit';
 
 import { AssistantAvailability, useCanUseAssistant } from './assistant-availability';
@@ -8,6 +9,7 @@ import { AssistantAvailability, useCanUseAssistant } from './assistant-availabil
 interface DraftRequestScreenProps {
   title: string;
   submitLabel: string;
+  submitTone?: 'primary' | 'secondary';
   isSubmitting?: boolean;
   onSubmit: () => void;
   children: ReactNode;
@@ -17,6 +19,7 @@ interface DraftRequestScreenProps {
 export function DraftRequestScreen({
   title,
   submitLabel,
+  submitTone,
   isSubmitting,
   onSubmit,
   children,
@@ -27,10 +30,11 @@ export function DraftRequestScreen({
       <ScreenHeader title={title} />
       <ScreenBody>{children}</ScreenBody>
       <ScreenFooter>
-        <AssistantAvailability />
+        <AssistantAvailability onWriteByHand={openBlankEditor} />
         <Button
           icon="sparkles"
           label={submitLabel}
+          tone={submitTone}
           disabled={!canSubmit}
           isLoading={isSubmitting}
           onPress={onSubmit}

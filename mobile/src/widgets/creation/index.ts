@@ -1,6 +1,6 @@
-export { useCanUseAssistant } from './assistant-availability';
+export { AssistantAvailability, useCanUseAssistant } from './assistant-availability';
 export { CreateSheet } from './create-sheet';
 export { CreateTiles } from './create-tiles';
 export { DraftRequestScreen } from './draft-request-screen';
-export { OfflineNote } from './offline-note';
+
 export { WishPicker } from './wish-picker';

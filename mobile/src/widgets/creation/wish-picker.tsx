@@ -7,6 +7,7 @@ import { ServingsStepper } from '@/entities/recipe';
 import { formatDuration } from '@/shared/i18n';
 import { Column, PillGroup, Row, Text, toggleItem, TogglePill } from '@/shared/kit';
 
+const FIRST_SERVINGS = 2;
 const TIME_LIMITS_MIN = [15, 30, 60];
 
 export function WishPicker(): ReactNode {
@@ -46,7 +47,9 @@ export function WishPicker(): ReactNode {
           servings={servings ?? 0}
           minServings={0}
           valueText={servings ? String(servings) : t('wishes.anyServings')}
-          onChange={(value) => setWishes({ ...wishes, servings: value || null })}
+          onChange={(value) =>
+            setWishes({ ...wishes, servings: servings === null ? FIRST_SERVINGS : value || null })
+          }
         />
       </Row>
     </Column>

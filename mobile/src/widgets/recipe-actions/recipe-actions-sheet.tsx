@@ -32,6 +32,18 @@ export function RecipeActionsSheet({
   const { t } = useTranslation();
   const deleteDialog = useDisclosure();
 
+  const confirmation = recipe.originalId
+    ? {
+        title: t('editor.discardTitle'),
+        message: t('editor.discardEditMessage'),
+        confirmLabel: t('editor.discardConfirm'),
+      }
+    : {
+        title: t('recipe.deleteTitle'),
+        message: t('recipe.deleteMessage', { title: recipe.title }),
+        confirmLabel: t('recipe.deleteConfirm'),
+      };
+
   function runAction(action: () => void): void {
     disclosure.close();
     action();
@@ -64,13 +76,7 @@ export function RecipeActionsSheet({
           />
         </Column>
       </Sheet>
-      <ConfirmDialog
-        disclosure={deleteDialog}
-        title={t('recipe.deleteTitle')}
-        message={t('recipe.deleteMessage', { title: recipe.title })}
-        confirmLabel={t('recipe.deleteConfirm')}
-        onConfirm={deleteRecipe}
-      />
+      <ConfirmDialog disclosure={deleteDialog} {...confirmation} onConfirm={deleteRecipe} />
     </>
   );
 }

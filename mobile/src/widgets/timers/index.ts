@@ -2,4 +2,4 @@ export { AlertBanner } from './alert-banner';
 export { StepTimerPill, useTimerForStep } from './step-timer-pill';
 export { TimerCard } from './timer-card';
 export { TimerPill, TimersButton } from './timer-pill';
-export { TimersSheet } from './timers-sheet';
+export { openTimersSheet, TimersSheet } from './timers-sheet';

@@ -15,6 +15,16 @@ import { Card, Column, IconButton, Pill, Row, showErrorToast, Text } from '@/sha
 
 const STATE_COLORS = { running: 'accent', paused: 'muted', done: 'success' } as const;
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+let lastRemovalTime = 0;
+
+/** The next card moves into a removed one's position, so a double tap would remove both. */
+function removeTimer(timerId: string): void {
+  if (Math.abs(Date.now() - lastRemovalTime) < DOUBLE_TAP_INTERVAL_MS) return;
+  lastRemovalTime = Date.now();
+  timerController.remove(timerId).catch(showErrorToast);
+}
+
 function TimerClock({ timer }: { timer: Timer }): ReactNode {
   const { t } = useTranslation();
   const remainingSec = useRemainingSeconds(timer);
@@ -80,7 +90,7 @@ export function TimerCard({ timer, compact }: { timer: Timer; compact?: boolean 
             icon={isDone ? 'checkmark' : 'close'}
             background="raised"
             label={t(isDone ? 'timers.dismiss' : 'timers.cancel')}
-            onPress={() => timerController.remove(id).catch(showErrorToast)}
+            onPress={() => removeTimer(id)}
           />
         </Row>
       </Row>

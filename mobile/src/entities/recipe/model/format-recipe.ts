@@ -10,8 +10,7 @@ import i18next, { type TFunction } from 'i18next';
 
 import { formatDuration, joinFacts } from '@/shared/i18n';
 
-/** Formats the amount times `factor`, as in "1½ cups". Returns "" when there is no quantity. */
-export function formatAmount(
+function formatMeasure(
   { quantity, unit }: Pick<Ingredient, 'quantity' | 'unit'>,
   factor: number,
   t: TFunction,
@@ -22,6 +21,16 @@ export function formatAmount(
   // Plural rules would make "½ cups" of a fraction, so the count is rounded up.
   if (isKnownUnit(unit)) return t(`units.${unit}`, { amount, count: Math.ceil(scaledQuantity) });
   return unit ? t('units.custom', { amount, unit }) : amount;
+}
+
+/** Formats the amount times `factor`, as in "1½ cups", or "≈ 2 tbsp" for a guess. Empty without a quantity. */
+export function formatAmount(
+  ingredient: Pick<Ingredient, 'quantity' | 'unit'> & Partial<Ingredient>,
+  factor: number,
+  t: TFunction,
+): string {
+  const measure = formatMeasure(ingredient, factor, t);
+  return measure && ingredient.evidence?.source === 'estimated' ? `≈ ${measure}` : measure;
 }
 
 /** Formats an ingredient as one line of text, as in "200 g butter, softened". */

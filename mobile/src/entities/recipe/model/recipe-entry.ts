@@ -6,6 +6,8 @@ const pendingChangeSchema = z.object({
   sequence: z.number(),
   changedAt: z.string(),
   replacesDraftId: z.string().optional(),
+  /** Set on a change to a draft, which must not apply if another phone has saved that draft since. */
+  draftOnly: z.boolean().optional(),
 });
 export type PendingChange = z.infer<typeof pendingChangeSchema>;
 

@@ -40,7 +40,7 @@ export function buildSchemaOrgRecipe(recipe: Recipe, t: TFunction): object {
     totalTime: `PT${getTotalMinutes(recipe)}M`,
     suitableForDiet: recipe.wishes.diets.flatMap((diet) => DIET_URLS[diet] ?? []),
     recipeIngredient: recipe.ingredients.map((ingredient) =>
-      formatIngredientLine(ingredient, 1, t),
+      formatIngredientLine({ ...ingredient, evidence: null }, 1, t),
     ),
     recipeInstructions: recipe.steps.map((step) => ({
       '@type': 'HowToStep',

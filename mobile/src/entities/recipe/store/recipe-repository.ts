@@ -76,7 +76,11 @@ export class RecipeRepository implements StorageClient {
 
   /** Stores `recipe` with a new `updatedAt`, and deletes the draft `replacesDraftId` with it. */
   saveRecipe(recipe: Recipe, replacesDraftId?: string): Promise<void> {
-    const pendingChange = { ...this.createChange(recipe.id), replacesDraftId };
+    const pendingChange = {
+      ...this.createChange(recipe.id),
+      replacesDraftId,
+      draftOnly: recipe.status === 'draft',
+    };
     const entries: [string, RecipeEntry][] = [
       [recipe.id, { recipe: { ...recipe, updatedAt: pendingChange.changedAt }, pendingChange }],
     ];
@@ -111,7 +115,11 @@ export class RecipeRepository implements StorageClient {
   }
 
   private createDeletion(recipeId: string): [string, RecipeEntry] {
-    return [recipeId, { recipe: null, pendingChange: this.createChange(recipeId) }];
+    const draftOnly = this.findRecipe(recipeId)?.status !== 'saved';
+    return [
+      recipeId,
+      { recipe: null, pendingChange: { ...this.createChange(recipeId), draftOnly } },
+    ];
   }
 
   private async setEntries(changedEntries: [string, RecipeEntry][]): Promise<void> {

@@ -81,7 +81,7 @@ export function CookMode({ recipe }: { recipe: Recipe }): ReactNode {
         </ScreenBody>
       </SwipePager>
       <ScreenFooter>
-        <CookTimers />
+        <CookTimers recipeId={recipe.id} currentStep={step} />
         <Row gap="sm" align="stretch">
           <Button
             fill

@@ -3,13 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Picture } from '@/entities/picture';
-import { StepAmounts } from '@/entities/recipe';
+import { RecipeCover, StepAmounts } from '@/entities/recipe';
 import { startStepTimer } from '@/entities/timer';
-import { RADIUS } from '@/shared/design';
+import { RADIUS, useIsShortScreen } from '@/shared/design';
 import { formatDuration } from '@/shared/i18n';
-import { Button, Row, Text, useAnnouncement, useDisclosure } from '@/shared/kit';
-import { StepTimerPill, useTimerForStep } from '@/widgets/timers';
+import { Button, Text, useAnnouncement, useDisclosure } from '@/shared/kit';
+import { TimerCard, useTimerForStep } from '@/widgets/timers';
 
 import { DurationPicker } from './duration-picker';
 
@@ -22,10 +21,8 @@ function StepTimerControl({ recipe, step }: { recipe: Recipe; step: Step }): Rea
 
   return (
     <>
-      {timer && timer.state !== 'done' ? (
-        <Row>
-          <StepTimerPill recipe={recipe} step={step} />
-        </Row>
+      {timer ? (
+        <TimerCard timer={timer} />
       ) : (
         <Button
           tone={durationSec ? 'tinted' : 'secondary'}
@@ -54,9 +51,16 @@ export function CookStep({
   factor: number;
 }): ReactNode {
   useAnnouncement(step.text);
+  // Where there is room, a step without a frame shows the recipe's illustration.
+  const hasPicture = !useIsShortScreen() || step.imageUrl !== null;
   return (
     <>
-      {step.imageUrl !== null && <Picture imageUrl={step.imageUrl} style={styles.picture} />}
+      {hasPicture && (
+        <RecipeCover
+          recipe={{ imageUrl: step.imageUrl, cover: recipe.cover }}
+          style={styles.picture}
+        />
+      )}
       <Text variant="cookStep">{step.text}</Text>
       <StepAmounts large step={step} ingredients={recipe.ingredients} factor={factor} />
       <StepTimerControl recipe={recipe} step={step} />

@@ -1,30 +1,46 @@
+import type { Step } from '@tamarindo/core';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { useTimers } from '@/entities/timer';
-import { SPACE } from '@/shared/design';
-import { AlertBanner, TimerCard } from '@/widgets/timers';
+import { sortByUrgency, useTimers } from '@/entities/timer';
+import { useIsShortScreen } from '@/shared/design';
+import { Pill } from '@/shared/kit';
+import { AlertBanner, openTimersSheet, TimerCard } from '@/widgets/timers';
 
-const MAX_HEIGHT_RATIO = 0.27;
+/** The most urgent timers. That of `currentStep` is left out, as the step shows it itself. */
+export function CookTimers({
+  recipeId,
+  currentStep,
+}: {
+  recipeId: string;
+  currentStep: Step | undefined;
+}): ReactNode {
+  const { t } = useTranslation();
+  const allTimers = useTimers();
+  const maxCardCount = useIsShortScreen() ? 1 : 2;
+  if (allTimers.length === 0) return null;
 
-export function CookTimers(): ReactNode {
-  const timers = useTimers();
-  const { height } = useWindowDimensions();
-  if (timers.length === 0) return null;
-
-  // Finished timers move to the top. The others keep their order, so no button moves under a finger.
-  const orderedTimers = [...timers].sort(
-    (left, right) => Number(right.state === 'done') - Number(left.state === 'done'),
+  const timers = allTimers.filter(
+    (timer) => timer.recipeId !== recipeId || timer.stepId !== currentStep?.id,
   );
+  const urgentTimers = sortByUrgency(timers).slice(0, maxCardCount);
   return (
-    <ScrollView
-      style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
-      contentContainerStyle={{ gap: SPACE.sm }}
-    >
+    <>
       <AlertBanner />
-      {orderedTimers.map((timer) => (
-        <TimerCard key={timer.id} timer={timer} compact />
-      ))}
-    </ScrollView>
+      {/* In the order that they were started, so that a pause moves no button under the finger. */}
+      {timers
+        .filter((timer) => urgentTimers.includes(timer))
+        .map((timer) => (
+          <TimerCard key={timer.id} timer={timer} compact />
+        ))}
+      {timers.length > maxCardCount && (
+        <Pill
+          tone="muted"
+          icon="timer-outline"
+          label={t('timers.showAll', { total: allTimers.length })}
+          onPress={openTimersSheet}
+        />
+      )}
+    </>
   );
 }

@@ -14,9 +14,19 @@ const IDEAS = [
   { name: 'lemonCake', art: 'cake' },
 ] as const;
 
-export function IdeaCards({ onSelect }: { onSelect: (prompt: string) => void }): ReactNode {
+/** Hidden once the cook has typed a prompt of their own, which a tap would replace. */
+export function IdeaCards({
+  prompt,
+  onSelect,
+}: {
+  prompt: string;
+  onSelect: (prompt: string) => void;
+}): ReactNode {
   const { t } = useTranslation();
   const flexBasis = MIN_CARD_WIDTH * useWindowDimensions().fontScale;
+  const isIdea = IDEAS.some(({ name }) => prompt === t(`prompts.ideas.${name}`));
+  if (prompt.trim() !== '' && !isIdea) return null;
+
   return (
     <Column gap="sm">
       <Text variant="label" bold>

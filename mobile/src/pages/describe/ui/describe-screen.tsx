@@ -59,7 +59,7 @@ export function DescribeScreen(): ReactNode {
         />
       </Column>
       <WishPicker />
-      <IdeaCards onSelect={setPrompt} />
+      <IdeaCards prompt={prompt} onSelect={setPrompt} />
     </DraftRequestScreen>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useRecipe } from '@/entities/recipe';
 import { useTimers } from '@/entities/timer';
 import type { OpenDraft } from '@/features/draft-editing';
+import { useIsNarrowScreen } from '@/shared/design';
 import {
   ConfirmDialog,
   Icon,
@@ -16,14 +16,12 @@ import {
   useDisclosure,
 } from '@/shared/kit';
 
-const MIN_WIDTH_FOR_STATUS = 360;
-
 function AutosaveStatus({ openDraft }: { openDraft: OpenDraft }): ReactNode {
   const { t } = useTranslation();
   const { draft, isDirty } = useStore(openDraft.store);
   const isStored = useRecipe(draft.id) !== null;
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoom = useTimers().length === 0 && width / fontScale >= MIN_WIDTH_FOR_STATUS;
+  const isNarrow = useIsNarrowScreen();
+  const hasRoom = useTimers().length === 0 && !isNarrow;
   if (!isStored || !hasRoom) return null;
   return (
     <Row gap="xs">
@@ -60,7 +58,7 @@ export function DraftToolbar({
         background="raised"
         label={t('editor.undo')}
         disabled={!canUndo}
-        onPress={() => openDraft.undo()}
+        onPress={() => openDraft.undo(t('chat.undone'))}
       />
       <IconButton
         icon="trash-outline"

@@ -6,7 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import type { EditorSession } from '@/features/draft-editing';
-import { CENTERED_CONTENT, SPACE } from '@/shared/design';
+import { CENTERED_CONTENT, SPACE, useIsShortScreen } from '@/shared/design';
 import { Column, ScreenHeader } from '@/shared/kit';
 
 import { ChatComposer } from './chat/chat-composer';
@@ -17,12 +17,14 @@ import { DraftPreview } from './preview/draft-preview';
 import type { PreviewLayout, PreviewSize } from './preview/preview-frame';
 import { StreamingPreview } from './preview/streaming-preview';
 
-function usePreviewLayout(): PreviewLayout {
+/** `hasQuestion`: the thread holds a failure or a choice, which a short screen needs the room for. */
+function usePreviewLayout(hasQuestion: boolean): PreviewLayout {
+  const isShort = useIsShortScreen();
   const [chosenSize, setChosenSize] = useState<PreviewSize>('normal');
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (isKeyboardVisible) return { size: 'folded', toggleSize: () => Keyboard.dismiss() };
   return {
-    size: chosenSize,
+    size: chosenSize === 'normal' && isShort && hasQuestion ? 'folded' : chosenSize,
     toggleSize: () => setChosenSize(chosenSize === 'full' ? 'normal' : 'full'),
   };
 }
@@ -31,7 +33,7 @@ export function EditorWorkspace({ session }: { session: EditorSession }): ReactN
   const { t } = useTranslation();
   const navigation = useNavigation<{ setParams(params: { id: string }): void }>();
   const { openDraft, request, nextDraft } = useStore(session.store);
-  const layout = usePreviewLayout();
+  const layout = usePreviewLayout(request?.status === 'failed' || nextDraft !== null);
   const isWriting = request !== null && request.status !== 'failed';
   const partial = request?.partial ?? null;
   const isStreamingEdit = partial?.kind === 'edit' && partial.ingredients.length > 0;

@@ -1,4 +1,11 @@
-import { createTextSchema, isKnownUnit, LIMITS, parseQuantity, UNITS } from '@tamarindo/core';
+import {
+  createTextSchema,
+  isKnownUnit,
+  LIMITS,
+  normalizeUnit,
+  parseQuantity,
+  UNITS,
+} from '@tamarindo/core';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
@@ -40,7 +47,7 @@ export function formatUnitName(unit: string | null, count: number, t: TFunction)
   return isKnownUnit(unit) ? t(`units.${unit}`, { amount: '', count }).trim() : (unit ?? '');
 }
 
-/** Returns the key of a unit typed in the app's language or in English, or else the text as typed. */
+/** Returns the key of a unit typed as the app shows it or spelled out, or else the text as typed. */
 export function parseUnitName(text: string | null, t: TFunction): string | null {
   const foldName = (name: string): string =>
     name.normalize('NFKC').toLowerCase().replace(/\.$/, '');
@@ -50,5 +57,5 @@ export function parseUnitName(text: string | null, t: TFunction): string | null 
       .map(foldName)
       .includes(typedName),
   );
-  return knownUnit ?? text;
+  return knownUnit ?? normalizeUnit(text);
 }

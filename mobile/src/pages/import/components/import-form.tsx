@@ -16,10 +16,19 @@ interface ImportFormProps {
   onStarted: (job: ImportJob) => void;
 }
 
+/** Returns the link without the words around it, or the whole text when it has no valid link. */
+function extractLink(text: string): string {
+  const link = parseInstagramLink(text);
+  return link.isValid ? link.url : text.trim();
+}
+
 export function ImportForm({ initialText, onStarted }: ImportFormProps): ReactNode {
   const { t } = useTranslation();
   // Errors show only for complete input: shared, pasted or submitted.
-  const [input, setInput] = useState({ text: initialText, isComplete: initialText !== '' });
+  const [input, setInput] = useState({
+    text: extractLink(initialText),
+    isComplete: initialText !== '',
+  });
   const startImport = useStartImport();
   const canImport = useCanUseAssistant() && !startImport.isPending;
   const link = parseInstagramLink(input.text);
@@ -29,7 +38,7 @@ export function ImportForm({ initialText, onStarted }: ImportFormProps): ReactNo
   async function pasteLink(): Promise<void> {
     // On iOS, refusing the paste prompt either rejects or gives an empty string.
     const text = await getStringAsync().catch(() => '');
-    if (text.trim()) setInput({ text: text.trim(), isComplete: true });
+    if (text.trim()) setInput({ text: extractLink(text), isComplete: true });
     else showToast(t('importing.clipboardEmpty'));
   }
 
@@ -42,6 +51,7 @@ export function ImportForm({ initialText, onStarted }: ImportFormProps): ReactNo
     <DraftRequestScreen
       title={t('importing.title')}
       submitLabel={t(existingRecipe ? 'importing.submitAgain' : 'importing.submit')}
+      submitTone={existingRecipe ? 'secondary' : 'primary'}
       isSubmitting={startImport.isPending}
       onSubmit={submitLink}
     >

@@ -71,24 +71,22 @@ export function IngredientsScreen(): ReactNode {
               onPress={commitPantryText}
             />
           }
-          footer={
-            <>
-              <Row gap="sm" wrap>
-                {items.map((item) => (
-                  <Pill
-                    key={item}
-                    tone="tinted"
-                    trailingIcon="close"
-                    label={item}
-                    aria-label={t('pantry.remove', { name: item })}
-                    onPress={() => setItems(items.filter((other) => other !== item))}
-                  />
-                ))}
-              </Row>
-              <FieldCounter count={allItems.length} limit={LIMITS.pantryItemCount} />
-            </>
-          }
+          footer={<FieldCounter count={allItems.length} limit={LIMITS.pantryItemCount} />}
         />
+        {items.length > 0 && (
+          <Row gap="sm" wrap>
+            {items.map((item) => (
+              <Pill
+                key={item}
+                tone="tinted"
+                trailingIcon="close"
+                label={item}
+                aria-label={t('pantry.remove', { name: item })}
+                onPress={() => setItems(items.filter((other) => other !== item))}
+              />
+            ))}
+          </Row>
+        )}
         <Text variant="caption" color="muted">
           {t('pantry.hint')}
         </Text>

@@ -74,7 +74,14 @@ export function IntroScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { justifyContent: 'center' },
-  plate: { aspectRatio: 1.2, marginBottom: SPACE.md, borderRadius: 40, borderCurve: 'continuous' },
+  plate: {
+    flexGrow: 1,
+    height: 120,
+    maxHeight: 300,
+    marginBottom: SPACE.md,
+    borderRadius: 40,
+    borderCurve: 'continuous',
+  },
   // Room for three lines, so that the picture stays put from page to page.
   message: { minHeight: 70 },
   dot: { width: 8, height: 8, borderRadius: RADIUS.full },

@@ -14,6 +14,7 @@ import { useCookbookView } from '../hooks/use-cookbook-view';
 import { CookbookEmptyState } from './cookbook-empty-state';
 import { CookbookHeader } from './cookbook-header';
 import { CookbookTabs } from './cookbook-tabs';
+import { GridCell } from './grid-cell';
 import { ImportCards } from './import-cards';
 import { CARD_MARGIN, RecipeCard } from './recipe-card';
 
@@ -80,6 +81,7 @@ export function CookbookList({ width, onShowActions }: CookbookListProps): React
           numColumns={columnCount}
           keyExtractor={(recipe) => recipe.id}
           renderItem={renderCard}
+          CellRendererComponent={GridCell}
           ListHeaderComponent={listHeader}
           ListEmptyComponent={<CookbookEmptyState view={view} />}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -35,6 +35,11 @@ export const RecipeCard = memo(function RecipeCard({
       <Text variant="caption" color="muted">
         {formatRecipeFacts(recipe, t)}
       </Text>
+      {recipe.originalId !== null && (
+        <Text variant="caption" color="accent" bold>
+          {t('editor.unsavedChanges')}
+        </Text>
+      )}
     </Touchable>
   );
 });

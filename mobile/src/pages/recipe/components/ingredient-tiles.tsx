@@ -16,16 +16,16 @@ function IngredientTile({
   factor: number;
 }): ReactNode {
   const { t } = useTranslation();
-  const { name, note, evidence } = ingredient;
+  const { name, note } = ingredient;
   const amount = formatAmount(ingredient, factor, t);
-  const isEstimated = amount !== '' && evidence?.source === 'estimated';
+
   return (
     <Card accessible role="listitem" radius="field" style={styles.tile}>
       <Text variant="label" bold>
         {name.charAt(0).toUpperCase() + name.slice(1)}
       </Text>
       <Text variant="caption" color="muted">
-        {joinFacts(isEstimated ? `≈ ${amount}` : amount, note) || t('recipe.toTaste')}
+        {joinFacts(amount, note) || t('recipe.toTaste')}
       </Text>
     </Card>
   );

@@ -34,13 +34,15 @@ export function NutritionStrip({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { nutrition } = recipe;
+  const formatMinutes = (minutes: number): string =>
+    minutes > 0 ? formatDuration(minutes * 60, t) : '–';
   const formatGrams = (grams: number): string => t('units.g', { amount: Math.round(grams) });
 
   return (
     <Card gap="sm" style={styles.strip}>
       <Row wrap lineGap="sm" align="flex-start">
-        <Fact label={t('recipe.facts.prep')} value={formatDuration(recipe.prepMin * 60, t)} />
-        <Fact label={t('recipe.facts.cook')} value={formatDuration(recipe.cookMin * 60, t)} />
+        <Fact label={t('recipe.facts.prep')} value={formatMinutes(recipe.prepMin)} />
+        <Fact label={t('recipe.facts.cook')} value={formatMinutes(recipe.cookMin)} />
         <Fact label={t('recipe.facts.servings')} value={servings} />
         <Fact
           label={t('recipe.facts.difficulty')}

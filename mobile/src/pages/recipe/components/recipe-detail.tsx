@@ -2,7 +2,7 @@ import type { Recipe } from '@tamarindo/core';
 import { router } from 'expo-router';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { updateCookingProgress, useCookingProgress } from '@/entities/cooking';
@@ -17,9 +17,9 @@ import { RecipeIntro } from './recipe-intro';
 import { RecipeToolbar } from './recipe-toolbar';
 import { StepList } from './step-list';
 
-const COVER_HEIGHT = 250;
-/** The scroll offset at which the toolbar no longer lies on the cover. */
-const SOLID_TOOLBAR_OFFSET = COVER_HEIGHT - 90;
+const COVER_HEIGHT_RATIO = 0.32;
+/** The toolbar turns solid when less than this much of the cover is left. */
+const TOOLBAR_HEIGHT = 90;
 
 /** The stepper's value. It starts again from `defaultServings` when Cook Mode or an edit changes that. */
 function useChosenServings(defaultServings: number): [number, (servings: number) => void] {
@@ -34,6 +34,7 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const coverHeight = Math.round(useWindowDimensions().height * COVER_HEIGHT_RATIO);
   const progress = useCookingProgress(recipe.id);
   const [servings, setServings] = useChosenServings(progress.servings ?? recipe.servings);
   const [isScrolled, setIsScrolled] = useState(false);
@@ -53,11 +54,11 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
       <ScrollView
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > SOLID_TOOLBAR_OFFSET)
+          setIsScrolled(nativeEvent.contentOffset.y > coverHeight - TOOLBAR_HEIGHT)
         }
         contentContainerStyle={{ paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }}
       >
-        <RecipeCover recipe={recipe} style={{ height: insets.top + COVER_HEIGHT }} />
+        <RecipeCover recipe={recipe} style={{ height: insets.top + coverHeight }} />
         <Card color="page" radius="sheet" padding="xl" style={styles.sheet}>
           <Column gap="lg" style={CENTERED_CONTENT}>
             <RecipeIntro recipe={recipe} />

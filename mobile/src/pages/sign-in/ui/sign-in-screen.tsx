@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getAwaitedEmail, setAwaitedEmail } from '@/entities/account';
 import { CENTERED_CONTENT, SPACE } from '@/shared/design';
 import { Column } from '@/shared/kit';
 
@@ -15,12 +16,18 @@ const KEYBOARD_CLEARANCE = 110;
 
 export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
-  const [email, setEmail] = useState('');
-  const [isCodeSent, setIsCodeSent] = useState(false);
+  const [email, setEmail] = useState(getAwaitedEmail);
+  const [isCodeSent, setIsCodeSent] = useState(email !== '');
 
   function showCodeForm(normalizedEmail: string): void {
     setEmail(normalizedEmail);
+    setAwaitedEmail(normalizedEmail);
     setIsCodeSent(true);
+  }
+
+  function showEmailForm(): void {
+    setAwaitedEmail('');
+    setIsCodeSent(false);
   }
 
   return (
@@ -33,7 +40,7 @@ export function SignInScreen(): ReactNode {
       <SignInHero />
       <Column gap="md" style={styles.form}>
         {isCodeSent ? (
-          <CodeForm email={email} onChangeEmail={() => setIsCodeSent(false)} />
+          <CodeForm email={email} onChangeEmail={showEmailForm} />
         ) : (
           <EmailForm initialEmail={email} onCodeSent={showCodeForm} />
         )}

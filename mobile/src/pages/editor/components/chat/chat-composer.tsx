@@ -7,10 +7,9 @@ import { useStore } from 'zustand';
 import { useTypedInput } from '@/entities/draft';
 import { trackEvent } from '@/entities/usage';
 import type { EditorSession } from '@/features/draft-editing';
-import { useIsOnline } from '@/shared/api';
 import { SPACE } from '@/shared/design';
 import { Column, IconButton, Row, TextField } from '@/shared/kit';
-import { OfflineNote } from '@/widgets/creation';
+import { AssistantAvailability, useCanUseAssistant } from '@/widgets/creation';
 
 import { SuggestionPills } from './suggestion-pills';
 
@@ -22,14 +21,14 @@ export function ChatComposer({
   recipeId: string | null;
 }): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const isAvailable = useCanUseAssistant();
   const openDraft = useStore(session.store, (state) => state.openDraft);
   const sentInput = useStore(session.store, (state) => state.request?.input);
   const isWriting = useStore(
     session.store,
     ({ request }) => request !== null && request.status !== 'failed',
   );
-  const canSend = isOnline && !isWriting;
+  const canSend = isAvailable && !isWriting;
 
   // A sent message stays stored until it is answered, so it returns here after a cancel or a restart.
   const [typed, setTyped] = useTypedInput('chat');
@@ -53,7 +52,7 @@ export function ChatComposer({
 
   return (
     <Column gap="xs" style={styles.composer}>
-      <OfflineNote />
+      <AssistantAvailability />
       {openDraft && canSend && <SuggestionPills openDraft={openDraft} onSelect={sendMessage} />}
       <Row gap="sm" align="flex-start">
         <TextField
@@ -67,8 +66,8 @@ export function ChatComposer({
               ? null
               : t('common.tooLong', { limit: LIMITS.promptLength })
           }
-          readOnly={!isOnline}
-          aria-disabled={!isOnline}
+          readOnly={!isAvailable}
+          aria-disabled={!isAvailable}
           enterKeyHint="send"
           onChangeText={(newText) => setTyped({ recipeId, text: newText })}
           onSubmitEditing={submitText}

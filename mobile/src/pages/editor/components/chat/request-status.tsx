@@ -9,8 +9,9 @@ import {
   getInputText,
   openBlankEditor,
 } from '@/features/draft-editing';
-import { describeError, hasErrorCode, useIsOnline } from '@/shared/api';
+import { describeError, hasErrorCode } from '@/shared/api';
 import { Banner, Pill, Row, Spinner, Text, useAnnouncement } from '@/shared/kit';
+import { useCanUseAssistant } from '@/widgets/creation';
 
 import { ChatBubble } from './chat-bubble';
 
@@ -28,7 +29,7 @@ export function RequestStatus({
   request: AssistantRequest;
 }): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const canRetry = useCanUseAssistant();
   const { input, status, partial, error } = request;
   const statusText = status === 'failed' ? describeError(error, t) : describeProgress(request, t);
   const canWriteByHand =
@@ -45,7 +46,8 @@ export function RequestStatus({
     <>
       <ChatBubble author="user" text={getInputText(input)} />
       {partial?.reply ? <ChatBubble author="assistant" text={partial.reply} /> : null}
-      {status === 'failed' && (
+      {/* At the daily limit, the composer shows the message. */}
+      {status === 'failed' && !hasErrorCode(error, 'daily_limit') && (
         <Banner tone="danger" icon="alert-circle-outline" message={statusText} />
       )}
       <Row gap="sm" justify="flex-end" wrap>
@@ -66,7 +68,7 @@ export function RequestStatus({
             tone="solid"
             icon="refresh"
             label={t('common.retry')}
-            disabled={!isOnline}
+            disabled={!canRetry}
             onPress={() => session.send(input)}
           />
         )}

@@ -1,4 +1,4 @@
-import { formatQuantity, type Ingredient, LIMITS } from '@tamarindo/core';
+import { formatQuantity, type Ingredient, LIMITS, parseIngredientLine } from '@tamarindo/core';
 import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,9 +47,14 @@ export function IngredientForm({
   );
 
   function submitIngredient(): void {
-    form.submit((values) =>
-      onSubmit(upsertIngredient(content, { ...values, id: ingredient?.id ?? randomUUID() })),
-    );
+    form.submit((values) => {
+      // People type a whole line, such as "2 cups flour", into the first field.
+      const line =
+        values.quantity === null && values.name !== name ? parseIngredientLine(values.name) : null;
+      onSubmit(
+        upsertIngredient(content, { ...values, ...line, id: ingredient?.id ?? randomUUID() }),
+      );
+    });
   }
 
   return (

@@ -1,20 +1,18 @@
 import { diffIngredients, diffSteps, LIMITS, type RecipeContent } from '@tamarindo/core';
-import { router } from 'expo-router';
 import { Fragment, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 
-import { updateCookingProgress } from '@/entities/cooking';
 import { formatRecipeFacts } from '@/entities/recipe';
-import { trackEvent } from '@/entities/usage';
 import { type OpenDraft, useNutritionRefresh } from '@/features/draft-editing';
 import { joinFacts } from '@/shared/i18n';
-import { Button, Text, Touchable } from '@/shared/kit';
+import { Button, Icon, Text, Touchable } from '@/shared/kit';
 
 import type { EditTarget } from '../forms/hand-edit-form';
 import { IngredientRows } from './ingredient-rows';
 import { PreviewFrame, type PreviewLayout, type PreviewSection } from './preview-frame';
+import { SaveButton } from './save-button';
 import { StepRows } from './step-rows';
 
 interface DraftPreviewProps {
@@ -54,21 +52,14 @@ export function DraftPreview({
     scrollRef.current?.scrollTo({ y: nativeEvent.layout.y });
   }
 
-  function saveDraft(): void {
-    trackEvent('recipe_saved');
-    const recipeId = openDraft.save();
-    updateCookingProgress(recipeId, { servings: null });
-    // Returns to the recipe's screen if the Editor was opened from it, else replaces the Editor.
-    router.dismissTo({ pathname: '/recipe/[id]', params: { id: recipeId } });
-  }
-
   const heading = (
     <Touchable
       accessibilityHint={t('editor.editHint')}
       onPress={() => onEdit({ section: 'details' })}
     >
       <Text variant="subheading" numberOfLines={2}>
-        {draft.title}
+        {draft.title}{' '}
+        {draft.origin === 'manual' && <Icon name="pencil-outline" size={15} color="muted" />}
       </Text>
       <Text variant="caption" color="muted">
         {joinFacts(t('recipe.servings', { count: draft.servings }), formatRecipeFacts(draft, t))}
@@ -85,7 +76,12 @@ export function DraftPreview({
       rowCounts={rowCounts}
       scrollRef={scrollRef}
       onSelectSection={setSection}
-      footer={<Button compact label={t('editor.save')} disabled={isWriting} onPress={saveDraft} />}
+      footer={
+        <SaveButton
+          openDraft={openDraft}
+          disabled={isWriting || rowCounts.ingredients + rowCounts.steps === 0}
+        />
+      }
     >
       {/* A new version lays its rows out again, which scrolls to its first change. */}
       <Fragment key={draft.draftVersion}>

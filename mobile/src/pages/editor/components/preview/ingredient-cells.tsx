@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatAmount } from '@/entities/recipe';
-import { Row, Text } from '@/shared/kit';
+import { useIsNarrowScreen } from '@/shared/design';
+import { Column, Row, Text } from '@/shared/kit';
 
 import { getChangeTextProps } from './preview-row';
 
@@ -15,11 +16,13 @@ interface IngredientCellsProps {
 
 export function IngredientCells({ ingredient, change = null }: IngredientCellsProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  const Container = isNarrow ? Column : Row;
   const { color, style } = getChangeTextProps(change);
   return (
-    <Row gap="sm" wrap fill>
+    <Container gap={isNarrow ? undefined : 'sm'} fill>
       <Text color={color} bold style={[style, styles.amount]}>
-        {formatAmount(ingredient, 1, t)}
+        {formatAmount({ quantity: ingredient.quantity, unit: ingredient.unit }, 1, t)}
       </Text>
       <Text color={color} style={[style, styles.name]}>
         {ingredient.name}
@@ -27,12 +30,11 @@ export function IngredientCells({ ingredient, change = null }: IngredientCellsPr
           <Text variant="caption" color="muted">{` · ${ingredient.note}`}</Text>
         ) : null}
       </Text>
-    </Row>
+    </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  amount: { minWidth: 66 },
-  // With less room than this, the name moves under the amount.
-  name: { flexGrow: 1, flexBasis: 100 },
+  amount: { minWidth: 66, maxWidth: '55%', flexShrink: 0 },
+  name: { flexGrow: 1 },
 });

@@ -84,6 +84,8 @@ export function PreviewFrame({
             key={section}
             ref={scrollRef}
             tabIndex={0}
+            persistentScrollbar
+            style={[styles.rows, { borderColor: colors.line }]}
             onContentSizeChange={onContentSizeChange}
           >
             {children}
@@ -97,6 +99,7 @@ export function PreviewFrame({
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: SPACE.lg, borderWidth: 1 },
+  rows: { borderBottomWidth: 1, marginBottom: SPACE.xs },
   folded: {},
   normal: { height: '58%', minHeight: 240 },
   full: { flex: 1 },

@@ -15,6 +15,7 @@ export const timers = {
   step: 'Schritt {{number}}',
   start: 'Timer für {{duration}} starten',
   set: 'Timer stellen',
+  showAll: 'Alle Timer ({{total}})',
   pause: 'Pause',
   resume: 'Fortsetzen',
   cancel: 'Timer abbrechen',

@@ -11,6 +11,8 @@ export const importing = {
   openExisting: 'Rezept öffnen',
   tryAnother: 'Anderen Link probieren',
   queued: 'Gleich geht’s los',
+  offline:
+    'Du bist offline. Der Import läuft weiter, und der Entwurf kommt, sobald du wieder online bist.',
   canLeave: 'Du musst nicht warten. Das Rezept landet in deinen Entwürfen.',
   shareWaiting: 'Warten auf Verbindung',
   shareReady: 'Bereit zum Import',

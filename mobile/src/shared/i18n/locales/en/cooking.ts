@@ -15,6 +15,7 @@ export const timers = {
   step: 'Step {{number}}',
   start: 'Start {{duration}} timer',
   set: 'Set a timer',
+  showAll: 'All timers ({{total}})',
   pause: 'Pause',
   resume: 'Resume',
   cancel: 'Cancel timer',

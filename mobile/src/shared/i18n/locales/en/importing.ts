@@ -11,6 +11,8 @@ export const importing = {
   openExisting: 'Open the recipe',
   tryAnother: 'Try another link',
   queued: 'Getting ready',
+  offline:
+    'You are offline. The import goes on, and its draft will arrive when you are back online.',
   canLeave: 'You can leave. It will be waiting in Drafts.',
   shareWaiting: 'Waiting for a connection',
   shareReady: 'Ready to import',

@@ -15,6 +15,7 @@ export const timers = {
   step: 'Paso {{number}}',
   start: 'Poner temporizador de {{duration}}',
   set: 'Poner temporizador',
+  showAll: 'Ver todos ({{total}})',
   pause: 'Pausar',
   resume: 'Reanudar',
   cancel: 'Cancelar temporizador',

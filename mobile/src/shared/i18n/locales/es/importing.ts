@@ -11,6 +11,8 @@ export const importing = {
   openExisting: 'Abrir la receta',
   tryAnother: 'Probar otro enlace',
   queued: 'Preparando todo',
+  offline:
+    'No tienes conexión. La importación continúa y el borrador llegará cuando vuelvas a conectarte.',
   canLeave: 'Puedes salir. La receta te esperará en Borradores.',
   shareWaiting: 'Esperando conexión',
   shareReady: 'Listo para importar',

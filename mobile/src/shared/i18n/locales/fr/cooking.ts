@@ -15,6 +15,7 @@ export const timers = {
   step: 'Étape {{number}}',
   start: 'Lancer un minuteur de {{duration}}',
   set: 'Régler un minuteur',
+  showAll: 'Tous les minuteurs ({{total}})',
   pause: 'Pause',
   resume: 'Reprendre',
   cancel: 'Annuler le minuteur',

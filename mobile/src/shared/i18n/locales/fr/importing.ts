@@ -11,6 +11,8 @@ export const importing = {
   openExisting: 'Ouvrir la recette',
   tryAnother: 'Essayer un autre lien',
   queued: 'Mise en place',
+  offline:
+    'Vous êtes hors ligne. L’import continue, et le brouillon arrivera dès votre retour en ligne.',
   canLeave: 'Vous pouvez quitter cet écran. La recette vous attendra dans Brouillons.',
   shareWaiting: 'En attente de connexion',
   shareReady: 'Prêt à importer',

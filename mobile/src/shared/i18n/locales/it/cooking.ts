@@ -15,6 +15,7 @@ export const timers = {
   step: 'Passaggio {{number}}',
   start: 'Avvia timer di {{duration}}',
   set: 'Imposta un timer',
+  showAll: 'Tutti i timer ({{total}})',
   pause: 'Pausa',
   resume: 'Riprendi',
   cancel: 'Annulla timer',

@@ -11,6 +11,7 @@ export const importing = {
   openExisting: 'Apri la ricetta',
   tryAnother: 'Prova un altro link',
   queued: 'Ci prepariamo',
+  offline: 'Sei offline. L’importazione continua e la bozza arriverà quando tornerai online.',
   canLeave: 'Puoi anche uscire. Troverai la ricetta in Bozze.',
   shareWaiting: 'In attesa di connessione',
   shareReady: 'Pronto da importare',

@@ -15,6 +15,7 @@ export const timers = {
   step: '手順{{number}}',
   start: '{{duration}}のタイマーを開始',
   set: 'タイマーをセット',
+  showAll: 'すべてのタイマー（{{total}}）',
   pause: '一時停止',
   resume: '再開',
   cancel: 'タイマーをキャンセル',

@@ -11,13 +11,14 @@ export const importing = {
   openExisting: 'レシピを開く',
   tryAnother: '別のリンクを試す',
   queued: '準備しています',
+  offline: 'オフラインです。取り込みは続いており、接続が戻ると下書きが届きます。',
   canLeave: 'この画面を離れても大丈夫です。できたレシピは「下書き」に入ります。',
   shareWaiting: '接続を待っています',
   shareReady: '取り込みできます',
   hint: {
     title: 'Instagramから直接シェアもできます',
     open: 'リールを開く',
-    share: 'シェアをタップ',
+    share: 'シェア',
     choose: 'Tamarindoを選ぶ',
   },
   linkProblems: {

@@ -2,7 +2,7 @@ export const prompts = {
   ideas: {
     noodleSoup: 'あったかスープ麺',
     tacos: 'お手軽タコス',
-    salad: 'シャキシャキサラダ',
+    salad: '彩りサラダ',
     lemonCake: 'レモンケーキ',
   },
   suggestions: {

@@ -15,6 +15,7 @@ export const timers = {
   step: '{{number}}단계',
   start: '{{duration}} 타이머 시작',
   set: '타이머 맞추기',
+  showAll: '모든 타이머 ({{total}})',
   pause: '일시 정지',
   resume: '계속',
   cancel: '타이머 취소',

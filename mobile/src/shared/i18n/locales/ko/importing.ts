@@ -11,6 +11,7 @@ export const importing = {
   openExisting: '레시피 열기',
   tryAnother: '다른 링크로 시도',
   queued: '준비하고 있어요',
+  offline: '오프라인 상태예요. 가져오기는 계속되고, 다시 연결되면 초안이 도착해요.',
   canLeave: '화면을 나가도 괜찮아요. 완성되면 초안에 넣어 둘게요.',
   shareWaiting: '연결을 기다리는 중',
   shareReady: '가져올 준비 완료',

@@ -15,6 +15,7 @@ export const timers = {
   step: 'Passo {{number}}',
   start: 'Iniciar timer de {{duration}}',
   set: 'Definir um timer',
+  showAll: 'Ver todos ({{total}})',
   pause: 'Pausar',
   resume: 'Retomar',
   cancel: 'Cancelar timer',

@@ -11,6 +11,7 @@ export const importing = {
   openExisting: 'Abrir a receita',
   tryAnother: 'Tentar outro link',
   queued: 'Preparando tudo',
+  offline: 'Você está offline. A importação continua, e o rascunho chega quando a conexão voltar.',
   canLeave: 'Pode sair desta tela. A receita vai ficar em Rascunhos.',
   shareWaiting: 'Aguardando conexão',
   shareReady: 'Pronto para importar',

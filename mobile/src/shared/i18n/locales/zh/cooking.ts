@@ -15,6 +15,7 @@ export const timers = {
   step: '第 {{number}} 步',
   start: '开始计时 {{duration}}',
   set: '设置计时器',
+  showAll: '全部计时器（{{total}}）',
   pause: '暂停',
   resume: '继续',
   cancel: '取消计时',

@@ -11,6 +11,7 @@ export const importing = {
   openExisting: '打开食谱',
   tryAnother: '换个链接',
   queued: '正在准备',
+  offline: '当前没有网络。导入仍在进行，恢复联网后即可收到草稿。',
   canLeave: '你可以先离开，写好的食谱会放在“草稿”里。',
   shareWaiting: '等待网络连接',
   shareReady: '可以导入了',
