@@ -18,7 +18,7 @@ const SNAPSHOT_SIZE_STEP = 2;
 /** From this rate up, the reference frames alone are dense enough to sample. */
 const MIN_FRAME_RATE_TO_SKIP = 23;
 /** A skipped frame still takes a decoder thread's turn, so one thread a core would leave cores idle. */
-const DECODER_THREAD_COUNT = Math.min(16, 2 * availableParallelism());
+const DECODER_THREAD_COUNT = Math.min(16, 3 * availableParallelism());
 
 /**
  * Decodes the video once. Yields its samples, and writes its snapshots to `snapshotDirectory`,
@@ -40,11 +40,10 @@ export async function* decodeSamples(
       // The declared duration may be false, so the limit applies to the decoded timestamps.
       ['-t', String(LIMITS.videoDurationSec)],
       buildInputArguments(video.path),
-      // Splitting frames this small between threads costs more CPU time than it saves.
-      ['-filter_complex_threads', '1'],
       ['-filter_complex', buildFilterGraph(video, { width, height })],
       ['-map', '[samples]', '-fps_mode', 'passthrough'],
-      ['-threads', '1', '-f', 'rawvideo', 'pipe:1'],
+      // The fifo muxer writes from a bounded queue, so decoding continues during a slow analysis.
+      ['-threads', '1', '-c:v', 'rawvideo', '-f', 'fifo', '-fifo_format', 'rawvideo', 'pipe:1'],
       ['-map', '[snapshots]', '-fps_mode', 'passthrough'],
       buildSnapshotArguments(snapshotDirectory),
     ].flat(),
