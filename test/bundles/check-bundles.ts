@@ -46,10 +46,12 @@ try {
   for (const platform of PLATFORMS) {
     const sources = await listProjectSources(outputDirectory, platform);
     const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
-    if (forbiddenSources.length > 0)
+    if (forbiddenSources.length > 0) {
       throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
-    if (!sources.some((source) => source.endsWith(REQUIRED_SOURCE)))
+    }
+    if (!sources.some((source) => source.endsWith(REQUIRED_SOURCE))) {
       throw new Error(`The ${platform} bundle lacks ${REQUIRED_SOURCE}`);
+    }
     console.log(`${platform}: ${sources.length} project files, none from dev/, test/ or server/`);
   }
 } finally {

@@ -39,12 +39,13 @@ export class SimulatedPhone {
   async sendRequest(client, path, schema, config) {
     if (this.network === 'offline') throw new AppError('network');
     const { method, data, params } = config;
-    if (method)
+    if (method) {
       this.onWrite({
         id: path.split('/').at(-1),
         changedAt: data?.updatedAt ?? params.deletedAt,
         title: data?.title ?? null,
       });
+    }
 
     const response = client.sendRequest(path, schema, { ...config, proxy: false });
     if (this.network === 'up') return response;

@@ -50,8 +50,9 @@ const commandsArbitrary = fc.array(
 
 async function syncUntilSettled(phones) {
   // A push that loses queues a conflict draft, which the second round sends and the third spreads.
-  for (const phone of [...phones, ...phones, ...phones])
+  for (const phone of [...phones, ...phones, ...phones]) {
     await ACTIONS.sync(phone, { network: 'up' });
+  }
 }
 
 function mapById(recipes) {

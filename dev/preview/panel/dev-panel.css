@@ -15,6 +15,12 @@ body :is(input, textarea) {
   outline: none;
 }
 
+/* On a phone, a covered screen keeps its layout. Without one, a list would render all its rows. */
+body [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #dev-panel {
   color: #f7f2ec;
   font:

@@ -51,6 +51,7 @@ export function convertToAiError(error: unknown): AiError {
 
 /** Throws the error that some services send as the body of an HTTP 200 response. */
 export function throwIfErrorBody(body: object): void {
-  if ('error' in body && body.error)
+  if ('error' in body && body.error) {
     throw new APIError(undefined, body.error, undefined, undefined);
+  }
 }

@@ -29,8 +29,9 @@ export async function checkFfmpeg({ FFMPEG_PATH }: Settings): Promise<Finding> {
 /** Neither call uses the network. */
 export async function checkYtDlp(settings: Settings): Promise<Finding> {
   const version = await runYtDlp(settings, ['--version'], PROCESS_OPTIONS);
-  if (version < MIN_YT_DLP_VERSION)
+  if (version < MIN_YT_DLP_VERSION) {
     return { level: 'fail', message: `Version ${version} is too old` };
+  }
 
   const targets = await runYtDlp(settings, ['--list-impersonate-targets'], PROCESS_OPTIONS);
   // A target that cannot be used ends in "(unavailable)".

@@ -147,8 +147,9 @@ describe('an address', () => {
   ])(
     'with 20 wrong attempts gets, %s later, a %i for the right code',
     async (delay, expectedStatus) => {
-      for (let codeCount = 0; codeCount < 4; codeCount++)
+      for (let codeCount = 0; codeCount < 4; codeCount++) {
         await submitWrongCodes(await requestCode(), 5);
+      }
       await server.runSql`update rate_counters set reset_at = reset_at - ${delay}::interval`;
       expect((await submitCode(await requestCode())).status).toBe(expectedStatus);
     },

@@ -13,8 +13,7 @@ export function useLayoutSize(): LayoutSize {
   return {
     ...size,
     onLayout({ nativeEvent: { layout } }) {
-      // A screen that another one covers can report no size.
-      if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+      setSize({ width: layout.width, height: layout.height });
     },
   };
 }
