@@ -8,6 +8,13 @@ import { expect, test } from './support/fixtures.ts';
 
 test.use({ allowsFailedRequests: true });
 
+async function startRiceTimer(phone) {
+  await phone.getRow('Steamed rice').click();
+  await phone.tap('Start 12 min timer');
+  await expect.poll(() => listAlerts(phone)).toHaveLength(1);
+  await phone.tap('Back');
+}
+
 function listAlerts(phone) {
   return phone.page.evaluate(() => JSON.parse(localStorage.phone).state.alerts);
 }
@@ -67,9 +74,7 @@ test('the next account on the phone sees nothing of the previous one', async ({
   signInWithRecipes,
 }) => {
   await signInWithRecipes(buildRecipe());
-  await phone.getRow('Steamed rice').click();
-  await phone.tap('Start 12 min timer');
-  await phone.tap('Back');
+  await startRiceTimer(phone);
   await openSignOutDialog(phone);
   await phone.tap('Sign out', phone.dialog);
 
@@ -137,9 +142,7 @@ test('a deletion whose reply is lost still erases the phone', async ({
   signInWithRecipes,
 }) => {
   await signInWithRecipes(buildRecipe());
-  await phone.getRow('Steamed rice').click();
-  await phone.tap('Start 12 min timer');
-  await phone.tap('Back');
+  await startRiceTimer(phone);
   await phone.tap('Settings');
   await phone.page.route('**/me', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await phone.tap('Delete account');
