@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { RecipeCover, StepAmounts } from '@/entities/recipe';
-import { startStepTimer } from '@/entities/timer';
+import { startStepTimer, useTimers } from '@/entities/timer';
 import { RADIUS, useIsShortScreen } from '@/shared/design';
 import { formatDuration } from '@/shared/i18n';
 import { Button, Text, useAnnouncement, useDisclosure } from '@/shared/kit';
-import { TimerCard, useTimerForStep } from '@/widgets/timers';
+import { useTimerForStep } from '@/widgets/timers';
 
 import { DurationPicker } from './duration-picker';
 
@@ -21,9 +21,7 @@ function StepTimerControl({ recipe, step }: { recipe: Recipe; step: Step }): Rea
 
   return (
     <>
-      {timer ? (
-        <TimerCard timer={timer} />
-      ) : (
+      {!timer && (
         <Button
           tone={durationSec ? 'tinted' : 'secondary'}
           icon="timer-outline"
@@ -52,7 +50,9 @@ export function CookStep({
 }): ReactNode {
   useAnnouncement(step.text);
   // Where there is room, a step without a frame shows the recipe's illustration.
-  const hasPicture = !useIsShortScreen() || step.imageUrl !== null;
+  const timerCount = useTimers().length;
+  const hasRoom = !useIsShortScreen() && timerCount < 2;
+  const hasPicture = hasRoom || step.imageUrl !== null;
   return (
     <>
       {hasPicture && (

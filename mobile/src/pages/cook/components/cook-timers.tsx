@@ -7,7 +7,7 @@ import { useIsShortScreen } from '@/shared/design';
 import { Pill } from '@/shared/kit';
 import { AlertBanner, openTimersSheet, TimerCard } from '@/widgets/timers';
 
-/** The most urgent timers. That of `currentStep` is left out, as the step shows it itself. */
+/** The timer of `currentStep` and the most urgent others, fixed below the step. */
 export function CookTimers({
   recipeId,
   currentStep,
@@ -16,28 +16,31 @@ export function CookTimers({
   currentStep: Step | undefined;
 }): ReactNode {
   const { t } = useTranslation();
-  const allTimers = useTimers();
+  const timers = useTimers();
   const maxCardCount = useIsShortScreen() ? 1 : 2;
-  if (allTimers.length === 0) return null;
+  if (timers.length === 0) return null;
 
-  const timers = allTimers.filter(
-    (timer) => timer.recipeId !== recipeId || timer.stepId !== currentStep?.id,
+  const stepTimers = timers.filter(
+    (timer) => timer.recipeId === recipeId && timer.stepId === currentStep?.id,
   );
-  const urgentTimers = sortByUrgency(timers).slice(0, maxCardCount);
+  const visibleTimers = [...new Set([...stepTimers, ...sortByUrgency(timers)])].slice(
+    0,
+    maxCardCount,
+  );
   return (
     <>
       <AlertBanner />
       {/* In the order that they were started, so that a pause moves no button under the finger. */}
       {timers
-        .filter((timer) => urgentTimers.includes(timer))
+        .filter((timer) => visibleTimers.includes(timer))
         .map((timer) => (
-          <TimerCard key={timer.id} timer={timer} compact />
+          <TimerCard key={timer.id} timer={timer} compact={!stepTimers.includes(timer)} />
         ))}
       {timers.length > maxCardCount && (
         <Pill
           tone="muted"
           icon="timer-outline"
-          label={t('timers.showAll', { total: allTimers.length })}
+          label={t('timers.showAll', { total: timers.length })}
           onPress={openTimersSheet}
         />
       )}
