@@ -1,5 +1,6 @@
 import type { ConfigPlugin } from 'expo/config-plugins';
 
+import { withReplayedIntentGuard } from './android/with-replayed-intent-guard';
 import { withShortcuts } from './android/with-shortcuts';
 import { withStorageSize } from './android/with-storage-size';
 import type { BuildSettings } from './build-settings';
@@ -12,6 +13,7 @@ const LOCAL_PLUGINS = [
   withAppNames,
   withAppIntents,
   withLocalNotificationsOnly,
+  withReplayedIntentGuard,
   withShareExtensionMetadata,
   withStorageSize,
 ];

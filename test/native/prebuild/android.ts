@@ -20,6 +20,7 @@ import {
   NODE_MODULES_DIRECTORY,
   readText,
 } from '../support/files.ts';
+import { listSyntaxErrors, parseSource } from '../support/syntax-tree.ts';
 
 /** Returns a path inside the Android sources of the local module and of each library that has it. */
 function listLibraryPaths(relativePath: string) {
@@ -35,6 +36,10 @@ export function defineAndroidTests(androidDirectory: string) {
   const manifestPath = path.join(androidDirectory, 'app/src/main/AndroidManifest.xml');
   const resourceDirectory = path.join(androidDirectory, 'app/src/main/res');
   const shortcutsPath = path.join(resourceDirectory, 'xml/shortcuts.xml');
+  const mainActivityPath = path.join(
+    androidDirectory,
+    'app/src/main/java/app/tamarindo/recipes/MainActivity.kt',
+  );
   const readMainActivity = () => findElements(manifestPath, 'activity')[0];
 
   function listUndefinedResources(resources: string[]) {
@@ -77,6 +82,16 @@ export function defineAndroidTests(androidDirectory: string) {
 
   test('the launcher activity links shortcuts.xml once', () => {
     expect(listAttributes(readMainActivity(), 'meta-data')).toEqual(['android.app.shortcuts']);
+  });
+
+  test('MainActivity discards a replayed intent once, before its listeners run', () => {
+    expect(
+      readText(mainActivityPath).match(/(discardReplayedIntent|super\.onCreate)\(.*\)/g),
+    ).toEqual(['discardReplayedIntent(this, savedInstanceState)', 'super.onCreate(null)']);
+  });
+
+  test('the generated MainActivity.kt parses without errors', () => {
+    expect(listSyntaxErrors(parseSource(mainActivityPath))).toEqual([]);
   });
 
   test('the three launcher shortcuts start the activity that the local module declares', () => {
