@@ -24,9 +24,12 @@ function buildEntry(index, title = `Recipe ${index}`) {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   await AsyncStorage.clear();
   searchIndex = createNativeSearchIndex();
 });
+
+afterEach(() => jest.clearAllTimers());
 
 describe('iOS', () => {
   let spotlight;
@@ -74,6 +77,20 @@ describe('iOS', () => {
   test('lists the entries of an earlier launch', async () => {
     await searchIndex.upsert([buildEntry(1)]);
     expect(await createNativeSearchIndex().list()).toEqual([buildEntry(1)]);
+  });
+
+  test('indexes the recorded entries again after launch', async () => {
+    await searchIndex.upsert([buildEntry(1)]);
+    spotlight.indexItems.mockClear();
+    await jest.runAllTimersAsync();
+    expect(spotlight.indexItems).toHaveBeenCalledWith([
+      expect.objectContaining({ url: 'tamarindo://recipe/id-1' }),
+    ]);
+  });
+
+  test('clears recipe names that are not recorded after launch', async () => {
+    await jest.runAllTimersAsync();
+    expect(spotlight.setRecipeNames).toHaveBeenCalledWith([]);
   });
 
   test('does not list an entry that Spotlight rejected', async () => {
