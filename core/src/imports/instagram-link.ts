@@ -71,6 +71,11 @@ export function parseInstagramUrl(url: string): InstagramLink {
   return parsePath(`/${segments.join('/')}`);
 }
 
+export function isShareUrl(url: string): boolean {
+  const link = parseInstagramUrl(url);
+  return link.isValid && link.postCode === null;
+}
+
 /** Finds the first link to an Instagram post in pasted or shared text, or says why there is none. */
 export function parseInstagramLink(text: string): InstagramLink {
   const links = (text.replace(INVISIBLE_CHARACTERS, '').match(LINK_IN_TEXT) ?? []).map(

@@ -8,11 +8,9 @@ import type { Post, VideoSource } from '@tamarindo/server/imports/source/video-s
 import { getReelPath, SAMPLE_REELS, type SampleReel, SCENE_DURATION_SEC } from './reels/index.ts';
 import type { SamplePostCode } from './sample-links.ts';
 
-type SamplePost = Omit<Post, 'url'>;
-
 const NO_RECIPE_CAPTION = 'So good! Recipe in bio 😍';
 
-function buildPost(reel: SampleReel): SamplePost {
+function buildPost(reel: SampleReel): Post {
   return {
     creatorHandle: reel.creatorHandle,
     caption: reel.caption,
@@ -26,7 +24,7 @@ function buildPost(reel: SampleReel): SamplePost {
 const DEFAULT_POST = buildPost(SAMPLE_REELS.Narrated);
 
 /** Each named link gives a post, or fails with a cause. */
-const RESULT_BY_POST_CODE = new Map<string, SamplePost | ImportCause>(
+const RESULT_BY_POST_CODE = new Map<string, Post | ImportCause>(
   Object.entries({
     Narrated: DEFAULT_POST,
     MusicOnly: buildPost(SAMPLE_REELS.MusicOnly),
@@ -42,8 +40,12 @@ const RESULT_BY_POST_CODE = new Map<string, SamplePost | ImportCause>(
     RateLimited: 'instagram_blocked',
     Restricted: 'restricted',
     DownloadFailed: 'download_failed',
-  } satisfies Record<SamplePostCode, SamplePost | ImportCause>),
+  } satisfies Record<SamplePostCode, Post | ImportCause>),
 );
+
+function getLastPathSegment(url: string): string {
+  return url.split('/').findLast(Boolean) ?? '';
+}
 
 interface SampleSourceOptions {
   /** Whether a link that is not a named one gets the narrated reel. Otherwise it counts as removed. */
@@ -58,16 +60,18 @@ export function createSampleVideoSource({
   delayMs,
 }: SampleSourceOptions): VideoSource {
   return {
-    async fetchPost(url, { signal }) {
+    // A share link leads to the post whose code is the link's id.
+    resolveShareLink: async (shareUrl) => buildPostUrl(getLastPathSegment(shareUrl)),
+
+    async fetchPost(postUrl, { signal }) {
       await setTimeout(delayMs, undefined, { signal });
-      // A share link leads to the post whose code is the link's id.
-      const postCode = url.split('/').findLast(Boolean) ?? '';
+      const postCode = getLastPathSegment(postUrl);
       const result =
         RESULT_BY_POST_CODE.get(postCode) ?? (acceptsAnyLink ? DEFAULT_POST : 'removed');
       if (typeof result === 'string') {
         throw new ImportError(result, `The sample source has no video for post ${postCode}`);
       }
-      return { ...result, url: buildPostUrl(postCode) };
+      return result;
     },
   };
 }

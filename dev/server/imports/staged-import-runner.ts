@@ -43,7 +43,7 @@ export function createStagedImportRunner(
       if (!reel) throw new ImportError('no_recipe', 'The sample post holds no recipe');
 
       return {
-        content: { ...post, thumbnail, video: { durationSec, speech, frames: [] } },
+        content: { ...post, url: run.url, thumbnail, video: { durationSec, speech, frames: [] } },
         recipe: buildReelRecipe(reel, []),
         reply: reel.reply,
       };

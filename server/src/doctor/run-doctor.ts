@@ -50,7 +50,7 @@ function listChecks({ settings, services, link }: DoctorOptions): Check[] {
   if (link !== undefined) {
     checks.push({
       name: 'Import',
-      run: () => checkImport(services.importRunner, link),
+      run: () => checkImport(services, link),
       advice:
         'Use a public reel with a recipe. If Instagram refuses it, update yt-dlp or set INSTAGRAM_PROXY.',
     });

@@ -22,7 +22,8 @@ export interface VideoContent {
 }
 
 /** Everything that was read, heard and seen in a post. */
-export interface PostContent extends Pick<Post, 'url' | 'creatorHandle' | 'caption' | 'comments'> {
+export interface PostContent extends Pick<Post, 'creatorHandle' | 'caption' | 'comments'> {
+  url: string;
   /** The post's cover image, already encoded for storage. */
   thumbnail: Buffer | null;
   /** Null for a photo post, and when the video could not be downloaded or decoded. */
@@ -32,7 +33,6 @@ export interface PostContent extends Pick<Post, 'url' | 'creatorHandle' | 'capti
 export interface ImportProgress {
   /** A run starts in `fetching`. */
   stage?: Exclude<ImportStage, 'fetching'>;
-  postUrl?: string;
   creatorHandle?: string | null;
   durationSec?: number | null;
   speech?: SpeechOutcome;
@@ -49,6 +49,7 @@ export interface ImportReporter {
 
 /** One attempt at an import: its input, and the callbacks that keep its job up to date. */
 export interface ImportRun extends ImportReporter {
+  /** The canonical URL of a post, never a share link. */
   url: string;
   /** The BCP 47 tag of the language to write the recipe in. */
   language: string;

@@ -6,6 +6,7 @@ import {
   SPEECH_OUTCOMES,
 } from '@tamarindo/core';
 import {
+  type AnyPgColumn,
   boolean,
   doublePrecision,
   index,
@@ -24,8 +25,10 @@ export const importJobs = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     ...ownerColumn,
     url: text().notNull(),
-    /** The post that `url` led to. It differs from `url` for a share link. */
+    /** The post that `url` led to, when `url` is a share link. */
     postUrl: text(),
+    /** The job that was already importing `postUrl`. The API answers with it instead of this one. */
+    duplicateOfId: uuid().references((): AnyPgColumn => importJobs.id, { onDelete: 'cascade' }),
     language: text().notNull(),
     status: text({ enum: IMPORT_STATUSES }).notNull().default('queued'),
     stage: text({ enum: IMPORT_STAGES }),
@@ -50,7 +53,11 @@ export const importJobs = pgTable(
     recoveryCount: integer().notNull().default(0),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
-  (table) => [index().on(table.ownerId, table.status), index().on(table.status, table.heartbeatAt)],
+  (table) => [
+    index().on(table.ownerId, table.status),
+    index().on(table.status, table.heartbeatAt),
+    index().on(table.duplicateOfId),
+  ],
 );
 
 export type ImportJobRow = typeof importJobs.$inferSelect;

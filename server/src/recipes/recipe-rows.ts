@@ -5,7 +5,7 @@ import {
   type Nutrition,
   type Recipe,
 } from '@tamarindo/core';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 
 import { type Database, getSingleRow } from '../database/database.ts';
 import { chatMessages, ingredients, nutrition, recipes, steps } from './tables.ts';
@@ -55,6 +55,27 @@ export async function findRecipeState(
     .from(recipes)
     .where(matchRecipe(ownerId, recipeId));
   return row;
+}
+
+/** Returns the latest recipe from the post at `sourceUrl`, leaving out drafts that edit another. */
+export async function findImportedRecipeId(
+  database: Database,
+  ownerId: string,
+  sourceUrl: string,
+): Promise<string | undefined> {
+  const [row] = await database
+    .select({ id: recipes.id })
+    .from(recipes)
+    .where(
+      and(
+        eq(recipes.ownerId, ownerId),
+        eq(recipes.sourceUrl, sourceUrl),
+        isNull(recipes.originalId),
+      ),
+    )
+    .orderBy(desc(recipes.updatedAt))
+    .limit(1);
+  return row?.id;
 }
 
 export async function getRecipe(

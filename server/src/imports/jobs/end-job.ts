@@ -42,6 +42,23 @@ export function completeJob(
   });
 }
 
+/** Ends a job whose post another job or a stored recipe already covers, and refunds it. */
+export function endDuplicateJob(
+  context: ServerContext,
+  lease: Lease,
+  original: { duplicateOfId: string } | { recipeId: string },
+): Promise<void> {
+  return runLeasedTransaction(context.database, lease, async (transaction, job) => {
+    await refundJob({ ...context, database: transaction }, job, false);
+    await updateLeasedJob(transaction, lease, {
+      ...original,
+      status: 'done',
+      stage: null,
+      leaseId: null,
+    });
+  });
+}
+
 export function failJob(
   context: ServerContext,
   lease: Lease,

@@ -10,6 +10,11 @@ export function isRunning(job: ImportJobRow): boolean {
   return !ENDED_STATUSES.includes(job.status);
 }
 
+/** Whether `url` is the job's link, or the post that its share link led to. */
+export function hasUrl(job: ImportJobRow, url: string): boolean {
+  return job.url === url || job.postUrl === url;
+}
+
 export function convertJobRow(job: ImportJobRow): ImportJob {
   return importJobSchema.parse({ ...job, createdAt: job.createdAt.toISOString() });
 }
@@ -18,13 +23,14 @@ export function matchJob(ownerId: string, jobId: string): SQL | undefined {
   return and(eq(importJobs.ownerId, ownerId), eq(importJobs.id, jobId));
 }
 
+/** Returns the job, or the one that it turned out to duplicate. */
 export async function findJob(
   database: Database,
   ownerId: string,
   jobId: string,
 ): Promise<ImportJobRow | undefined> {
   const [job] = await database.select().from(importJobs).where(matchJob(ownerId, jobId));
-  return job;
+  return job?.duplicateOfId ? findJob(database, ownerId, job.duplicateOfId) : job;
 }
 
 /** Returns the running and failed jobs, newest first. */
@@ -34,6 +40,11 @@ export function listOpenJobs(database: Database, ownerId: string): Promise<Impor
     .from(importJobs)
     .where(and(eq(importJobs.ownerId, ownerId), ne(importJobs.status, 'done')))
     .orderBy(desc(importJobs.createdAt));
+}
+
+export async function deleteJobRows(database: Database, jobs: ImportJobRow[]): Promise<void> {
+  const jobIds = jobs.map(({ id }) => id);
+  await database.delete(importJobs).where(inArray(importJobs.id, jobIds));
 }
 
 export async function deleteOldJobs(database: Database): Promise<void> {

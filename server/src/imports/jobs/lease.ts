@@ -46,11 +46,11 @@ export async function updateLeasedJob(
 }
 
 /** Runs `change` in a transaction that has locked the job, or throws a `LeaseLostError`. */
-export function runLeasedTransaction(
+export function runLeasedTransaction<Result>(
   database: Database,
   lease: Lease,
-  change: (transaction: Database, job: ImportJobRow) => Promise<void>,
-): Promise<void> {
+  change: (transaction: Database, job: ImportJobRow) => Promise<Result>,
+): Promise<Result> {
   return database.transaction(async (transaction) => {
     // Every transaction locks the user's row first, which rules out deadlocks.
     await transaction.select().from(users).where(eq(users.id, lease.ownerId)).for('no key update');
@@ -60,6 +60,6 @@ export function runLeasedTransaction(
       .where(matchLease(lease))
       .for('update');
     if (!job) throw new LeaseLostError(lease);
-    await change(transaction, job);
+    return change(transaction, job);
   });
 }

@@ -1,4 +1,4 @@
-import type { ImportCause } from '@tamarindo/core';
+import { type ImportCause, isShareUrl } from '@tamarindo/core';
 
 import type { ServerContext } from '../../context.ts';
 import { repeatTask } from '../../worker/repeat-task.ts';
@@ -6,6 +6,7 @@ import { buildImportedDraft } from '../draft/build-imported-draft.ts';
 import { ImportError } from '../import-error.ts';
 import type { ImportJobRow } from '../tables.ts';
 import { runInWorkDirectory } from '../work-directory.ts';
+import { claimPost } from './claim-post.ts';
 import { completeJob, failJob, requeueJob } from './end-job.ts';
 import { createJobReporter, type JobReporter } from './job-reporter.ts';
 import { acquireLease, LeaseLostError, updateLeasedJob } from './lease.ts';
@@ -18,17 +19,26 @@ interface Attempt {
 }
 
 interface AttemptEnd {
-  outcome: 'done' | 'failed' | 'requeued' | 'cancelled';
+  outcome: 'done' | 'duplicate' | 'failed' | 'requeued' | 'cancelled';
   cause?: ImportCause;
   err?: unknown;
 }
 
 async function importPost(context: ServerContext, attempt: Attempt): Promise<AttemptEnd> {
   const { job, reporter } = attempt;
-  const { url, language, ownerId } = job;
+  const { language, ownerId } = job;
+  const { videoSource, importRunner } = context.services;
   const signal = AbortSignal.any(Object.values(attempt.signals));
+
+  let url = job.postUrl ?? job.url;
+  if (isShareUrl(url)) {
+    url = await videoSource.resolveShareLink(url, signal);
+    const isClaimed = await claimPost(context, job, url);
+    if (!isClaimed) return { outcome: 'duplicate' };
+  }
+
   const result = await runInWorkDirectory(job.id, (workDirectory) =>
-    context.services.importRunner.runImport({ ...reporter, url, language, workDirectory, signal }),
+    importRunner.runImport({ ...reporter, url, language, workDirectory, signal }),
   );
   const publicUrl = context.settings.PUBLIC_URL;
   const draft = await buildImportedDraft(result, { ownerId, language, publicUrl });

@@ -1,5 +1,3 @@
-import { inArray } from 'drizzle-orm';
-
 import { lockUser } from '../../accounts/users.ts';
 import type { ServerContext } from '../../context.ts';
 import { getSingleRow } from '../../database/database.ts';
@@ -7,7 +5,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { reserveRequest } from '../../quota/quota.ts';
 import { consumeRateLimit } from '../../rate-limits/rate-limits.ts';
 import { type ImportJobRow, importJobs } from '../tables.ts';
-import { isRunning, listOpenJobs } from './job-rows.ts';
+import { deleteJobRows, hasUrl, isRunning, listOpenJobs } from './job-rows.ts';
 import { enqueueJob } from './queue.ts';
 
 interface ImportRequest {
@@ -26,7 +24,7 @@ export function startJob(context: ServerContext, request: ImportRequest): Promis
   return context.database.transaction(async (transaction) => {
     await lockUser(transaction, userId);
     const openJobs = await listOpenJobs(transaction, userId);
-    const samePostJobs = openJobs.filter((job) => job.url === url || job.postUrl === url);
+    const samePostJobs = openJobs.filter((job) => hasUrl(job, url));
     const runningJob = samePostJobs.find(isRunning);
     if (runningJob) return runningJob;
 
@@ -45,8 +43,7 @@ export function startJob(context: ServerContext, request: ImportRequest): Promis
       windowSec: 60 * 60,
     });
 
-    const failedJobIds = samePostJobs.map(({ id }) => id);
-    await transaction.delete(importJobs).where(inArray(importJobs.id, failedJobIds));
+    await deleteJobRows(transaction, samePostJobs);
     const job = await transaction
       .insert(importJobs)
       .values({ ownerId: userId, url, language, quotaResetAt: new Date(quota.resetAt) })

@@ -76,15 +76,15 @@ export async function readPost(
   run: ImportRun,
 ): Promise<{ content: PostContent; videoError?: ImportError }> {
   const post = await readers.videoSource.fetchPost(run.url, run);
-  const { url, creatorHandle, caption, comments, durationSec } = post;
-  await run.reportProgress({ creatorHandle, durationSec, postUrl: url });
+  const { creatorHandle, caption, comments, durationSec } = post;
+  await run.reportProgress({ creatorHandle, durationSec });
   checkDuration(durationSec);
 
   const [video, thumbnail] = await waitForBoth(
     readVideo(readers, post, run).catch(catchVideoError),
     readThumbnail(post, run),
   );
-  const content = { url, creatorHandle, caption, comments, thumbnail };
+  const content = { url: run.url, creatorHandle, caption, comments, thumbnail };
   return video instanceof ImportError
     ? { content: { ...content, video: null }, videoError: video }
     : { content: { ...content, video } };

@@ -5,8 +5,6 @@ export interface FetchOptions {
 }
 
 export interface Post {
-  /** The canonical URL of the post, also when a share link led to it. */
-  url: string;
   creatorHandle: string | null;
   caption: string;
   /** The creator's own comments. Those of other people are never read. */
@@ -21,5 +19,7 @@ export interface Post {
 
 /** Fetches Instagram posts. A failure with a known cause is an `ImportError`. */
 export interface VideoSource {
-  fetchPost(url: string, options: FetchOptions): Promise<Post>;
+  /** Resolves to the canonical URL of the post that a `/share/` link leads to. */
+  resolveShareLink(shareUrl: string, signal: AbortSignal): Promise<string>;
+  fetchPost(postUrl: string, options: FetchOptions): Promise<Post>;
 }

@@ -1,9 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { parseInstagramUrl } from '@tamarindo/core';
-
-import { ImportError } from '../import-error.ts';
 import { type DownloadLimits, downloadThumbnail, downloadVideo } from './download-media.ts';
 import { parsePostMetadata } from './post-metadata.ts';
 import { runYtDlp, type YtDlpSettings } from './run-yt-dlp.ts';
@@ -19,15 +16,12 @@ export function createYtDlpSource(
   videoLimits = DEFAULT_VIDEO_LIMITS,
 ): VideoSource {
   return {
-    async fetchPost(requestedUrl, { workDirectory, signal }) {
-      const link = parseInstagramUrl(requestedUrl);
-      if (!link.isValid) throw new ImportError('not_a_post', `The URL is refused: ${link.problem}`);
-      const url = link.postCode
-        ? link.url
-        : await resolveShareLink(link.url, { signal, proxyUrl: settings.INSTAGRAM_PROXY });
+    resolveShareLink: (shareUrl, signal) =>
+      resolveShareLink(shareUrl, { signal, proxyUrl: settings.INSTAGRAM_PROXY }),
 
+    async fetchPost(postUrl, { workDirectory, signal }) {
       // Without --ignore-no-formats-error, a post that holds any photo fails.
-      const json = await runYtDlp(settings, ['-J', '--ignore-no-formats-error', '--', url], {
+      const json = await runYtDlp(settings, ['-J', '--ignore-no-formats-error', '--', postUrl], {
         signal,
         timeoutMs: METADATA_TIMEOUT_MS,
       });
@@ -38,7 +32,6 @@ export function createYtDlpSource(
       const download = { settings, entryPath, workDirectory, signal };
       return {
         ...metadata,
-        url,
         downloadVideo: async () => (hasVideo ? downloadVideo(download, videoLimits) : null),
         downloadThumbnail: () => downloadThumbnail(download),
       };

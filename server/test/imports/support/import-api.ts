@@ -30,6 +30,10 @@ export function waitForJobEnd(client, job) {
   return waitForJob(client, job, ({ status }) => status === 'done' || status === 'failed');
 }
 
+export async function listJobIds(client) {
+  return (await client.get('/imports')).body.imports.map(({ id }) => id);
+}
+
 export async function listRecipes(client) {
   return (await client.get('/recipes')).body.recipes;
 }

@@ -1,0 +1,3 @@
+ALTER TABLE "import_jobs" ADD COLUMN "duplicate_of_id" uuid;--> statement-breakpoint
+ALTER TABLE "import_jobs" ADD CONSTRAINT "import_jobs_duplicate_of_id_import_jobs_id_fk" FOREIGN KEY ("duplicate_of_id") REFERENCES "public"."import_jobs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "import_jobs_duplicate_of_id_index" ON "import_jobs" USING btree ("duplicate_of_id");
