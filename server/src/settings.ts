@@ -4,6 +4,12 @@ import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http(s):// URL' });
 
+/** The protocols that both yt-dlp and undici support. */
+const proxyUrlSchema = z.url({
+  protocol: /^(https?|socks5)$/,
+  error: 'must be an http(s):// or socks5:// URL',
+});
+
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
 function isProxyList(text: string): boolean {
@@ -41,7 +47,7 @@ const settingsSchema = z
     SPEECH_MODEL: z.string().default('gpt-transcribe'),
     YT_DLP_PATH: z.string().default('yt-dlp'),
     FFMPEG_PATH: z.string().default('ffmpeg'),
-    INSTAGRAM_PROXY: z.url().optional(),
+    INSTAGRAM_PROXY: proxyUrlSchema.optional(),
   })
   .transform((settings) => ({
     ...settings,

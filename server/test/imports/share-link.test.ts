@@ -2,11 +2,17 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 
 import { INSTAGRAM_ORIGIN } from '@tamarindo/core';
-import { expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { resolveShareLink } from '../../src/imports/source/share-link.ts';
 
 const SHARE_PATH = '/share/reel/AAA/';
+
+async function listenOnLoopback(server) {
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => server.close());
+  return `http://127.0.0.1:${server.address().port}`;
+}
 
 /** Starts a loopback server that answers each path with a redirect target or a status. */
 async function startRedirectServer(responseByPath) {
@@ -20,14 +26,12 @@ async function startRedirectServer(responseByPath) {
     requestedPaths.push(`CONNECT ${url}`);
     socket.end('HTTP/1.1 502 Bad Gateway\r\n\r\n');
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => server.close());
-  return { origin: `http://127.0.0.1:${server.address().port}`, requestedPaths };
+  return { origin: await listenOnLoopback(server), requestedPaths };
 }
 
-function resolveLink({ origin }, proxyUrl = undefined) {
+function resolveLink({ origin }, options = {}) {
   const { signal } = new AbortController();
-  return resolveShareLink(INSTAGRAM_ORIGIN + SHARE_PATH, { origin, proxyUrl, signal });
+  return resolveShareLink(INSTAGRAM_ORIGIN + SHARE_PATH, { origin, signal, ...options });
 }
 
 it('returns the post that the link redirects to, without tracking', async () => {
@@ -63,8 +67,30 @@ it.each([
 
 it('connects through the proxy when one is set', async () => {
   const [server, proxy] = await Promise.all([startRedirectServer({}), startRedirectServer({})]);
-  await expect(resolveLink(server, proxy.origin)).rejects.toMatchObject({
+  await expect(resolveLink(server, { proxyUrl: proxy.origin })).rejects.toMatchObject({
     code: 'download_failed',
   });
   expect(proxy.requestedPaths).toEqual([`CONNECT ${new URL(server.origin).host}`]);
+});
+
+describe('behind a proxy that never opens its tunnel', () => {
+  async function resolveThroughStalledProxy({ onConnect = () => {}, ...options }) {
+    const origin = await listenOnLoopback(createServer().on('connect', onConnect));
+    return resolveLink({ origin }, { proxyUrl: origin, ...options });
+  }
+
+  it('ends at the timeout', async () => {
+    await expect(resolveThroughStalledProxy({ timeoutMs: 50 })).rejects.toMatchObject({
+      code: 'timeout',
+    });
+  });
+
+  it('ends when the signal aborts', async () => {
+    const controller = new AbortController();
+    const resolution = resolveThroughStalledProxy({
+      signal: controller.signal,
+      onConnect: () => controller.abort(new Error('Cancelled')),
+    });
+    await expect(resolution).rejects.toThrow('Cancelled');
+  });
 });

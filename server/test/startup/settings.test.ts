@@ -50,6 +50,7 @@ it.each([
   ['TRUST_PROXY', 'proxy.example.com'],
   ['SMTP_URL', 'user:secret@mail.example.com'],
   ['MAIL_FROM', 'Tamarindo'],
+  ['INSTAGRAM_PROXY', 'user:secret@proxy.example.com:8080'],
 ])('names an invalid %s without printing its value', (name, value) => {
   const parseInvalidSettings = () => parseSettings({ ...REQUIRED_SETTINGS, [name]: value });
   expect(parseInvalidSettings).toThrow(`${name} is invalid`);

@@ -67,9 +67,12 @@ export async function downloadVideo(download: Download, limits: DownloadLimits):
     ['--print', 'after_move:filepath'],
   ].flat();
   const { stdout: videoPath } = await runDownload(download, limits, videoArguments);
-  // yt-dlp skips an oversized file and still exits with code 0.
-  if (!existsSync(videoPath)) {
+  // yt-dlp exits with code 0 in both of these cases.
+  if (videoPath === '') {
     throw new ImportError('too_large', `yt-dlp skipped a file of over ${limits.maxBytes} bytes`);
+  }
+  if (!existsSync(videoPath)) {
+    throw new ImportError('server_error', 'yt-dlp did not merge the tracks; check FFMPEG_PATH');
   }
   return videoPath;
 }

@@ -4,7 +4,7 @@ import { Agent, type Dispatcher, ProxyAgent, request } from 'undici';
 import { ImportError } from '../import-error.ts';
 
 const MAX_REDIRECT_COUNT = 5;
-const REQUEST_TIMEOUT_MS = 15_000;
+const DEFAULT_TIMEOUT_MS = 30_000;
 /** Instagram answers a browser's user agent with a page instead of a redirect. */
 const USER_AGENT = 'curl/7.88.1';
 const LOGIN_WALL_PATH = /^\/(accounts\/login|challenge|$)/;
@@ -14,6 +14,8 @@ interface ShareLinkOptions {
   proxyUrl?: string;
   /** The server that is asked for the redirects. */
   origin?: string;
+  /** The deadline for all redirects together. */
+  timeoutMs?: number;
 }
 
 function classifyStatus(status: number): ImportCause {
@@ -24,16 +26,12 @@ function classifyStatus(status: number): ImportCause {
 async function requestRedirect(
   shareUrl: string,
   dispatcher: Dispatcher,
-  { signal, origin = INSTAGRAM_ORIGIN }: ShareLinkOptions,
+  origin: string,
 ): Promise<URL> {
   const { statusCode, headers, body } = await request(origin + new URL(shareUrl).pathname, {
     dispatcher,
     headers: { 'user-agent': USER_AGENT },
-    headersTimeout: REQUEST_TIMEOUT_MS,
-    bodyTimeout: REQUEST_TIMEOUT_MS,
-    signal,
   }).catch((error: Error) => {
-    signal.throwIfAborted();
     throw new ImportError('download_failed', `The share link request failed: ${error.message}`);
   });
   await body.dump();
@@ -46,25 +44,47 @@ async function requestRedirect(
   return new URL(location, shareUrl);
 }
 
-/** Follows a share link to the canonical URL of its post. Only share links are ever requested. */
-export async function resolveShareLink(url: string, options: ShareLinkOptions): Promise<string> {
-  const dispatcher = options.proxyUrl ? new ProxyAgent(options.proxyUrl) : new Agent();
-  try {
-    let shareUrl = url;
-    for (let redirectCount = 0; redirectCount < MAX_REDIRECT_COUNT; redirectCount++) {
-      const target = await requestRedirect(shareUrl, dispatcher, options);
-      if (target.origin === INSTAGRAM_ORIGIN && LOGIN_WALL_PATH.test(target.pathname)) {
-        throw new ImportError('instagram_blocked', 'The share link redirects to the login page');
-      }
-      const link = parseInstagramUrl(target.href);
-      if (!link.isValid) {
-        throw new ImportError('not_a_post', `The share link's target is refused: ${link.problem}`);
-      }
-      if (link.postCode !== null) return link.url;
-      shareUrl = link.url;
+async function followRedirects(
+  url: string,
+  dispatcher: Dispatcher,
+  origin: string,
+): Promise<string> {
+  let shareUrl = url;
+  for (let redirectCount = 0; redirectCount < MAX_REDIRECT_COUNT; redirectCount++) {
+    const target = await requestRedirect(shareUrl, dispatcher, origin);
+    if (target.origin === INSTAGRAM_ORIGIN && LOGIN_WALL_PATH.test(target.pathname)) {
+      throw new ImportError('instagram_blocked', 'The share link redirects to the login page');
     }
-    throw new ImportError('not_a_post', `The share link exceeds ${MAX_REDIRECT_COUNT} redirects`);
+    const link = parseInstagramUrl(target.href);
+    if (!link.isValid) {
+      throw new ImportError('not_a_post', `The share link's target is refused: ${link.problem}`);
+    }
+    if (link.postCode !== null) return link.url;
+    shareUrl = link.url;
+  }
+  throw new ImportError('not_a_post', `The share link exceeds ${MAX_REDIRECT_COUNT} redirects`);
+}
+
+/** Follows a share link to the canonical URL of its post. Only share links are ever requested. */
+export async function resolveShareLink(
+  url: string,
+  { signal, proxyUrl, origin = INSTAGRAM_ORIGIN, timeoutMs = DEFAULT_TIMEOUT_MS }: ShareLinkOptions,
+): Promise<string> {
+  signal.throwIfAborted();
+  const dispatcher = proxyUrl ? new ProxyAgent(proxyUrl) : new Agent();
+  const timeoutSignal = AbortSignal.timeout(timeoutMs);
+  const cancelSignal = AbortSignal.any([signal, timeoutSignal]);
+  // undici applies a request's own signal and timeouts only once the proxy has opened its tunnel.
+  const handleAbort = (): void => void dispatcher.destroy();
+  cancelSignal.addEventListener('abort', handleAbort);
+  try {
+    return await followRedirects(url, dispatcher, origin);
+  } catch (error) {
+    signal.throwIfAborted();
+    if (!timeoutSignal.aborted) throw error;
+    throw new ImportError('timeout', `The share link timed out after ${timeoutMs} ms`);
   } finally {
+    cancelSignal.removeEventListener('abort', handleAbort);
     await dispatcher.destroy();
   }
 }

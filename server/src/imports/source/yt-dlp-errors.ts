@@ -12,8 +12,10 @@ const CAUSE_PATTERNS: [ImportCause, RegExp][] = [
   ['instagram_blocked', /Unable to download webpage: HTTP Error 40[13]/],
   // Only an outdated yt-dlp prints this; `npm run doctor` detects that.
   ['instagram_blocked', /rate-limit reached or login required/],
-  ['restricted', /Restricted Video|inappropriate|certain audiences|years old|your country/i],
   ['server_error', /no such option|No suitable extractor|No space left on device/],
+  ['download_failed', /unable to download|Requested format|\(caused by|please report this issue/i],
+  // The extractor's remaining errors quote Instagram's reason for a gate, whose wording varies.
+  ['restricted', /^ERROR: \[Instagram\] /],
 ];
 
 /** Reads yt-dlp's last error line. Its warnings name HTTP statuses that are not the cause. */
