@@ -29,6 +29,9 @@ export function createClient({ baseUrl, apiKey }: AiServiceOptions): OpenAI {
     baseURL: baseUrl,
     apiKey,
     fetch: fetchWithUnwrappedErrors,
+    // The client would send OPENAI_ORG_ID and OPENAI_PROJECT_ID to any vendor.
+    organization: null,
+    project: null,
     // The client would retry billing errors and obey a Retry-After of any length.
     maxRetries: 0,
     // The client would print a malformed chunk, which holds recipe text.

@@ -25,13 +25,18 @@ function getRetryAfterMs(headers: Headers | undefined): number | undefined {
   );
 }
 
+/** Returns a code such as ENOTFOUND or CERT_HAS_EXPIRED, which fetch nests in its error's cause. */
+function findCauseCode({ cause }: Error): string | undefined {
+  if (!(cause instanceof Error)) return undefined;
+  return 'code' in cause ? String(cause.code) : findCauseCode(cause);
+}
+
 /** Converts whatever one call through the `openai` client threw. */
 export function convertToAiError(error: unknown): AiError {
   if (error instanceof AiError) return error;
   if (error instanceof APIConnectionError) {
-    return new AiError('unavailable', 'Cannot connect to the AI service', {
-      wasPaidCallMade: false,
-    });
+    const message = `Cannot connect to the AI service (${findCauseCode(error) ?? error.message})`;
+    return new AiError('unavailable', message, { wasPaidCallMade: false });
   }
   if (error instanceof APIError) {
     const { status = 200, type, code, param } = error;

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import {
   respondWith,
@@ -45,6 +45,14 @@ describe('the request', () => {
     model.queueReplies('{}');
     await chatModel.complete(REQUEST);
     expect(model.requests[0].headers.authorization).toBe('Bearer test-key');
+  });
+
+  it('carries no OpenAI organization from the environment', async () => {
+    vi.stubEnv('OPENAI_ORG_ID', 'org-other');
+    onTestFinished(() => vi.unstubAllEnvs());
+    model.queueReplies('{}');
+    await createChatModel(clientOptions).complete(REQUEST);
+    expect(model.requests[0].headers).not.toHaveProperty('openai-organization');
   });
 
   it('opts out of storage and lowers the effort for the default service and model', () => {
@@ -148,6 +156,11 @@ describe('a failure', () => {
     model.queueReplies(respondWithError(429, { headers: { 'retry-after': '1' } }), '{}');
     const slowRetryModel = createChatModel({ ...clientOptions, retryDelayMs: HOUR_MS });
     expect((await slowRetryModel.complete(REQUEST)).text).toBe('{}');
+  });
+
+  it('of the connection names its cause', async () => {
+    model.setDefaultReply((_request, response) => response.socket.resetAndDestroy());
+    await expect(chatModel.complete(REQUEST)).rejects.toThrow('ECONNRESET');
   });
 
   it("keeps the explanation in Gemini's array body", async () => {
