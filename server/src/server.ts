@@ -9,6 +9,7 @@ import { DEFAULT_SERVER_LIMITS, type ServerLimits } from './limits.ts';
 import { createLogger } from './logger.ts';
 import type { Services } from './services.ts';
 import type { Settings } from './settings.ts';
+import type { Stoppable } from './worker/repeat-task.ts';
 import { startWorker } from './worker/worker.ts';
 
 export interface ServerOptions {
@@ -32,16 +33,22 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const pool = createPool(settings.DATABASE_URL, logger, { max: settings.DATABASE_POOL_SIZE });
   const context = { settings, limits, services, logger, database: createDatabase(pool) };
 
-  const worker = settings.ROLE === 'api' ? null : await startWorker(context, pool);
-  // The port opens last, so that a server that answers has started completely.
-  const api =
-    settings.ROLE === 'worker' ? null : await startListening(await createApi(context), settings);
+  const runningRoles: Stoppable[] = [];
+  async function close(): Promise<void> {
+    await Promise.all(runningRoles.map((role) => role.stop()));
+    await pool.end();
+  }
 
-  return {
-    context,
-    async close() {
-      await Promise.all([api?.stop(), worker?.stop()]);
-      await pool.end();
-    },
-  };
+  try {
+    if (settings.ROLE !== 'api') runningRoles.push(await startWorker(context, pool));
+    // The port opens last, so that a server that answers has started completely.
+    if (settings.ROLE !== 'worker') {
+      runningRoles.push(await startListening(await createApi(context), settings));
+    }
+  } catch (error) {
+    // The worker hands back the imports that it has taken meanwhile.
+    await close();
+    throw error;
+  }
+  return { context, close };
 }

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
+import type pg from 'pg';
 import type { Logger } from 'pino';
 
 import { StartupError } from '../settings.ts';
@@ -18,13 +19,20 @@ export function createConnectionError(error: NodeJS.ErrnoException): StartupErro
   );
 }
 
+async function connectClient(pool: pg.Pool): Promise<pg.PoolClient> {
+  try {
+    // pg throws synchronously for a URL that it cannot parse.
+    return await pool.connect();
+  } catch (error) {
+    throw createConnectionError(error as NodeJS.ErrnoException);
+  }
+}
+
 /** Applies our migrations and the queue's. An advisory lock serialises servers that start together. */
 export async function applyMigrations(databaseUrl: string, logger: Logger): Promise<void> {
   // A migration, and the wait for another server's, may take any time.
   const pool = createPool(databaseUrl, logger, { query_timeout: 0 });
-  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
-    throw createConnectionError(error);
-  });
+  const client = await connectClient(pool);
   try {
     await client.query(`select pg_advisory_lock(hashtext('tamarindo.migrations'))`);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });

@@ -1,14 +1,29 @@
 import type { ModelStatus } from '../ai/model-status.ts';
-import { createPool } from '../database/database.ts';
+import { createPool, getSingleRow } from '../database/database.ts';
 import { createLogger } from '../logger.ts';
 import type { Mailer } from '../mail/mailer.ts';
 import type { Finding } from './finding.ts';
 
+interface DatabaseInfo {
+  version: string;
+  encoding: string;
+  canMigrate: boolean;
+}
+
+const DATABASE_INFO_QUERY = `
+  select current_setting('server_version') as version,
+    current_setting('server_encoding') as encoding,
+    has_database_privilege(current_database(), 'create')
+      and has_schema_privilege('public', 'create') as "canMigrate"`;
+
 export async function checkDatabase(databaseUrl: string): Promise<Finding> {
   const pool = createPool(databaseUrl, createLogger('silent'));
   try {
-    const { rows } = await pool.query<{ server_version: string }>('show server_version');
-    return { level: 'ok', message: `PostgreSQL ${rows[0]?.server_version}` };
+    const { rows } = await pool.query<DatabaseInfo>(DATABASE_INFO_QUERY);
+    const { version, encoding, canMigrate } = getSingleRow(rows);
+    if (encoding !== 'UTF8') return { level: 'fail', message: `The encoding is ${encoding}` };
+    if (!canMigrate) return { level: 'fail', message: 'The role cannot create schemas and tables' };
+    return { level: 'ok', message: `PostgreSQL ${version}` };
   } finally {
     await pool.end();
   }

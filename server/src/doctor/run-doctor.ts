@@ -27,7 +27,7 @@ function listChecks({ settings, services, link }: DoctorOptions): Check[] {
     {
       name: 'Database',
       run: () => checkDatabase(settings.DATABASE_URL),
-      advice: 'Start PostgreSQL, or correct DATABASE_URL.',
+      advice: 'Start PostgreSQL, and set DATABASE_URL to a UTF-8 database that its role owns.',
     },
     { name: 'Mail', run: () => checkMail(services.mailer), advice: 'Check SMTP_URL.' },
     {

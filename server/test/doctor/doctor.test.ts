@@ -1,12 +1,19 @@
 import { join } from 'node:path';
 
-import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
+import pg from 'pg';
+import { afterAll, beforeAll, beforeEach, expect, it, onTestFinished } from 'vitest';
 
+import {
+  buildDatabaseUrl,
+  dropDatabase,
+  getDatabaseName,
+} from '../../../dev/server/local-database.ts';
 import { startMailInbox } from '../../../dev/server/mail-inbox.ts';
 import { isFfmpegMissing } from '../../../test/support/ffmpeg.ts';
 import { startScriptedModel } from '../../../test/support/scripted-model.ts';
 import { createTestDatabase } from '../../../test/support/test-database.ts';
 import { buildTestEnvironment } from '../../../test/support/test-server.ts';
+import { checkDatabase } from '../../src/doctor/check-services.ts';
 import { runDoctor } from '../../src/doctor/run-doctor.ts';
 import { createServices } from '../../src/services.ts';
 import { parseSettings } from '../../src/settings.ts';
@@ -75,6 +82,19 @@ it.each([
 ])('fails and names %s when that setting is wrong', async (name, value) => {
   const result = await runChecks({ environment: { [name]: value } });
   expect(result).toEqual({ isHealthy: false, output: expect.stringContaining(name) });
+});
+
+it('reports a database that is not in UTF-8', async () => {
+  const name = `${getDatabaseName(database.url)}_latin1`;
+  const databaseUrl = buildDatabaseUrl(database.url, name);
+  const pool = new pg.Pool({ connectionString: database.url });
+  onTestFinished(() => Promise.all([pool.end(), dropDatabase(databaseUrl)]));
+  await pool.query(`create database ${name} encoding 'LATIN1' locale 'C' template template0`);
+
+  expect(await checkDatabase(databaseUrl)).toEqual({
+    level: 'fail',
+    message: 'The encoding is LATIN1',
+  });
 });
 
 it('reports an outdated yt-dlp', async () => {

@@ -54,8 +54,11 @@ it('names each missing setting and exits with code 1', async () => {
   ]);
 });
 
-it('says what to do when PostgreSQL is not running', async () => {
-  const environment = { DATABASE_URL: 'postgres://127.0.0.1:1/tamarindo' };
+it.each([
+  ['PostgreSQL is not running', 'postgres://127.0.0.1:1/tamarindo'],
+  ['the password is not percent-encoded', 'postgres://user:a#b@127.0.0.1:1/tamarindo'],
+])('says what to do when %s', async (_name, databaseUrl) => {
+  const environment = { DATABASE_URL: databaseUrl };
   await expect(server.startPeer({ environment })).rejects.toThrow('Start it, or set DATABASE_URL');
 });
 
@@ -64,6 +67,18 @@ it('says what to do when the port is in use', async () => {
   await expect(server.startPeer({ environment })).rejects.toThrow(
     '(EADDRINUSE). Change HOST or PORT',
   );
+});
+
+it('leaves no worker connected when it cannot listen', async () => {
+  const databaseUrl = new URL(settings.DATABASE_URL);
+  databaseUrl.searchParams.set('application_name', 'failed_start');
+  const environment = { PORT: String(settings.PORT), DATABASE_URL: databaseUrl.href };
+  await expect(server.startPeer({ environment })).rejects.toThrow();
+
+  const listConnections = () => server.runSql`
+    select 1 from pg_stat_activity
+    where datname = current_database() and application_name = 'failed_start'`;
+  await expect.poll(listConnections, { timeout: 10_000 }).toEqual([]);
 });
 
 it('opens no port with ROLE=worker', async () => {
