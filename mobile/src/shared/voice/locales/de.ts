@@ -13,8 +13,8 @@ export const de: VoiceLocale = {
   phrases: {
     open: ['Öffne {app}', '{app} öffnen', 'Starte {app}'],
     startRecipe: [
+      'Erstelle ein Rezept in {app}',
       'Starte ein Rezept in {app}',
-      'Beginne ein Rezept mit {app}',
       'Neues Rezept in {app}',
       'Erstelle ein Rezept mit {app}',
     ],
@@ -26,7 +26,7 @@ export const de: VoiceLocale = {
     useIngredients: [
       'Verwende meine Zutaten in {app}',
       'Frag {app} was ich kochen kann',
-      'Verwerte meine Reste mit {app}',
+      'Reste verwerten mit {app}',
     ],
     importLink: [
       'Importiere einen Link in {app}',
@@ -34,15 +34,19 @@ export const de: VoiceLocale = {
       'Importiere ein Video mit {app}',
     ],
     search: ['Suche in {app}', 'Finde ein Rezept in {app}', 'Durchsuche meine Rezepte in {app}'],
-    openRecipe: ['Öffne {recipe} in {app}', 'Zeige {recipe} in {app}', 'Öffne ein Rezept in {app}'],
+    openRecipe: [
+      'Öffne {recipe} in {app}',
+      'Zeig mir {recipe} in {app}',
+      'Öffne ein Rezept in {app}',
+    ],
     cookRecipe: [
-      'Koche {recipe} mit {app}',
       '{recipe} mit {app} kochen',
+      'Koche {recipe} mit {app}',
       'Starte den Kochmodus in {app}',
     ],
   },
   titles: {
-    startRecipe: 'Rezept starten',
+    startRecipe: 'Rezept erstellen',
     describeDish: 'Gericht beschreiben',
     useIngredients: 'Meine Zutaten verwenden',
     importLink: 'Link importieren',

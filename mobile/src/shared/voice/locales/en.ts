@@ -3,12 +3,13 @@ import type { VoiceLocale } from '../voice-locale';
 export const en: VoiceLocale = {
   displayName: 'Tamarindo',
   androidLabel: 'Tamarindo',
-  spokenName: 'tahma rindo',
+  // "rind" would be read as in "lemon rind".
+  spokenName: 'tahma rin doe',
   pronunciation: 'tah-mah-RIN-doh',
   otherNames: [
-    { name: 'Tamarind', hint: 'tamma rind' },
-    { name: 'Tamarindo Recipes', hint: 'tahma rindo recipes' },
-    { name: 'Tamarindo Kitchen', hint: 'tahma rindo kitchen' },
+    { name: 'Tamarind', hint: 'tamma rinned' },
+    { name: 'Tamarindo Recipes', hint: 'tahma rin doe recipes' },
+    { name: 'Tamarindo Kitchen', hint: 'tahma rin doe kitchen' },
   ],
   phrases: {
     open: ['Open {app}', 'Launch {app}', 'Start {app}'],
@@ -54,12 +55,12 @@ export const en: VoiceLocale = {
     dish: 'Dish',
     ingredients: 'Ingredients',
     link: 'Link',
-    query: 'Search words',
+    query: 'Search term',
     recipe: 'Recipe',
   },
   questions: {
     dish: 'What would you like to cook?',
-    ingredients: 'Which ingredients do you have?',
+    ingredients: 'What ingredients do you have?',
     query: 'What are you looking for?',
     recipe: 'Which recipe?',
   },

@@ -20,25 +20,29 @@ export const es: VoiceLocale = {
     ],
     describeDish: [
       'Describir un plato en {app}',
-      'Pide una receta a {app}',
+      'Pídele una receta a {app}',
       'Dile a {app} qué quiero comer',
     ],
     useIngredients: [
       'Usa mis ingredientes en {app}',
-      'Pregunta a {app} qué puedo cocinar',
-      'Aprovecha mis sobras con {app}',
+      'Pregúntale a {app} qué puedo cocinar',
+      'Aprovecha las sobras con {app}',
     ],
     importLink: [
       'Importa un enlace en {app}',
       'Importa una receta a {app}',
       'Importa un vídeo con {app}',
     ],
-    search: ['Busca en {app}', 'Busca una receta en {app}', 'Buscar mis recetas en {app}'],
-    openRecipe: ['Abre {recipe} en {app}', 'Muestra {recipe} en {app}', 'Abre una receta en {app}'],
+    search: ['Busca en {app}', 'Busca una receta en {app}', 'Busca entre mis recetas de {app}'],
+    openRecipe: [
+      'Abre {recipe} en {app}',
+      'Muéstrame {recipe} en {app}',
+      'Abre una receta en {app}',
+    ],
     cookRecipe: [
       'Cocinar {recipe} con {app}',
-      'Empieza a cocinar {recipe} en {app}',
-      'Empieza a cocinar con {app}',
+      'Preparar {recipe} con {app}',
+      'Empezar a cocinar con {app}',
     ],
   },
   titles: {

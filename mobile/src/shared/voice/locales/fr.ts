@@ -26,7 +26,7 @@ export const fr: VoiceLocale = {
     useIngredients: [
       'Utilise mes ingrédients dans {app}',
       'Demande à {app} ce que je peux cuisiner',
-      'Utilise mes restes avec {app}',
+      'Accommoder les restes avec {app}',
     ],
     importLink: [
       'Importe un lien dans {app}',
@@ -36,7 +36,7 @@ export const fr: VoiceLocale = {
     search: [
       'Cherche dans {app}',
       'Trouve une recette dans {app}',
-      'Rechercher mes recettes dans {app}',
+      'Cherche parmi mes recettes dans {app}',
     ],
     openRecipe: [
       'Ouvre {recipe} dans {app}',
@@ -44,9 +44,9 @@ export const fr: VoiceLocale = {
       'Ouvre une recette dans {app}',
     ],
     cookRecipe: [
+      'Préparer {recipe} avec {app}',
       'Cuisiner {recipe} avec {app}',
-      'Commence à cuisiner {recipe} dans {app}',
-      'Commence à cuisiner avec {app}',
+      'Commencer à cuisiner avec {app}',
     ],
   },
   titles: {
@@ -56,7 +56,7 @@ export const fr: VoiceLocale = {
     importLink: 'Importer un lien',
     search: 'Chercher une recette',
     openRecipe: 'Ouvrir une recette',
-    cookRecipe: 'Cuisiner une recette',
+    cookRecipe: 'Préparer une recette',
   },
   parameterLabels: {
     dish: 'Plat',
@@ -66,10 +66,10 @@ export const fr: VoiceLocale = {
     recipe: 'Recette',
   },
   questions: {
-    dish: 'Que voulez-vous cuisiner ?',
-    ingredients: 'Quels ingrédients avez-vous ?',
-    query: 'Que cherchez-vous ?',
-    recipe: 'Quelle recette ?',
+    dish: 'Que voulez-vous cuisiner\u00a0?',
+    ingredients: 'Quels ingrédients avez-vous\u00a0?',
+    query: 'Que cherchez-vous\u00a0?',
+    recipe: 'Quelle recette\u00a0?',
   },
   shortLabels: { startRecipe: 'Créer', useIngredients: 'Ingrédients', importLink: 'Importer' },
   recipeUnavailable: 'Cette recette n’est plus sur ce téléphone',

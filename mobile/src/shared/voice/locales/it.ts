@@ -13,8 +13,8 @@ export const it: VoiceLocale = {
   phrases: {
     open: ['Apri {app}', 'Avvia {app}', 'Lancia {app}'],
     startRecipe: [
+      'Crea una ricetta su {app}',
       'Inizia una ricetta su {app}',
-      'Inizia una ricetta con {app}',
       'Nuova ricetta su {app}',
       'Crea una ricetta con {app}',
     ],
@@ -26,7 +26,7 @@ export const it: VoiceLocale = {
     useIngredients: [
       'Usa i miei ingredienti su {app}',
       'Chiedi a {app} cosa posso cucinare',
-      'Usa i miei avanzi con {app}',
+      'Ricicla gli avanzi con {app}',
     ],
     importLink: [
       'Importa un link su {app}',
@@ -34,21 +34,25 @@ export const it: VoiceLocale = {
       'Importa un video con {app}',
     ],
     search: ['Cerca su {app}', 'Trova una ricetta su {app}', 'Cerca tra le mie ricette su {app}'],
-    openRecipe: ['Apri {recipe} su {app}', 'Mostra {recipe} in {app}', 'Apri una ricetta su {app}'],
+    openRecipe: [
+      'Apri {recipe} su {app}',
+      'Mostrami {recipe} su {app}',
+      'Apri una ricetta su {app}',
+    ],
     cookRecipe: [
+      'Prepara {recipe} con {app}',
       'Cucina {recipe} con {app}',
-      'Inizia a cucinare {recipe} su {app}',
       'Inizia a cucinare con {app}',
     ],
   },
   titles: {
-    startRecipe: 'Inizia una ricetta',
+    startRecipe: 'Crea una ricetta',
     describeDish: 'Descrivi un piatto',
     useIngredients: 'Usa i miei ingredienti',
     importLink: 'Importa un link',
     search: 'Cerca ricette',
     openRecipe: 'Apri una ricetta',
-    cookRecipe: 'Cucina una ricetta',
+    cookRecipe: 'Prepara una ricetta',
   },
   parameterLabels: {
     dish: 'Piatto',

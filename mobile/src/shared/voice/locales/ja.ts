@@ -13,20 +13,20 @@ export const ja: VoiceLocale = {
   phrases: {
     open: ['{app}を開いて', '{app}を開く', '{app}を起動して'],
     startRecipe: [
+      '{app}でレシピを作って',
       '{app}でレシピを始めて',
-      '{app}でレシピを始める',
-      '{app}で新しいレシピ',
+      '{app}で新しいレシピを作って',
       '{app}でレシピを作成',
     ],
     describeDish: [
       '{app}で料理をリクエスト',
       '{app}にレシピを聞いて',
-      '{app}で食べたいものを伝える',
+      '{app}に食べたいものを伝える',
     ],
     useIngredients: [
-      '{app}で手持ちの食材を使って',
+      '{app}で食材からレシピを作って',
       '{app}に何が作れるか聞いて',
-      '{app}で残り物を使い切る',
+      '{app}で手持ちの食材を使って',
     ],
     importLink: [
       '{app}でリンクを取り込んで',
@@ -35,10 +35,10 @@ export const ja: VoiceLocale = {
     ],
     search: ['{app}で検索', '{app}でレシピを探して', '{app}でマイレシピを検索'],
     openRecipe: ['{app}で{recipe}を開いて', '{app}で{recipe}を見せて', '{app}でレシピを開いて'],
-    cookRecipe: ['{app}で{recipe}を作る', '{app}で{recipe}の調理を始めて', '{app}で調理を始めて'],
+    cookRecipe: ['{app}で{recipe}を作る', '{app}で{recipe}の作り方を教えて', '{app}で料理を始める'],
   },
   titles: {
-    startRecipe: 'レシピを始める',
+    startRecipe: 'レシピを作成',
     describeDish: '料理をリクエスト',
     useIngredients: '手持ちの食材を使う',
     importLink: 'リンクを取り込む',
@@ -64,5 +64,5 @@ export const ja: VoiceLocale = {
     useIngredients: '食材から',
     importLink: 'リンクから',
   },
-  recipeUnavailable: 'このレシピはこの端末にありません',
+  recipeUnavailable: 'このレシピはもうこの端末にありません',
 };

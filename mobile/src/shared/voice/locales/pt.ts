@@ -14,19 +14,19 @@ export const pt: VoiceLocale = {
     open: ['Abrir {app}', 'Abra o {app}', 'Abre o {app}'],
     startRecipe: [
       'Começar uma receita no {app}',
-      'Comece uma receita no {app}',
+      'Cria uma receita no {app}',
       'Nova receita no {app}',
       'Criar uma receita com o {app}',
     ],
     describeDish: [
       'Descrever um prato no {app}',
       'Pedir uma receita ao {app}',
-      'Dizer ao {app} o que quero comer',
+      'Dizer ao {app} o que eu quero comer',
     ],
     useIngredients: [
       'Usar meus ingredientes no {app}',
-      'Perguntar ao {app} o que posso cozinhar',
-      'Aproveitar minhas sobras com o {app}',
+      'Perguntar ao {app} o que eu posso cozinhar',
+      'Aproveitar as sobras com o {app}',
     ],
     importLink: [
       'Importar um link no {app}',
@@ -35,8 +35,8 @@ export const pt: VoiceLocale = {
     ],
     search: [
       'Buscar no {app}',
-      'Encontrar uma receita no {app}',
-      'Pesquisar minhas receitas no {app}',
+      'Procurar uma receita no {app}',
+      'Pesquisar nas minhas receitas do {app}',
     ],
     openRecipe: [
       'Abrir {recipe} no {app}',
@@ -44,8 +44,8 @@ export const pt: VoiceLocale = {
       'Abrir uma receita no {app}',
     ],
     cookRecipe: [
+      'Preparar {recipe} com o {app}',
       'Cozinhar {recipe} com o {app}',
-      'Começar a fazer {recipe} no {app}',
       'Começar a cozinhar com o {app}',
     ],
   },
