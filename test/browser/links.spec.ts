@@ -12,6 +12,12 @@ function getStartPhrase(language) {
   return getVoiceGuide('ios', language).phrases.find(({ action }) => action === 'startRecipe').text;
 }
 
+async function signOut(phone) {
+  await phone.tap('Settings');
+  await phone.tap('Sign out');
+  await phone.tap('Sign out', phone.dialog);
+}
+
 test('"start a recipe" opens Describe in every language', async ({ phone }) => {
   await phone.signIn();
   for (const language of LANGUAGES) {
@@ -22,12 +28,16 @@ test('"start a recipe" opens Describe in every language', async ({ phone }) => {
   }
 });
 
-test('"start a recipe" while signed out opens Describe after sign-in', async ({ phone }) => {
-  await phone.submitInPanel('Words to say', getStartPhrase('ja'));
-
-  await phone.signIn();
-
-  await expect(phone.getHeading('Describe a dish')).toBeVisible();
+// Signing out between languages is faster than loading the app nine times.
+test('"start a recipe" opens Describe after sign-in in every language', async ({ phone }) => {
+  for (const language of LANGUAGES) {
+    await phone.getField('Email').waitFor();
+    await phone.submitInPanel('Words to say', getStartPhrase(language));
+    await phone.signIn();
+    await expect(phone.getHeading('Describe a dish'), language).toBeVisible();
+    await phone.tap('Back');
+    await signOut(phone);
+  }
 });
 
 test('a recipe can be cooked by its name', async ({ phone, signInWithRecipes }) => {
