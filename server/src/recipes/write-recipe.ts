@@ -35,7 +35,8 @@ async function removeReplacedDraft(
   await replaceWithTombstone(transaction, { ownerId, id: draftId, deletedAt });
 }
 
-async function checkRecipeCount(
+/** Throws a 409 when the user cannot store another recipe. */
+export async function checkRecipeCount(
   transaction: Database,
   ownerId: string,
   maxCount: number,

@@ -114,6 +114,7 @@ describe('the worker', () => {
     });
     const queuedJob = await startImport(client);
     await startWorker(importRunner);
+    await waitForLogLine('"outcome":"interrupted"');
     await waitForLogLine('Queue runner stopped');
     database.reconnect();
     // Expires the lease now, in place of waiting for its timeout.

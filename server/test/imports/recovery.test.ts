@@ -154,6 +154,18 @@ it('runs a queued job whose queue entry was lost', async () => {
   expect(endedJob.status).toBe('done');
 });
 
+it("keeps a waiting batch behind another user's first import", async () => {
+  await startImport(client);
+  const secondJob = await startImport(client);
+  await recoverJobs(server.context, 0);
+  const otherUserJob = await startImport(await server.signIn());
+
+  const queueEntries = await server.runSql`
+    select key from graphile_worker.jobs
+    where key in (${secondJob.id}, ${otherUserJob.id}) order by priority, run_at`;
+  expect(queueEntries).toEqual([{ key: otherUserJob.id }, { key: secondJob.id }]);
+});
+
 it('hands a job back at every graceful shutdown', async () => {
   const job = await startImport(client);
   for (let shutdownCount = 0; shutdownCount < 2; shutdownCount++) {

@@ -79,7 +79,7 @@ export function failJob(
 
 /** Ends the attempt and hands the job back to the queue. */
 export function requeueJob(database: Database, lease: Lease, recoveryCount: number): Promise<void> {
-  return runLeasedTransaction(database, lease, async (transaction) => {
+  return runLeasedTransaction(database, lease, async (transaction, job) => {
     await updateLeasedJob(transaction, lease, {
       status: 'queued',
       stage: null,
@@ -87,7 +87,7 @@ export function requeueJob(database: Database, lease: Lease, recoveryCount: numb
       leaseId: null,
       recoveryCount,
     });
-    await enqueueJob(transaction, lease.id);
+    await enqueueJob(transaction, job);
   });
 }
 

@@ -1,10 +1,12 @@
 import { type ImportJob, importJobSchema, type ImportStatus } from '@tamarindo/core';
-import { and, desc, eq, inArray, lt, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, ne, not, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../database/database.ts';
 import { type ImportJobRow, importJobs } from '../tables.ts';
 
 const ENDED_STATUSES: ImportStatus[] = ['done', 'failed'];
+
+const hasEnded = inArray(importJobs.status, ENDED_STATUSES);
 
 export function isRunning(job: ImportJobRow): boolean {
   return !ENDED_STATUSES.includes(job.status);
@@ -42,6 +44,17 @@ export function listOpenJobs(database: Database, ownerId: string): Promise<Impor
     .orderBy(desc(importJobs.createdAt));
 }
 
+export async function countEarlierRunningJobs(
+  database: Database,
+  { ownerId, createdAt }: ImportJobRow,
+): Promise<number> {
+  const isEarlier = lt(importJobs.createdAt, createdAt);
+  return database.$count(
+    importJobs,
+    and(eq(importJobs.ownerId, ownerId), not(hasEnded), isEarlier),
+  );
+}
+
 export async function deleteJobRows(database: Database, jobs: ImportJobRow[]): Promise<void> {
   const jobIds = jobs.map(({ id }) => id);
   await database.delete(importJobs).where(inArray(importJobs.id, jobIds));
@@ -49,5 +62,5 @@ export async function deleteJobRows(database: Database, jobs: ImportJobRow[]): P
 
 export async function deleteOldJobs(database: Database): Promise<void> {
   const isOld = lt(importJobs.heartbeatAt, sql`now() - interval '30 days'`);
-  await database.delete(importJobs).where(and(inArray(importJobs.status, ENDED_STATUSES), isOld));
+  await database.delete(importJobs).where(and(hasEnded, isOld));
 }

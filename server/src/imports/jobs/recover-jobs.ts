@@ -31,8 +31,8 @@ async function restoreQueueEntries(database: Database, isStale: SQL): Promise<vo
     .update(importJobs)
     .set({ heartbeatAt: sql`now()` })
     .where(and(eq(importJobs.status, 'queued'), isStale))
-    .returning({ id: importJobs.id });
-  for (const { id } of waitingJobs) await enqueueJob(database, id);
+    .returning();
+  for (const job of waitingJobs) await enqueueJob(database, job);
 }
 
 /** Takes up the jobs of dead workers, which the queue itself would keep locked for four hours. */

@@ -19,7 +19,7 @@ interface Attempt {
 }
 
 interface AttemptEnd {
-  outcome: 'done' | 'duplicate' | 'failed' | 'requeued' | 'cancelled';
+  outcome: 'done' | 'duplicate' | 'failed' | 'requeued' | 'cancelled' | 'interrupted';
   cause?: ImportCause;
   err?: unknown;
 }
@@ -61,9 +61,11 @@ async function handleFailure(
   return { outcome: 'failed', cause, err };
 }
 
-function handleLostLease(error: unknown): AttemptEnd {
-  if (error instanceof LeaseLostError) return { outcome: 'cancelled' };
-  throw error;
+/** When the database cannot store a job's end, its lease expires and recovery takes it over. */
+function handleUnstoredEnd(err: unknown): AttemptEnd {
+  return err instanceof LeaseLostError
+    ? { outcome: 'cancelled' }
+    : { outcome: 'interrupted', cause: 'server_error', err };
 }
 
 /** Runs one attempt at a queued job, and logs one line about it. */
@@ -96,7 +98,7 @@ export async function runJob(
 
   const end = await importPost(context, attempt)
     .catch((error) => handleFailure(context, attempt, error))
-    .catch(handleLostLease)
+    .catch(handleUnstoredEnd)
     .finally(heartbeat.stop);
   const level = end.cause === 'server_error' ? 'error' : 'info';
   logger[level]({ ...attempt.reporter.getLogFields(), ...end }, 'Import ended');

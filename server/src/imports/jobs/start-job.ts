@@ -4,6 +4,7 @@ import { getSingleRow } from '../../database/database.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { reserveRequest } from '../../quota/quota.ts';
 import { consumeRateLimit } from '../../rate-limits/rate-limits.ts';
+import { checkRecipeCount } from '../../recipes/write-recipe.ts';
 import { type ImportJobRow, importJobs } from '../tables.ts';
 import { deleteJobRows, hasUrl, isRunning, listOpenJobs } from './job-rows.ts';
 import { enqueueJob } from './queue.ts';
@@ -28,9 +29,9 @@ export function startJob(context: ServerContext, request: ImportRequest): Promis
     const runningJob = samePostJobs.find(isRunning);
     if (runningJob) return runningJob;
 
+    await checkRecipeCount(transaction, userId, context.limits.recipesPerUser);
     const quota = await reserveRequest({ ...context, database: transaction }, request);
-    const runningCount = openJobs.filter(isRunning).length;
-    if (runningCount >= maxRunningCount) {
+    if (openJobs.filter(isRunning).length >= maxRunningCount) {
       throw new ApiError(
         'import_limit',
         `The limit of ${maxRunningCount} running imports is reached`,
@@ -49,8 +50,7 @@ export function startJob(context: ServerContext, request: ImportRequest): Promis
       .values({ ownerId: userId, url, language, quotaResetAt: new Date(quota.resetAt) })
       .returning()
       .then(getSingleRow);
-    // One user's batch waits behind another user's first import.
-    await enqueueJob(transaction, job.id, runningCount);
+    await enqueueJob(transaction, job);
     return job;
   });
 }
