@@ -1,6 +1,7 @@
 import type { ImportStage, SpeechOutcome } from '@tamarindo/core';
 
 import type { ImportedRecipe } from '../writer/index.ts';
+import type { ImportError } from './import-error.ts';
 import type { Frame } from './media/index.ts';
 import type { Post } from './source/video-source.ts';
 
@@ -13,6 +14,8 @@ export interface Speech {
   /** `failed` if any part of the audio could not be transcribed. `segments` holds the rest. */
   outcome: SpeechOutcome;
   segments: SpeechSegment[];
+  /** Why the outcome is `failed`. */
+  error?: ImportError;
 }
 
 export interface VideoContent {

@@ -17,8 +17,16 @@ const NO_RECIPE = { recipe: null, reply: '' };
 const CDN_REFUSAL = { stderr: 'ERROR: unable to download video data: HTTP Error 403: Forbidden' };
 
 describe.skipIf(isFfmpegMissing)('import pipeline with missing or failing input', () => {
-  const { fixture, ytDlp, renderSilentVideo, setPost, setPhotoPost, listRequests, getSentMessage } =
-    setUpPipeline();
+  const {
+    fixture,
+    ytDlp,
+    renderSilentVideo,
+    renderVideoWithUnknownAudioCodec,
+    setPost,
+    setPhotoPost,
+    listRequests,
+    getSentMessage,
+  } = setUpPipeline();
 
   describe('speech', () => {
     it('makes a draft without a transcription call when there is no audio track', async () => {
@@ -45,7 +53,15 @@ describe.skipIf(isFfmpegMissing)('import pipeline with missing or failing input'
       expect(recipe.messages[0].text).toBe(`Here it is. ${REPLY_TEXTS.de.speechFailed}`);
     });
 
-    it('blames the outage when listening failed and the rest holds no recipe', async () => {
+    it('keeps the frames when the audio track cannot be decoded', async () => {
+      setPost({ video: renderVideoWithUnknownAudioCodec() });
+      await runImport(fixture.client);
+      const { post, frameParts } = getSentMessage();
+      expect(post.video.speech).toBe('failed');
+      expect(frameParts).not.toEqual([]);
+    });
+
+    it('reports the outage when listening failed and the rest holds no recipe', async () => {
       fixture.model.setDefaultTranscript(respondWithError(401));
       fixture.model.queueReplies(NO_RECIPE);
       expect((await runImport(fixture.client)).job.cause).toBe('ai_unavailable');

@@ -17,10 +17,11 @@ function isEmptyPost({ caption, comments, video }: PostContent): boolean {
 
 /** "No recipe" is true only of a post that was read whole. Otherwise the missing part is the cause. */
 function createNoRecipeError(content: PostContent, videoError?: ImportError): ImportError {
-  if (videoError) return videoError;
-  return content.video?.speech.outcome === 'failed'
-    ? new ImportError('ai_unavailable', 'Transcription failed, and the rest holds no recipe')
-    : new ImportError('no_recipe', 'The post holds no recipe');
+  return (
+    videoError ??
+    content.video?.speech.error ??
+    new ImportError('no_recipe', 'The post holds no recipe')
+  );
 }
 
 function throwAsImportError(error: unknown): never {
@@ -32,6 +33,10 @@ export function createImportPipeline(services: PipelineServices): ImportRunner {
   return {
     async runImport(run) {
       const { content, videoError } = await readPost(services, run);
+      run.addLogFields({
+        videoError: videoError?.message,
+        speechError: content.video?.speech.error?.message,
+      });
       if (isEmptyPost(content)) throw createNoRecipeError(content, videoError);
 
       await run.reportProgress({ stage: 'writing' });
@@ -44,7 +49,7 @@ export function createImportPipeline(services: PipelineServices): ImportRunner {
       const { reply, report } = await run
         .trackPaidCall(() => writeImportedRecipe(services.chatModel, task))
         .catch(throwAsImportError);
-      run.addLogFields({ ...report, frameCount: task.frameCount, videoError: videoError?.message });
+      run.addLogFields({ ...report, frameCount: task.frameCount });
       if (reply.recipe === null) throw createNoRecipeError(content, videoError);
       return { content, recipe: reply.recipe, reply: reply.reply };
     },

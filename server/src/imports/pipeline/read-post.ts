@@ -35,6 +35,16 @@ async function readThumbnail(post: Post, run: ImportRun): Promise<Buffer | null>
   return thumbnail;
 }
 
+/** An audio track that ffmpeg cannot decode still leaves the frames. */
+function catchAudioError(error: unknown): Speech {
+  if (!(error instanceof UnreadableVideoError)) throw error;
+  return {
+    outcome: 'failed',
+    segments: [],
+    error: new ImportError('unreadable_video', error.message),
+  };
+}
+
 async function readVideo(
   { transcriber, ffmpegPath }: PostReaders,
   post: Post,
@@ -50,8 +60,9 @@ async function readVideo(
   checkDuration(durationSec);
 
   async function readSpeech(): Promise<Speech> {
-    const audioSegments = await extractAudioSegments(video, options);
-    const speech = await transcribeSpeech(transcriber, audioSegments, run);
+    const speech = await extractAudioSegments(video, options)
+      .then((audioSegments) => transcribeSpeech(transcriber, audioSegments, run))
+      .catch(catchAudioError);
     await run.reportProgress({ stage: 'watching', speech: speech.outcome });
     return speech;
   }

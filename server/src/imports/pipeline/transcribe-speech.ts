@@ -1,6 +1,7 @@
 import pMap from 'p-map';
 
 import { AiError, type Transcriber } from '../../ai/index.ts';
+import { ImportError } from '../import-error.ts';
 import type { ImportRun, Speech, SpeechSegment } from '../import-runner.ts';
 import type { AudioSegment } from '../media/index.ts';
 import { cleanTranscript } from './clean-transcript.ts';
@@ -15,16 +16,16 @@ export async function transcribeSpeech(
   audioSegments: AudioSegment[],
   { signal, trackPaidCall }: Pick<ImportRun, 'signal' | 'trackPaidCall'>,
 ): Promise<Speech> {
-  let failureCount = 0;
+  const errors: ImportError[] = [];
 
   async function transcribeSegment({ startSec, file }: AudioSegment): Promise<SpeechSegment[]> {
-    if (signal.aborted || failureCount >= MAX_FAILURE_COUNT) return [];
+    if (signal.aborted || errors.length >= MAX_FAILURE_COUNT) return [];
     try {
       const text = cleanTranscript(await trackPaidCall(() => transcriber.transcribe(file, signal)));
       return text ? [{ startSec, text }] : [];
     } catch (error) {
       if (!(error instanceof AiError)) throw error;
-      failureCount += 1;
+      errors.push(new ImportError('ai_unavailable', error.message));
       return [];
     }
   }
@@ -32,6 +33,6 @@ export async function transcribeSpeech(
   const results = await pMap(audioSegments, transcribeSegment, { concurrency: CONCURRENCY });
   signal.throwIfAborted();
   const segments = results.flat();
-  if (failureCount > 0) return { outcome: 'failed', segments };
+  if (errors.length > 0) return { outcome: 'failed', segments, error: errors[0] };
   return { outcome: segments.length > 0 ? 'heard' : 'none', segments };
 }

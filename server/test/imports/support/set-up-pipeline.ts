@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { afterAll, beforeAll, beforeEach } from 'vitest';
@@ -27,6 +28,13 @@ export function setUpPipeline() {
 
   function renderSilentVideo(durationSec) {
     return renderFile('silent.mp4', `color=red:s=64x64:r=1:d=${durationSec}`);
+  }
+
+  function renderVideoWithUnknownAudioCodec() {
+    const step = renderFile('unknown-codec.mkv', 'color=red:s=64x64:r=1:d=2', 'sine=d=2');
+    const bytes = readFileSync(step.filePath, 'latin1');
+    writeFileSync(step.filePath, bytes.replace(/A_(VOR|AC3)/, 'A_XXX'), 'latin1');
+    return step;
   }
 
   function setPost(steps) {
@@ -72,6 +80,7 @@ export function setUpPipeline() {
     ytDlp,
     logLines,
     renderSilentVideo,
+    renderVideoWithUnknownAudioCodec,
     setPost,
     setPhotoPost,
     listRequests,
