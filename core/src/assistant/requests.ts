@@ -15,6 +15,18 @@ export const pantryItemsSchema = z
   .transform(parsePantryItems)
   .pipe(z.array(createRequiredTextSchema(LIMITS.nameLength)).min(1).max(LIMITS.pantryItemCount));
 
+/** An edit increments `draftVersion` and `updatedAt`, which must then still be valid. */
+const editableDraftSchema = recipeSchema.partial({ ownerId: true }).extend({
+  draftVersion: recipeSchema.shape.draftVersion.refine(
+    (version) => version < 2 ** 31 - 1,
+    'Expected a version below 2147483647',
+  ),
+  updatedAt: recipeSchema.shape.updatedAt.refine(
+    (timestamp) => Date.parse(timestamp) < Date.UTC(9999, 0),
+    'Expected a time before the year 9999',
+  ),
+});
+
 const assistantRequestSchema = z.object({
   /** Defaults to the account's locale. */
   language: languageTagSchema.optional(),
@@ -24,7 +36,7 @@ const assistantRequestSchema = z.object({
     .regex(/^([A-Z]{2}|\d{3})$/)
     .optional(),
   /** The draft that is on screen, if there is one. */
-  draft: recipeSchema.partial({ ownerId: true }).nullish(),
+  draft: editableDraftSchema.nullish(),
 });
 
 export const describeRequestSchema = assistantRequestSchema.extend({

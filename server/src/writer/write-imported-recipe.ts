@@ -42,7 +42,6 @@ export const IMPORT_FORMAT = createReplyFormat('recipe_import', importReplySchem
 interface ImportTask extends Pick<WriterTask<ImportReply>, 'instructions' | 'content' | 'signal'> {
   /** The number of frames in `content`. */
   frameCount: number;
-  checkRecipe?: (recipe: ImportedRecipe) => Fault[];
 }
 
 function isMissingFrame(frame: number | null, frameCount: number): boolean {
@@ -80,13 +79,12 @@ function clearMissingFrames(recipe: ImportedRecipe, frameCount: number): Importe
 /** Runs the writer in import mode: with evidence and frame numbers, and without wishes. */
 export async function writeImportedRecipe(
   chatModel: ChatModel,
-  { frameCount, checkRecipe, ...task }: ImportTask,
+  { frameCount, ...task }: ImportTask,
 ): Promise<WriterResult<ImportReply>> {
   const { reply, report } = await writeRecipe(chatModel, {
     ...task,
     format: IMPORT_FORMAT,
-    checkReply: ({ recipe }) =>
-      recipe ? [...checkFrames(recipe, frameCount), ...(checkRecipe?.(recipe) ?? [])] : [],
+    checkReply: ({ recipe }) => (recipe ? checkFrames(recipe, frameCount) : []),
   });
   const recipe = reply.recipe && clearMissingFrames(reply.recipe, frameCount);
   return { reply: { ...reply, recipe }, report };

@@ -150,6 +150,13 @@ describe('an edit', () => {
     expect(Date.parse(draft.updatedAt)).toBeGreaterThan(Date.parse(updatedAt));
   });
 
+  it.each([{ draftVersion: 2 ** 31 - 1 }, { updatedAt: '9999-12-31T23:59:59.999Z' }])(
+    'is refused for a draft with %o, which has no next version',
+    async (fields) => {
+      expect((await requestEdit({ ...original, ...fields })).code).toBe('invalid_request');
+    },
+  );
+
   it('of an amount keeps the id and loses the evidence', async () => {
     const { draft } = await requestEdit(original, (recipe) => (recipe.ingredients[2].quantity = 4));
     expect(draft.ingredients[2]).toMatchObject({ id: original.ingredients[2].id, evidence: null });

@@ -6,7 +6,7 @@ import {
   buildWrittenRecipe,
   buildWrittenStep,
 } from '../../../test/support/scripted-model-replies.ts';
-import { createFault, writeImportedRecipe } from '../../src/writer/index.ts';
+import { writeImportedRecipe } from '../../src/writer/index.ts';
 
 const { model, chatModel } = await setUpScriptedModel();
 
@@ -57,15 +57,6 @@ it('repairs a frame that does not exist', async () => {
 it.each([0, 2, 0.5])('clears frame %d if the repair keeps it', async (frame) => {
   model.setDefaultReply(buildImportReply(frame));
   expect((await writeImportedRecipe(chatModel, TASK)).reply).toEqual(buildImportReply(null));
-});
-
-it("sends the faults of the caller's check to the repair round", async () => {
-  model.setDefaultReply(buildImportReply(1));
-  const checkRecipe = () => [createFault('minor', 'quote', 'The quote is not in the caption.')];
-  await writeImportedRecipe(chatModel, { ...TASK, checkRecipe });
-  expect(model.requests[1].body.messages.at(-1).content).toContain(
-    'The quote is not in the caption.',
-  );
 });
 
 it('reports the tokens of both rounds', async () => {
