@@ -1,6 +1,8 @@
+import { getContents } from './contents/get-contents.ts';
+import { parseClauses } from './contents/parse-clauses.ts';
 import { COLOR_WORDS, CONNECTORS } from './descriptors.ts';
-import { getContents } from './diets.ts';
 import { findFood } from './find-food.ts';
+import type { Food } from './food.ts';
 import { getKeywords, isMadeWith } from './food-index.ts';
 import {
   DAIRY_TAGS,
@@ -65,6 +67,16 @@ function containsAnyTag(ingredient: TaggedIngredient, excludedTags: readonly Foo
   return hasAnyTag([...tags, ...acceptedModelTags], excludedTags);
 }
 
+/** Returns the table's rows in `name`, and those that its vocabulary foods are kinds of. */
+function listRows(name: string): Food[] {
+  const parts = parseClauses(name).flatMap((clause) => clause.parts);
+  return [
+    // A vocabulary name may contain a row's name: "fig paste".
+    ...parseFoodName(splitIntoWords(name)).foods,
+    ...parts.flatMap(({ row, generalRow }) => row ?? generalRow ?? []),
+  ];
+}
+
 function containsSingleFood(
   ingredient: TaggedIngredient,
   excludedWords: readonly string[],
@@ -77,7 +89,7 @@ function containsSingleFood(
 
   // A color narrows the exclusion to one row: "white rice" does not exclude brown rice.
   const isNarrowed = excludedWords.some((word) => COLOR_WORDS.has(word));
-  const isLinked = parseFoodName(words).foods.some((food) =>
+  const isLinked = listRows(ingredient.food).some((food) =>
     isNarrowed ? food.name === excludedFood.name : isMadeWith(food, excludedFood),
   );
   const excludedTags = excludedFood.tags ?? [];

@@ -94,4 +94,79 @@ describe('isFoodAllowed', () => {
   ])('leaves open whether %s is %s, which depends on the brand', (name, diet) => {
     expect(isFoodAllowed(name, diet)).toBeNull();
   });
+
+  it.each([
+    ['rohu', 'vegetarian', false],
+    ['kashkaval', 'dairy-free', false],
+    ['reginette', 'gluten-free', false],
+    ['badam', 'nut-free', false],
+    ['chopped tindora', 'vegan', true],
+    ['gluten-free reginette', 'gluten-free', true],
+  ])('uses the vocabulary to judge %s for %s as %s', (name, diet, expected) => {
+    expect(isFoodAllowed(name, diet)).toBe(expected);
+  });
+
+  it.each([
+    ['hog plum', 'vegan', true],
+    ['cream of rice', 'dairy-free', true],
+    ['ginger nuts', 'gluten-free', false],
+    ['dark soy', 'gluten-free', false],
+    ['dark soy milk', 'gluten-free', true],
+    ['Dutch baby with berries', 'vegan', false],
+  ])('prefers the longest name and judges %s for %s as %s', (name, diet, expected) => {
+    expect(isFoodAllowed(name, diet)).toBe(expected);
+  });
+
+  it.each([
+    ['pot stickers', 'vegetarian', false],
+    ['pea nuts', 'nut-free', false],
+    ['egg plant', 'vegan', true],
+    ['pumpkinseeds', 'nut-free', true],
+  ])('ignores spacing and judges %s for %s as %s', (name, diet, expected) => {
+    expect(isFoodAllowed(name, diet)).toBe(expected);
+  });
+
+  it.each(['Jamaican rum', 'decaffeinated coffee', 'lemon pulp', 'coconut oil spray'])(
+    'understands every word of %s',
+    (name) => {
+      expect(isFoodAllowed(name, 'vegan')).toBe(true);
+    },
+  );
+
+  it('does not take the source of a milk for meat', () => {
+    expect(isFoodAllowed('buffalo ricotta', 'vegetarian')).toBe(true);
+  });
+
+  it.each(['parmesan (optional for vegan)', 'honey (not vegan)', 'non-vegan cheese'])(
+    'ignores the canceled claim in %s',
+    (name) => {
+      expect(isFoodAllowed(name, 'vegan')).toBe(false);
+    },
+  );
+
+  it.each([
+    ['orange tofu', 'gluten-free'],
+    ['mushroom linguine', 'dairy-free'],
+    ['Sichuan green beans', 'vegetarian'],
+    ['rum truffles', 'dairy-free'],
+  ])('does not assume that the dish %s lists all its ingredients for %s', (name, diet) => {
+    expect(isFoodAllowed(name, diet)).toBeNull();
+  });
+
+  it.each(['apple danish', 'tomato and swiss', 'fillet with mushrooms', 'rice 🍤', 'chiken rice'])(
+    'does not skip the word that may be a food in %s',
+    (name) => {
+      expect(isFoodAllowed(name, 'vegan')).toBeNull();
+    },
+  );
+
+  it.each([
+    ['lamb seasoning', 'vegetarian'],
+    ['oil for the fish', 'vegetarian'],
+    ['mock chicken', 'vegetarian'],
+    ['flourless cake', 'gluten-free'],
+    ['pigeon pea flour', 'gluten-free'],
+  ])('raises no alarm for %s, which may be %s', (name, diet) => {
+    expect(isFoodAllowed(name, diet)).toBeNull();
+  });
 });

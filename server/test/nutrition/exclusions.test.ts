@@ -18,6 +18,8 @@ describe('containsExcludedFood', () => {
     ['lamb chops', 'red meat'],
     ['gochujang', 'spicy food'],
     ['mirin', 'alcohol'],
+    ['hilsa', 'fish'],
+    ['chironji', 'nuts'],
   ])('finds that %s is in the class %s', (food, excludedFood) => {
     expect(containsFood(food, excludedFood)).toBe(true);
   });
@@ -36,6 +38,9 @@ describe('containsExcludedFood', () => {
     ['red lentils', 'legumes'],
     ['walnut milk', 'walnuts'],
     ['cooked brown rice', 'rice'],
+    ['badam', 'almonds'],
+    ['dhania', 'cilantro'],
+    ['fig paste', 'figs'],
   ])('finds that %s is, or is made with, %s', (food, excludedFood) => {
     expect(containsFood(food, excludedFood)).toBe(true);
   });
@@ -56,6 +61,8 @@ describe('containsExcludedFood', () => {
     ['turkey bacon', 'pork'],
     ['vegan cheese', 'dairy'],
     ['vegan butter', 'butter'],
+    ['hog plum', 'pork'],
+    ['corn nuts', 'nuts'],
   ])('does not take %s for %s', (food, excludedFood) => {
     expect(containsFood(food, excludedFood)).toBe(false);
   });
@@ -74,6 +81,10 @@ describe('containsExcludedFood', () => {
 
   it("uses the model's tags where brands differ", () => {
     expect(containsFood('dark chocolate', 'dairy', ['dairy'])).toBe(true);
+  });
+
+  it("uses the model's tags for what the vocabulary leaves open", () => {
+    expect(containsFood('matbucha', 'garlic', ['garlic'])).toBe(true);
   });
 
   it("ignores the model's tags for a known food", () => {

@@ -1,0 +1,18 @@
+import type { Food } from '../food.ts';
+import type { Contents } from '../modifiers.ts';
+
+/** One food within a name: "green beans with bacon" has two. */
+export interface FoodPart extends Contents {
+  /** Its own row of the food table. A food of the vocabulary has none. */
+  row?: Food;
+  /** The row that a food of the vocabulary is a kind of. */
+  generalRow?: Food;
+}
+
+export interface PartMatch {
+  part: FoodPart;
+  /** The number of words that the match covers, qualifiers included. */
+  wordCount: number;
+  /** The qualifiers that belong to the food's name, and so do not modify it. */
+  qualifiers: readonly string[];
+}

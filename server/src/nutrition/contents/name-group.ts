@@ -1,0 +1,17 @@
+import type { FoodTag } from '../food-tags.ts';
+
+/** Foods that have the same diet tags and no nutrition figures. */
+export interface NameGroup {
+  /** What the usual product or recipe contains. */
+  tags?: readonly FoodTag[];
+  /** What it contains in some common brands or recipes, so that the name alone cannot tell. */
+  possibleTags?: readonly FoodTag[];
+  /** The name of a more general row of the food table: rohu is a kind of fish. */
+  kindOf?: string;
+  /** Comma-separated names. The words of a name match only when adjacent and in order. */
+  names: string;
+}
+
+export function listNames(group: NameGroup): string[] {
+  return group.names.split(',').map((name) => name.trim());
+}

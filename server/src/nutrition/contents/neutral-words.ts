@@ -1,0 +1,51 @@
+import { splitIntoWords } from '../name-words.ts';
+
+/**
+ * Words that change no diet tag. They are not descriptors, since some change the nutrition
+ * figures. A word that can hide an ingredient must not be listed, nor a maker of prepared foods.
+ */
+export const NEUTRAL_WORDS: ReadonlySet<string> = new Set(
+  splitIntoWords(`
+    cook drain rinse thaw grate crush devein shuck scrub squeeze trim soak sift shred prepare up
+    unpasteurized unpasteurised homogenized sterilized uht ultra reconstituted processed
+    unprocessed hydrogenated unhydrogenated partially fractionated modified defatted hydrolyzed
+    hydrolysed germinated pearled polished unpolished unhulled flattened popped extruded compressed
+    churned cultured cultivated evaporated fortified iodised iodized decaffeinated decaf distilled
+    unprepared unripened matured vintage nibbed stoneground wok flame hickory applewood mesquite
+    beechwood grating melting eating slicing pickling canning roasting baking stewing quickcooking
+    low reduced moisture diet zero gmo halal kosher grassfed artisan artisanal gourmet superior
+    common true commercial imported domestic heritage select deluxe basic simple authentic
+    blue gray grey gold silver amber ruby ivory crimson scarlet tricolor multicolor speckled striped
+    spotted bitter mellow pungent fragrant aromatic dwarf colossal oval slim skinny broad
+    flowering tropical exotic forest hothouse greenhouse hydroponic micro ounce oz lb tbsp tsp
+    tablespoon teaspoon litre liter ml kg g packet package sachet jar can tin bottle bag box carton
+
+    mccormick schwartz morton heinz goya mazola wesson domino karo bragg dole libby hunt mutti cento
+    argo pompeian tilda ortega herdez
+  `),
+);
+
+/** After a food's name these name a part or a form of it: "lemon pulp", "pea fiber". */
+export const FORM_WORDS: ReadonlySet<string> = new Set(
+  splitIntoWords(`
+    pulp concentrate from fiber fibre isolate meal groat husk hull pit pip skin top heart
+    bottom frond floweret round coin disc disk chiffonade julienne brunoise flavoring
+    flavouring aroma oleoresin pomace vine sap rhizome tuber quill blade lobe knob end brine spray crystal
+    pearl nib aril resin
+  `),
+);
+
+/** Before a plain food these give its origin. Before a staple they name a dish: "Cajun rice". */
+export const PLACE_WORDS: ReadonlySet<string> = new Set(
+  splitIntoWords(`
+    african afghan alaska alpine andalusian andean arabic argentinian armenian asturian baltic
+    bengali bolivian breton bulgarian burmese cajun cambodian canadian caribbean catalan ceylon
+    chilean colombian corsican creole croatian cuban cypriot czech dominican ecuadorian egyptian
+    ethiopian filipino finnish florida galician georgian ghanaian goan himalayan hokkaido hunan
+    iberian icelandic indonesian iranian israeli jamaican kashmiri kenyan kerala ligurian louisiana
+    maine malabar malaysian nepalese nigerian nordic northern okinawan oriental pakistani philippine
+    piedmont punjabi romanian russian saigon sardinian scandinavian senegalese serbian siberian
+    sichuan sichuanese southern swedish syrian szechuan szechwan tahitian tasmanian tibetan tunisian
+    ukrainian valencian venezuelan vermont virginia welsh yemeni yunnan north south east west
+  `),
+);

@@ -1,0 +1,26 @@
+import { describe, expect, it } from 'vitest';
+
+import { matchVocabulary } from '../../src/nutrition/contents/match-vocabulary.ts';
+import { listNames } from '../../src/nutrition/contents/name-group.ts';
+import { VOCABULARY } from '../../src/nutrition/contents/vocabulary/index.ts';
+import { findFood } from '../../src/nutrition/index.ts';
+import { splitIntoWords } from '../../src/nutrition/name-words.ts';
+
+const NAMES = VOCABULARY.flatMap(listNames);
+
+describe('the diet vocabulary', () => {
+  it('lists each name once', () => {
+    const keys = NAMES.map((name) => splitIntoWords(name).join('')).sort();
+    expect(keys.filter((key, index) => key === keys[index + 1])).toEqual([]);
+  });
+
+  it('matches every name in full', () => {
+    const isUnmatched = (words) => matchVocabulary(words)?.wordCount !== words.length;
+    expect(NAMES.map(splitIntoWords).filter(isUnmatched)).toEqual([]);
+  });
+
+  it('links only to rows that exist', () => {
+    const links = VOCABULARY.flatMap(({ kindOf }) => kindOf ?? []);
+    expect(links.filter((name) => findFood(name)?.name !== name)).toEqual([]);
+  });
+});
