@@ -6,8 +6,8 @@ import { splitIntoWords } from '../name-words.ts';
  */
 export const NEUTRAL_WORDS: ReadonlySet<string> = new Set(
   splitIntoWords(`
-    cook drain rinse thaw grate crush devein shuck scrub squeeze trim soak sift shred prepare up
-    unpasteurized unpasteurised homogenized sterilized uht ultra reconstituted processed
+    cook roast drain rinse thaw grate crush devein shuck scrub squeeze trim soak sift shred prepare
+    up unpasteurized unpasteurised homogenized sterilized uht ultra reconstituted processed
     unprocessed hydrogenated unhydrogenated partially fractionated modified defatted hydrolyzed
     hydrolysed germinated pearled polished unpolished unhulled flattened popped extruded compressed
     churned cultured cultivated evaporated fortified iodised iodized decaffeinated decaf distilled
@@ -19,9 +19,12 @@ export const NEUTRAL_WORDS: ReadonlySet<string> = new Set(
     spotted bitter mellow pungent fragrant aromatic dwarf colossal oval slim skinny broad
     flowering tropical exotic forest hothouse greenhouse hydroponic micro ounce oz lb tbsp tsp
     tablespoon teaspoon litre liter ml kg g packet package sachet jar can tin bottle bag box carton
+    deli premade spreadable unsifted hardboiled imitation rich carbonated sparkling granular country
+    fashioned converted full bodied calorie decorating spring family brand lake river prebaked
+    brandied
 
     mccormick schwartz morton heinz goya mazola wesson domino karo bragg dole libby hunt mutti cento
-    argo pompeian tilda ortega herdez
+    argo pompeian tilda ortega herdez calumet absolut smirnoff realemon
   `),
 );
 
@@ -30,8 +33,8 @@ export const FORM_WORDS: ReadonlySet<string> = new Set(
   splitIntoWords(`
     pulp concentrate from fiber fibre isolate meal groat husk hull pit pip skin top heart
     bottom frond floweret round coin disc disk chiffonade julienne brunoise flavoring
-    flavouring aroma oleoresin pomace vine sap rhizome tuber quill blade lobe knob end brine spray crystal
-    pearl nib aril resin
+    flavouring aroma oleoresin pomace vine sap rhizome tuber quill blade lobe knob end brine
+    spray crystal pearl nib aril resin curl morsel product covered
   `),
 );
 

@@ -46,8 +46,8 @@ const GENERIC_FOOD_WORDS = new Set([
 /** Ignored words that name a food when they end a phrase: "apple danish", "tomato and swiss". */
 // prettier-ignore
 const FOOD_NOUNS = new Set([
-  'american', 'bavarian', 'bite', 'bitter', 'blue', 'danish', 'fancy', 'fillet', 'single', 'swiss',
-  'tender', 'thin',
+  'american', 'bavarian', 'bite', 'bitter', 'blue', 'danish', 'fancy', 'fillet', 'roast', 'single',
+  'swiss', 'tender', 'thin',
 ]);
 
 function listQualifiers(words: readonly string[]): string[] {

@@ -32,7 +32,7 @@ export const BREADS: readonly NameGroup[] = [
       fajita tortilla, fajita wrap, taco size flour tortilla, fajita size flour tortilla,
       burrito size flour tortilla, low carb tortilla, low carb wrap, bagel chip, water biscuit,
       oatcake, triscuit, wheat thins, ryvita, wasa, ritz, club cracker, saltine crumbs, pikelet,
-      tangzhong`,
+      tangzhong, bread mix, nan, morning bun, graham wafer`,
   },
   // Often made with lard.
   {
@@ -50,10 +50,10 @@ export const BREADS: readonly NameGroup[] = [
     kindOf: 'bread',
     names: `
       soda bread, garlic bread, garlic knot, garlic baguette, garlic toast, cinnamon toast,
-      popover, spoon bread, hush puppy, hushpuppy mix, johnnycake, hoecake, zopf, hefezopf,
-      pain au lait, pão de leite, bisnaguinha, medialuna, cornetto, kipferl, kifli, malawach,
-      jachnun, feteer, sheermal, khachapuri, tiropita, spanakopita, hojaldre, massa folhada,
-      pasta sfoglia, puff paste, brisée, goldfish cracker, cheez-it`,
+      popover, spoon bread, hush puppy, scone dough, hushpuppy mix, johnnycake, hoecake, zopf,
+      hefezopf, pain au lait, pão de leite, bisnaguinha, medialuna, cornetto, kipferl, kifli,
+      malawach, jachnun, feteer, sheermal, khachapuri, tiropita, spanakopita, hojaldre,
+      massa folhada, pasta sfoglia, puff paste, brisée, goldfish cracker, cheez-it`,
   },
   { tags: ['dairy', 'egg', 'cheese'], names: 'chipa, pandebono, pan de yuca, almojábana, cuñapé' },
   {

@@ -6,15 +6,15 @@ export const DAIRY: readonly NameGroup[] = [
     kindOf: 'cheese',
     names: `
       baby swiss, dry jack, cheddar jack, marble cheese, hoop cheese, pot cheese, basket cheese,
-      salad cheese, nacho cheese, taco cheese, cheese food, cheez whiz, cheetos, babybel,
-      laughing cow, kiri, alouette, saint-môret, provel, leicester, gloucester, derby cheese,
-      cheshire, lancashire, cotswold cheese, cornish yarg, crowdie, brunost, gjetost, tvorog,
-      twaróg, túró, urda, anari, chhena, chenna, chena, petit suisse, faisselle, brousse, brocciu,
-      cancoillotte, hüttenkäse, schichtkäse, kochkäse, schmelzkäse, käse, formaggio, perline,
-      ovoline, mozarella, mozzarela, muçarela, marscapone, mató, queso de burgos, queso crema,
-      queso de freír, quesillo, queso quesadilla, quesadilla cheese, panela cheese, cuajada,
-      queijo fresco, akkawi, nabulsi, jibneh, shanklish, hellim, ayib, wagashi cheese, wara,
-      kesong puti, rubing, chhurpi, leipäjuusto`,
+      salad cheese, nacho cheese, taco cheese, cheese food, cheez whiz, cheese whiz, emmenthaler,
+      panir, añejo cheese, cheetos, babybel, laughing cow, kiri, alouette, saint-môret, provel,
+      leicester, gloucester, derby cheese, cheshire, lancashire, cotswold cheese, cornish yarg,
+      crowdie, brunost, gjetost, tvorog, twaróg, túró, urda, anari, chhena, chenna, chena,
+      petit suisse, faisselle, brousse, brocciu, cancoillotte, hüttenkäse, schichtkäse, kochkäse,
+      schmelzkäse, käse, formaggio, perline, ovoline, mozarella, mozzarela, muçarela, marscapone,
+      mató, queso de burgos, queso crema, queso de freír, quesillo, queso quesadilla,
+      quesadilla cheese, panela cheese, cuajada, queijo fresco, akkawi, nabulsi, jibneh,
+      shanklish, hellim, ayib, wagashi cheese, wara, kesong puti, rubing, chhurpi, leipäjuusto`,
   },
   {
     tags: ['dairy', 'cheese'],
@@ -81,7 +81,7 @@ export const DAIRY: readonly NameGroup[] = [
     names: `
       huevo, oeuf, uovo, uova, ovo, tamago, pidan, barn egg, farm egg, pullet egg, bantam egg,
       ostrich egg, emu egg, pheasant egg, pigeon egg, gull egg, guinea fowl egg, egg beaters,
-      albumin, deviled egg, devilled egg, fios de ovos, tocino de cielo`,
+      albumin, eggshell, deviled egg, devilled egg, fios de ovos, tocino de cielo`,
   },
   { tags: ['egg', 'poultry'], names: 'balut' },
   {

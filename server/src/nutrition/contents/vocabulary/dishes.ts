@@ -6,13 +6,13 @@ export const DISHES: readonly NameGroup[] = [
     tags: ['pork'],
     possibleTags: ['gluten', 'dairy', 'egg', 'treeNut'],
     names: `
-      al pastor, cochinita pibil, chilorio, menudo, sisig, dinuguan, lechon kawali, bak kut teh,
-      babi guling, bun cha, thit kho, moo ping, butadon, katsudon, tonjiru, gamjatang, tangsuyuk,
-      lion's head meatball, ants climbing a tree, amatriciana, gricia, tartiflette, garbure,
-      potée, baeckeoffe, saumagen, bigos, francesinha, bifana, migas, dirty rice,
-      red beans and rice, hoppin john, charro beans, frijoles charros, boston baked beans,
-      jambalaya, eggs benedict, blt, cobb salad, muffuletta, mofongo, lo bak go, turnip cake,
-      zongzi`,
+      al pastor, cochinita pibil, chilorio, menudo, pozole, posole, sisig, dinuguan,
+      lechon kawali, bak kut teh, babi guling, bun cha, thit kho, moo ping, butadon, katsudon,
+      tonjiru, gamjatang, tangsuyuk, lion's head meatball, ants climbing a tree, amatriciana,
+      gricia, tartiflette, garbure, potée, baeckeoffe, saumagen, bigos, francesinha, bifana,
+      migas, dirty rice, red beans and rice, hoppin john, charro beans, frijoles charros,
+      boston baked beans, jambalaya, eggs benedict, blt, cobb salad, muffuletta, mofongo,
+      lo bak go, turnip cake, zongzi`,
   },
   {
     tags: ['beef'],
@@ -40,9 +40,9 @@ export const DISHES: readonly NameGroup[] = [
     possibleTags: ['gluten', 'dairy', 'egg', 'treeNut'],
     names: `
       shawarma, gyro, döner, doner kebab, shish kebab, seekh kebab, souvlaki, köfte, kefta, kafta,
-      keftedes, ćevapi, kleftiko, rogan josh, mansaf, lahmacun, sfiha, esfiha, irish stew,
-      lancashire hotpot, scotch broth, navarin, larb, laab, sancocho, rissole, kebab meat,
-      gyro meat, pelmeni, khinkali, manti`,
+      keftedes, ćevapi, ćevapčići, kleftiko, rogan josh, mansaf, lahmacun, sfiha, esfiha,
+      irish stew, lancashire hotpot, scotch broth, navarin, larb, laab, sancocho, rissole,
+      kebab meat, gyro meat, pelmeni, khinkali, manti`,
   },
   {
     tags: ['gluten'],
@@ -77,6 +77,11 @@ export const DISHES: readonly NameGroup[] = [
   },
   { possibleTags: ['gluten', 'dairy'], names: 'chips' },
   { possibleTags: ['gluten', 'dairy', 'egg'], names: 'crumbs' },
+  { possibleTags: ['dairy', 'gluten'], names: 'drink mix, tea mix' },
+  {
+    possibleTags: ['poultry', 'gluten', 'dairy', 'egg'],
+    names: 'soup mix, dip mix, coating mix, batter mix',
+  },
   // The words of these names look like a plain food.
   {
     possibleTags: ['poultry', 'dairy', 'egg', 'gluten'],

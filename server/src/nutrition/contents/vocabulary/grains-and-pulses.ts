@@ -4,14 +4,15 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
   {
     kindOf: 'rice',
     names: `
-      arroz, riso, riz, chawal, gohan, genmai, haigamai, bomba, calasparra, calrose,
-      valencia rice, baldo, roma rice, venere rice, originario, agulhinha, carolino rice, texmati,
-      jasmati, wehani, popcorn rice, carolina gold rice, minute rice, boil in bag rice,
-      round rice, pearl rice, bamboo rice, cargo rice, hom mali, riceberry, patna rice,
-      sona masoori, sona masuri, ponni, matta rice, idli rice, dosa rice, samba rice,
-      seeraga samba, gobindobhog, ambemohar, kalijira, sella rice, ofada rice, akitakomachi,
-      sasanishiki, chapssal, malagkit, pinipig, aval, murmura, muri, idli rava, rice rava,
-      rice semolina, rice grits, cream of rice, rice protein, khao khua, domyoji, dangoko`,
+      arroz, riso, riz, chawal, gohan, genmai, haigamai, bomba, long grain, medium grain,
+      short grain, calasparra, calrose, valencia rice, baldo, roma rice, venere rice, originario,
+      agulhinha, carolino rice, texmati, jasmati, wehani, popcorn rice, carolina gold rice,
+      minute rice, boil in bag rice, round rice, pearl rice, bamboo rice, cargo rice, hom mali,
+      riceberry, patna rice, sona masoori, sona masuri, ponni, matta rice, idli rice, dosa rice,
+      samba rice, seeraga samba, gobindobhog, ambemohar, kalijira, sella rice, ofada rice,
+      akitakomachi, sasanishiki, chapssal, malagkit, pinipig, aval, murmura, muri, idli rava,
+      rice rava, rice semolina, rice grits, cream of rice, rice protein, khao khua, domyoji,
+      dangoko`,
   },
   {
     names: `
@@ -39,14 +40,14 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
   {
     tags: ['gluten'],
     names: `
-      rawa, dalia, lapsi, burghul, burgul, frikeh, farik, trigo, trigo para quibe, grano, blé,
-      ebly, épeautre, dinkel, weizen, roggen, gerste, orge, cebada, bere, tsampa, gofio, máchica,
-      talbina, semoule, sémola rimacinata, farine, farinha de trigo, harina de trigo, mehl,
-      weizenmehl, dinkelmehl, roggenmehl, hakurikiko, kyorikiko, wondra, cream flour, sauce flour,
-      gravy flour, puffed wheat, puffed spelt, puffed kamut, puffed barley, whole wheat berry,
-      wheat protein, wheatena, weetabix, weet-bix, grape nuts, all-bran, wheaties, wort,
-      diastatic malt, yeotgireum, nuruk, mugicha, boricha, moghrabieh, maftoul, ptitim, fregula,
-      farfel, tarhonya, cake meal, kao fu, mianjin`,
+      rawa, dalia, bombay rava, bansi rava, wheat rava, lapsi, burghul, burgul, frikeh, farik,
+      trigo, trigo para quibe, grano, blé, ebly, épeautre, dinkel, weizen, roggen, gerste, orge,
+      cebada, bere, tsampa, gofio, máchica, talbina, semoule, sémola rimacinata, farine,
+      farinha de trigo, harina de trigo, mehl, weizenmehl, dinkelmehl, roggenmehl, hakurikiko,
+      kyorikiko, wondra, cream flour, sauce flour, gravy flour, puffed wheat, puffed spelt,
+      puffed kamut, puffed barley, whole wheat berry, wheat protein, wheatena, weetabix, weet-bix,
+      grape nuts, all-bran, wheaties, wort, diastatic malt, yeotgireum, nuruk, mugicha, boricha,
+      moghrabieh, maftoul, ptitim, fregula, farfel, tarhonya, cake meal, kao fu, mianjin`,
   },
   {
     tags: ['gluten', 'dairy'],
@@ -57,8 +58,8 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
     names: `
       self-rising cornmeal, self-rising corn meal mix, cornmeal mix, sattu, fufu, bawang goreng,
       fufu flour, multigrain, multigrain flour, mixed grain, ancient grain, avena, aveia,
-      haferflocken, wheatgrass, barley grass, rice chex, sweet potato fries, corn chex, pappadam,
-      papadam, appalam, sev, boondi, khari boondi`,
+      haferflocken, wheatgrass, barley grass, rice chex, rice bubbles, grains, sweet potato fries,
+      corn chex, pappadam, papadam, appalam, sev, boondi, khari boondi`,
   },
   {
     kindOf: 'lentil',

@@ -39,9 +39,9 @@ export const NUTS: readonly NameGroup[] = [
     possibleTags: ['dairy', 'egg', 'honey', 'gluten'],
     names: `
       nut roast, nut loaf, nut bar, almond bark, crocant, croccante, gianduiotto, rocher,
-      mendiant, mazapán, massepain, amlou, tarator, skordalia, charoset, haroset, churchkhela,
-      salsa macha, nogada, pkhali, spiced nuts, spiced pecan, spiced almond, spiced walnut,
-      sugared almond, sugared pecan, beer nuts, bombay mix, chivda, chevdo, namkeen, chex mix,
-      kuri kinton, yaksik`,
+      mendiant, mazapán, massepain, amlou, duqqa, dukka, tarator, skordalia, charoset, haroset,
+      churchkhela, salsa macha, nogada, pkhali, spiced nuts, spiced pecan, spiced almond,
+      spiced walnut, sugared almond, sugared pecan, beer nuts, bombay mix, chivda, chevdo,
+      namkeen, chex mix, kuri kinton, yaksik`,
   },
 ];

@@ -7,7 +7,7 @@ export const SUBSTITUTES: readonly NameGroup[] = [
     kindOf: 'tofu',
     names: `
       tahu, baiye, tokwa, taukwa, tau pok, tau hu, fuzhu, nama yuba, kinu tofu, tofu crumbles,
-      tofu knot, tofu feta, tofu sour cream, tofu cream cheese, tofu mayonnaise`,
+      tofu knot, tofu feta, tofu sour cream, tofu cream cheese, tofu mayonnaise, soy mayonnaise`,
   },
   {
     tags: ['soy'],
@@ -23,8 +23,8 @@ export const SUBSTITUTES: readonly NameGroup[] = [
       coconut milk creamer, coconut kefir, coconut sour cream, coconut evaporated milk,
       fig butter, pear butter, aquafaba meringue, aquafaba mayonnaise, vegenaise, veganaise,
       chickpea tofu, burmese tofu, palm butter, jackfruit meat, celeriac steak, pumpkin steak,
-      watermelon steak, chard rib, kale rib, corn rib, cowboy caviar, texas caviar,
-      eggplant caviar, lime caviar, balsamic caviar, vanilla caviar`,
+      watermelon steak, chard rib, kale rib, corn rib, cowboy caviar, seaweed caviar, kelp caviar,
+      texas caviar, eggplant caviar, lime caviar, balsamic caviar, vanilla caviar`,
   },
   {
     tags: ['sesame'],

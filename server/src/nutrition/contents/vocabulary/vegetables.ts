@@ -56,7 +56,8 @@ export const VEGETABLES: readonly NameGroup[] = [
       round gourd, apple gourd, chinese okra, silk squash, moqua, sinqua, matar, winged bean,
       cluster bean, guar, gawar, hyacinth bean, lablab, snake bean, sword bean, romano bean,
       pole bean, bush bean, helda bean, dragon tongue bean, sitaw, petai, sator, stink bean,
-      vagem, tomate verde, husk tomato, miltomate, soup vegetable, soup greens`,
+      vagem, tomate verde, husk tomato, miltomate, soup vegetable, stew vegetable,
+      chop suey vegetable, soup greens`,
   },
   {
     kindOf: 'potato',
@@ -99,8 +100,8 @@ export const VEGETABLES: readonly NameGroup[] = [
     tags: ['corn'],
     kindOf: 'corn',
     names: `
-      choclo, mote, cancha, corn nut, samp, nixtamal, niblets, mexicorn, mealie, milho, maíz,
-      makai, cacahuazintle`,
+      choclo, mote, cancha, corn nut, samp, nixtamal, niblets, shoepeg corn, mexicorn, mealie,
+      milho, maíz, makai, cacahuazintle`,
   },
   {
     kindOf: 'seaweed',
