@@ -8,12 +8,12 @@ const [onion, beef, beans, salt] = ['onion', 'beef', 'beans', 'salt'].map((name)
   quantity: 1,
 }));
 
-function summarize(diffs) {
+function formatDiffs(diffs) {
   return diffs.map(({ row, change }) => `${row.id}: ${change}`);
 }
 
 test('a removed ingredient stays where it was, before its replacement', () => {
-  expect(summarize(diffIngredients([onion, beef, salt], [onion, beans, salt]))).toEqual([
+  expect(formatDiffs(diffIngredients([onion, beef, salt], [onion, beans, salt]))).toEqual([
     'onion: null',
     'beef: removed',
     'beans: added',
@@ -22,13 +22,13 @@ test('a removed ingredient stays where it was, before its replacement', () => {
 });
 
 test('a new quantity marks the ingredient as changed', () => {
-  expect(summarize(diffIngredients([onion], [{ ...onion, quantity: 2 }]))).toEqual([
+  expect(formatDiffs(diffIngredients([onion], [{ ...onion, quantity: 2 }]))).toEqual([
     'onion: changed',
   ]);
 });
 
 test('a change that the cook cannot see is not marked', () => {
-  expect(summarize(diffIngredients([onion], [{ ...onion, grams: 90, position: 3 }]))).toEqual([
+  expect(formatDiffs(diffIngredients([onion], [{ ...onion, grams: 90, position: 3 }]))).toEqual([
     'onion: null',
   ]);
 });
@@ -36,5 +36,5 @@ test('a change that the cook cannot see is not marked', () => {
 test('a new duration marks the step as changed', () => {
   const step = { id: 'boil', text: 'Boil.', durationSec: 60 };
 
-  expect(summarize(diffSteps([step], [{ ...step, durationSec: 90 }]))).toEqual(['boil: changed']);
+  expect(formatDiffs(diffSteps([step], [{ ...step, durationSec: 90 }]))).toEqual(['boil: changed']);
 });

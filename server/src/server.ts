@@ -5,6 +5,7 @@ import { createDatabase, createPool } from './database/database.ts';
 import { applyMigrations } from './database/migrations.ts';
 import { createApi } from './http/api.ts';
 import { startListening } from './http/listen.ts';
+import { DEFAULT_JOB_TIMINGS, type JobTimings } from './imports/jobs/timings.ts';
 import { DEFAULT_SERVER_LIMITS, type ServerLimits } from './limits.ts';
 import { createLogger } from './logger.ts';
 import type { Services } from './services.ts';
@@ -16,6 +17,7 @@ export interface ServerOptions {
   settings: Settings;
   services: Services;
   limits?: Partial<ServerLimits>;
+  jobTimings?: Partial<JobTimings>;
   logger?: Logger;
 }
 
@@ -28,27 +30,28 @@ export interface RunningServer {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { settings, services, logger = createLogger(settings.LOG_LEVEL) } = options;
   const limits = { ...DEFAULT_SERVER_LIMITS, ...options.limits };
+  const jobTimings = { ...DEFAULT_JOB_TIMINGS, ...options.jobTimings };
 
   await applyMigrations(settings.DATABASE_URL, logger);
   const pool = createPool(settings.DATABASE_URL, logger, { max: settings.DATABASE_POOL_SIZE });
   const context = { settings, limits, services, logger, database: createDatabase(pool) };
 
   const runningRoles: Stoppable[] = [];
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     await Promise.all(runningRoles.map((role) => role.stop()));
     await pool.end();
   }
 
   try {
-    if (settings.ROLE !== 'api') runningRoles.push(await startWorker(context, pool));
+    if (settings.ROLE !== 'api') runningRoles.push(await startWorker(context, pool, jobTimings));
     // The port opens last, so that a server that answers has started completely.
     if (settings.ROLE !== 'worker') {
       runningRoles.push(await startListening(await createApi(context), settings));
     }
   } catch (error) {
-    // The worker hands back the imports that it has taken meanwhile.
-    await close();
+    // The worker requeues the imports that it has leased meanwhile.
+    await closeServer();
     throw error;
   }
-  return { context, close };
+  return { context, close: closeServer };
 }

@@ -33,13 +33,16 @@ async function startInstance(
 ) {
   const port = await getPort({ host: '127.0.0.1' });
   const settings = parseSettings({
-    ...buildTestEnvironment({ databaseUrl, smtpUrl: inbox.smtpUrl, port }),
+    // A pooled connection saves the SMTP greeting delay at every sign-in.
+    ...buildTestEnvironment({ databaseUrl, smtpUrl: `${inbox.smtpUrl}?pool=true`, port }),
     ...environment,
   });
   const server = await startServer({
     settings,
     logger,
     services: createServices(settings, serviceOverrides),
+    // A worker notices a cancellation at its next heartbeat.
+    jobTimings: { heartbeatIntervalMs: 100 },
     // Every test user signs in from the same loopback address.
     limits: {
       codesPerClientPerHour: 100_000,

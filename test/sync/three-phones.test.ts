@@ -11,7 +11,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 let server;
 beforeAll(async () => {
-  server = await startTestServer({ limits: { changesPerPage: 3 } });
+  server = await startTestServer({ environment: { ROLE: 'api' }, limits: { changesPerPage: 3 } });
 });
 afterAll(() => server.close());
 
@@ -48,7 +48,7 @@ const commandsArbitrary = fc.array(
   { maxLength: 40, size: 'max' },
 );
 
-async function syncUntilSettled(phones) {
+async function syncUntilConverged(phones) {
   // A push that loses queues a conflict draft, which the second round sends and the third spreads.
   for (const phone of [...phones, ...phones, ...phones]) {
     await ACTIONS.sync(phone, { network: 'up' });
@@ -113,7 +113,7 @@ test(
           // Taps are never less than a millisecond apart, which is the resolution of updatedAt.
           await setTimeout(2);
         }
-        await syncUntilSettled(phones);
+        await syncUntilConverged(phones);
 
         const newPhone = createPhone(0);
         await newPhone.restart().then(() => newPhone.sync());

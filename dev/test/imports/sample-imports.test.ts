@@ -50,19 +50,34 @@ describe.skipIf(isFfmpegMissing)('sample reels through the real pipeline', () =>
     videoSource: createSampleVideoSource({ acceptsAnyLink: true, delayMs: 0 }),
   });
 
-  it.each([
+  describe.each([
     ['Narrated', ['caption', 'estimated', 'heard', 'seen']],
     ['MusicOnly', ['estimated', 'seen']],
     ['Caption', ['caption', 'estimated']],
-  ])('makes a complete draft of %s, with the evidence %j', async (postCode, expectedSources) => {
-    const { recipe } = await importPost(postCode);
-    const sources = recipe.ingredients.map(({ evidence }) => evidence.source);
-    const stepImageUrls = new Set(recipe.steps.flatMap(({ imageUrl }) => imageUrl ?? []));
+  ])('the draft of %s', (postCode, expectedSources) => {
+    let recipe;
+    let sources;
+    beforeAll(async () => {
+      ({ recipe } = await importPost(postCode));
+      sources = recipe.ingredients.map(({ evidence }) => evidence.source);
+    });
 
-    expect(new Set(sources)).toEqual(new Set(expectedSources));
-    expect(sources.filter((source) => source === 'estimated')).toHaveLength(1);
-    expect(stepImageUrls.size).toBe(recipe.steps.length);
-    expect(recipe.imageUrl).toBe(recipe.steps.at(-1).imageUrl);
+    it(`has the evidence ${expectedSources.join(', ')}`, () => {
+      expect(new Set(sources)).toEqual(new Set(expectedSources));
+    });
+
+    it('has one estimated amount', () => {
+      expect(sources.filter((source) => source === 'estimated')).toHaveLength(1);
+    });
+
+    it('has a different picture for each step', () => {
+      const stepImageUrls = new Set(recipe.steps.flatMap(({ imageUrl }) => imageUrl ?? []));
+      expect(stepImageUrls.size).toBe(recipe.steps.length);
+    });
+
+    it("has the last step's picture as its cover", () => {
+      expect(recipe.imageUrl).toBe(recipe.steps.at(-1).imageUrl);
+    });
   });
 
   it.each(FAILING_LINKS)('fails %s as %s', async (postCode, expectedCause) => {

@@ -9,7 +9,7 @@ import { DESCRIBE_FORMAT } from './reply-formats.ts';
 
 const DESCRIBE_PROMPT = loadPrompt(import.meta.url, 'describe');
 
-/** Ignores `request.draft`, so that another recipe never colours the new one. */
+/** Ignores `request.draft`, so that another recipe never influences the new one. */
 export async function draftFromDescription(
   call: AssistantCall,
   request: DescribeRequest,

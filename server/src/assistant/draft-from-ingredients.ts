@@ -10,7 +10,7 @@ import { PANTRY_FORMAT } from './reply-formats.ts';
 
 const PANTRY_PROMPT = loadPrompt(import.meta.url, 'pantry');
 
-/** Ignores `request.draft`, so that another recipe never colours the new one. */
+/** Ignores `request.draft`, so that another recipe never influences the new one. */
 export async function draftFromIngredients(
   call: AssistantCall,
   request: IngredientsRequest,

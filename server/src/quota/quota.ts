@@ -87,7 +87,7 @@ export async function reserveRequest(context: QuotaContext, requester: Requester
   });
 }
 
-/** Gives a failed request back: always when it cost nothing, a few times a day when it did. */
+/** Refunds a failed request: always when it cost nothing, a few times a day when it did. */
 export async function refundRequest(
   context: QuotaContext,
   { userId, resetAt, wasPaidCallMade }: Refund,

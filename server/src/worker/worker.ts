@@ -5,7 +5,7 @@ import type { ServerContext } from '../context.ts';
 import { IMPORT_TASK_NAME, importPayloadSchema } from '../imports/jobs/queue.ts';
 import { recoverJobs } from '../imports/jobs/recover-jobs.ts';
 import { runJob } from '../imports/jobs/run-job.ts';
-import { DEFAULT_JOB_TIMINGS } from '../imports/jobs/timings.ts';
+import type { JobTimings } from '../imports/jobs/timings.ts';
 import { deleteDeadQueueEntries, deleteExpiredRows } from './clean-up.ts';
 import { createQueueLogger } from './queue-logger.ts';
 import { startQueueRunner } from './queue-runner.ts';
@@ -17,7 +17,7 @@ const IMPORT_CONCURRENCY = 4;
 export async function startWorker(
   context: ServerContext,
   pool: pg.Pool,
-  timings = DEFAULT_JOB_TIMINGS,
+  timings: JobTimings,
 ): Promise<Stoppable> {
   const { database, logger } = context;
   const queueOptions = { pgPool: pool, noHandleSignals: true, logger: createQueueLogger(logger) };
@@ -51,7 +51,7 @@ export async function startWorker(
 
   return {
     async stop() {
-      // The runner stops taking jobs first, so that it does not take those that it hands back.
+      // The runner stops taking jobs first, so that it does not take those that it requeues.
       const stopping = Promise.all([importRunner.stop(), cleanUpRunner.stop(), recovery.stop()]);
       shutdownController.abort();
       await stopping;

@@ -5,11 +5,10 @@ import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { buildRecipe } from '../../../test/support/recipe-builder.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
-import { waitForBlockedQueries } from '../faults/support/blocked-queries.ts';
-import { waitForEmptyQueue } from '../faults/support/empty-queue.ts';
 import { runImport, startImport, waitForJob } from '../imports/support/import-api.ts';
 import { buildImportResult, runUntilAborted } from '../imports/support/import-results.ts';
 import { putRecipe } from '../recipes/support/recipe-api.ts';
+import { waitForBlockedQueries, waitForEmptyQueue } from '../support/waits.ts';
 import { buildEventBatch } from '../usage/support/event-batch.ts';
 
 const importRunner = { runImport: vi.fn(async () => buildImportResult()) };

@@ -336,7 +336,7 @@ describe('a hand-edited draft', () => {
     expect(model.requests).toHaveLength(1);
   });
 
-  it('has its estimated nutrition settled', async () => {
+  it('has its estimated nutrition replaced', async () => {
     expect((await requestEdit(handEditedDraft)).draft.nutrition.estimated).toBe(false);
   });
 

@@ -46,7 +46,7 @@ describe.each([
     [`${food} for a vegetarian`, buildReply({ ingredients: [food] }, VEGETARIAN), 'wishes_not_met']),
   ['a hidden excluded food', buildReply({ ingredients: ['tahini'] }, { excludedFoods: ['sesame'] }), 'wishes_not_met'],
 ])('a reply with %s', (_name, faultyReply, code) => {
-  it('is replaced by a sound second reply', async () => {
+  it('is replaced by a valid second reply', async () => {
     const { draft } = await requestDraft(faultyReply, buildReply({ title: 'Second' }));
     expect(draft.title).toBe('Second');
   });

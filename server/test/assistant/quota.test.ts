@@ -6,7 +6,6 @@ import {
   respondWithStall,
 } from '../../../test/support/scripted-model.ts';
 import { buildAssistantReply } from '../../../test/support/scripted-model-replies.ts';
-import { startTestServer } from '../../../test/support/test-server.ts';
 import { createChatModel } from '../../src/ai/index.ts';
 import { createLogger } from '../../src/logger.ts';
 import { requestStream, setUpAssistant, startCancellableRequest } from './set-up-assistant.ts';
@@ -35,10 +34,10 @@ async function getRemainingCount() {
   return (await client.get('/quota')).body.remaining;
 }
 
-async function startOtherServer(options) {
-  const otherServer = await startTestServer(options);
-  onTestFinished(() => otherServer.close());
-  return otherServer;
+async function startPeer(options) {
+  const peer = await server.startPeer(options);
+  onTestFinished(() => peer.close());
+  return peer;
 }
 
 it('gives exactly 50 drafts and ten 429s for 60 simultaneous requests', async () => {
@@ -53,7 +52,7 @@ it.each([
   ['daily_limit', { limits: { aiRequestsPerUserPerDay: 0 } }],
   ['service_limit', { environment: { AI_DAILY_CAP: '0' } }],
 ])('sends %s as a 429 before any stream', async (code, options) => {
-  const limitedServer = await startOtherServer(options);
+  const limitedServer = await startPeer(options);
   const response = await requestStream(limitedServer, await limitedServer.signIn());
   expect(response.status).toBe(429);
   expect(await response.json()).toMatchObject({ code, resetAt: expect.any(String) });
@@ -97,8 +96,8 @@ it('counts a cancelled request', async () => {
 it('responds with ai_timeout when the model stalls', async () => {
   model.setDefaultReply(respondWithStall());
   const chatModel = createChatModel({ ...clientOptions, idleTimeoutMs: 100 });
-  const otherServer = await startOtherServer({ serviceOverrides: { chatModel } });
-  expect(await requestDraft(await otherServer.signIn())).toMatchObject({
+  const peer = await startPeer({ serviceOverrides: { chatModel } });
+  expect(await requestDraft(await peer.signIn())).toMatchObject({
     status: 504,
     body: { code: 'ai_timeout' },
   });

@@ -15,7 +15,11 @@ export async function setUpAssistant(
   serverOptions = { limits: { aiRequestsPerUserPerDay: 1000 } },
 ) {
   const { model, chatModel, clientOptions } = await setUpScriptedModel();
-  const server = await startTestServer({ serviceOverrides: { chatModel }, ...serverOptions });
+  const server = await startTestServer({
+    environment: { ROLE: 'api' },
+    serviceOverrides: { chatModel },
+    ...serverOptions,
+  });
   afterAll(() => server.close());
   return { model, clientOptions, server, client: await server.signIn() };
 }

@@ -10,10 +10,10 @@ import {
   runImport,
   startImport,
   waitForJobEnd,
-  waitUntil,
 } from '../imports/support/import-api.ts';
 import { buildImportResult } from '../imports/support/import-results.ts';
 import { putRecipe } from '../recipes/support/recipe-api.ts';
+import { waitUntil } from '../support/waits.ts';
 import { createProxiedDatabase } from './support/database-proxy.ts';
 
 const UNAVAILABLE_RESPONSE = { status: 503, body: { code: 'service_unavailable' } };

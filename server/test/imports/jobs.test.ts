@@ -12,6 +12,7 @@ import { importJobs } from '../../src/imports/tables.ts';
 import { createLogger } from '../../src/logger.ts';
 import { recipes } from '../../src/recipes/tables.ts';
 import { putRecipe } from '../recipes/support/recipe-api.ts';
+import { waitUntil } from '../support/waits.ts';
 import {
   countPictures,
   countUsedRequests,
@@ -21,7 +22,6 @@ import {
   runImport,
   startImport,
   waitForJob,
-  waitUntil,
 } from './support/import-api.ts';
 import { buildImportResult, runUntilAborted } from './support/import-results.ts';
 

@@ -4,13 +4,8 @@ import { describe, expect, it } from 'vitest';
 
 import { isFfmpegMissing } from '../../../test/support/ffmpeg.ts';
 import { respondWithStall } from '../../../test/support/scripted-model.ts';
-import {
-  countPictures,
-  runImport,
-  startImport,
-  waitForJob,
-  waitUntil,
-} from './support/import-api.ts';
+import { waitUntil } from '../support/waits.ts';
+import { countPictures, runImport, startImport, waitForJob } from './support/import-api.ts';
 import { buildImportedIngredient, buildImportedRecipe } from './support/import-results.ts';
 import { printMetadata } from './support/scripted-yt-dlp.ts';
 import { setUpPipeline } from './support/set-up-pipeline.ts';
@@ -183,15 +178,22 @@ describe.skipIf(isFfmpegMissing)('import pipeline', () => {
       await fixture.client.delete(`/imports/${job.id}`);
       expect(await waitUntil(() => request.wasAborted)).toBe(true);
     });
+  });
 
-    it("logs stage times and tokens, and none of the post's text", async () => {
+  describe('log', () => {
+    async function importAndGetLogLine() {
       const { job } = await runImport(fixture.client);
-      const line = await waitUntil(() =>
-        logLines.find((line) => line.includes(`"importId":"${job.id}"`)),
-      );
-      const { stageMs, usage } = JSON.parse(line);
+      return waitUntil(() => logLines.find((line) => line.includes(`"importId":"${job.id}"`)));
+    }
+
+    it('logs stage times and tokens', async () => {
+      const { stageMs, usage } = JSON.parse(await importAndGetLogLine());
       expect(Object.keys(stageMs)).toEqual(['fetching', 'listening', 'watching', 'writing']);
       expect(usage.inputTokens).toBeGreaterThan(0);
+    });
+
+    it("logs none of the post's text", async () => {
+      await importAndGetLogLine();
       expect(logLines.join('')).not.toMatch(/flour|splash/);
     });
   });

@@ -12,6 +12,7 @@ import { runJob } from '../../src/imports/jobs/run-job.ts';
 import { DEFAULT_JOB_TIMINGS } from '../../src/imports/jobs/timings.ts';
 import { importJobs } from '../../src/imports/tables.ts';
 import { startWorker } from '../../src/worker/worker.ts';
+import { waitUntil } from '../support/waits.ts';
 import {
   countPictures,
   countUsedRequests,
@@ -20,7 +21,6 @@ import {
   startImport,
   waitForJob,
   waitForJobEnd,
-  waitUntil,
 } from './support/import-api.ts';
 import { buildImportResult, runUntilAborted } from './support/import-results.ts';
 
@@ -65,7 +65,7 @@ async function getJob({ id }) {
   return (await client.get(`/imports/${id}`)).body;
 }
 
-it('finishes the job of a killed worker process, with one recipe and no leftovers', async () => {
+it('finishes the job of a killed worker process, with one recipe and no orphaned data', async () => {
   const { DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl } = server.context.settings;
   const workerProcess = execaNode(WORKER_SCRIPT_PATH, {
     nodeOptions: ['--import', 'tsx'],
@@ -87,7 +87,7 @@ it('finishes the job of a killed worker process, with one recipe and no leftover
   expect(listWorkDirectories(job)).toEqual([]);
 });
 
-it('takes a job up again within a minute on the default timings', () => {
+it('recovers a job within a minute on the default timings', () => {
   const { leaseTimeoutMs, recoveryIntervalMs } = DEFAULT_JOB_TIMINGS;
   expect(leaseTimeoutMs + recoveryIntervalMs).toBeLessThan(60_000);
 });
@@ -166,7 +166,7 @@ it("keeps a waiting batch behind another user's first import", async () => {
   expect(queueEntries).toEqual([{ key: otherUserJob.id }, { key: secondJob.id }]);
 });
 
-it('hands a job back at every graceful shutdown', async () => {
+it('requeues a job at every graceful shutdown', async () => {
   const job = await startImport(client);
   for (let shutdownCount = 0; shutdownCount < 2; shutdownCount++) {
     await runWithWorker(runUntilAborted, {}, () => waitForJob(client, job, ({ stage }) => stage));

@@ -7,6 +7,7 @@ import { startTestServer } from '../../../test/support/test-server.ts';
 import { ImportError } from '../../src/imports/import-error.ts';
 import { importJobs } from '../../src/imports/tables.ts';
 import { putRecipe } from '../recipes/support/recipe-api.ts';
+import { waitUntil } from '../support/waits.ts';
 import {
   countUsedRequests,
   listJobIds,
@@ -15,7 +16,6 @@ import {
   startImport,
   waitForJob,
   waitForJobEnd,
-  waitUntil,
 } from './support/import-api.ts';
 import { buildImportResult, runUntilAborted } from './support/import-results.ts';
 

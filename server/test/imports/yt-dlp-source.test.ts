@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 
 import { parseYtDlpError } from '../../src/imports/source/yt-dlp-errors.ts';
 import { createYtDlpSource } from '../../src/imports/source/yt-dlp-source.ts';
-import { waitUntil } from './support/import-api.ts';
+import { waitUntil } from '../support/waits.ts';
 import { printMetadata, setUpScriptedYtDlp } from './support/scripted-yt-dlp.ts';
 
 const POST_URL = 'https://www.instagram.com/reel/-C/';

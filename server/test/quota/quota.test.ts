@@ -3,7 +3,7 @@ import { afterAll, afterEach, beforeEach, describe, expect, it, onTestFinished, 
 import { createApiClient } from '../../../test/support/api-client.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { refundRequest } from '../../src/quota/quota.ts';
-import { waitForBlockedQueries } from '../faults/support/blocked-queries.ts';
+import { waitForBlockedQueries } from '../support/waits.ts';
 
 const DAILY_LIMIT = 5;
 const BERLIN = { 'x-timezone': 'Europe/Berlin' };

@@ -3,7 +3,7 @@ import { afterAll, beforeEach, expect, it } from 'vitest';
 import { buildRecipe } from '../../../test/support/recipe-builder.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { writeRecipe } from '../../src/recipes/write-recipe.ts';
-import { waitForBlockedQueries } from '../faults/support/blocked-queries.ts';
+import { waitForBlockedQueries } from '../support/waits.ts';
 import { pullChanges, putRecipe } from './support/recipe-api.ts';
 
 const server = await startTestServer({

@@ -10,9 +10,8 @@ import { afterAll, expect, it, onTestFinished } from 'vitest';
 import { createApiClient } from '../../../test/support/api-client.ts';
 import { buildRecipe } from '../../../test/support/recipe-builder.ts';
 import { buildTestEnvironment, startTestServer } from '../../../test/support/test-server.ts';
-import { waitForBlockedQueries } from '../faults/support/blocked-queries.ts';
-import { waitUntil } from '../imports/support/import-api.ts';
 import { putRecipe } from '../recipes/support/recipe-api.ts';
+import { waitForBlockedQueries, waitUntil } from '../support/waits.ts';
 
 const ENTRY_POINT_PATH = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
 

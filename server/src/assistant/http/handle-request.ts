@@ -28,7 +28,7 @@ function createDisconnectSignal({ raw: response }: FastifyReply): AbortSignal {
 }
 
 /** Logs a failure and refunds the request, unless the user cancelled it. */
-async function settleFailure(
+async function logAndRefundFailure(
   context: ServerContext,
   request: FastifyRequest,
   error: unknown,
@@ -75,7 +75,7 @@ export async function handleAssistantRequest(
     if (stream) stream.finish('final', response);
     else reply.send(response);
   } catch (error) {
-    await settleFailure(context, request, error, quota.resetAt);
+    await logAndRefundFailure(context, request, error, quota.resetAt);
     const apiError = convertFailure(error, request);
     if (!stream) throw apiError;
     stream.finish('error', apiError.body);

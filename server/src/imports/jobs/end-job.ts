@@ -77,7 +77,7 @@ export function failJob(
   });
 }
 
-/** Ends the attempt and hands the job back to the queue. */
+/** Ends the attempt and enqueues the job again. */
 export function requeueJob(database: Database, lease: Lease, recoveryCount: number): Promise<void> {
   return runLeasedTransaction(database, lease, async (transaction, job) => {
     await updateLeasedJob(transaction, lease, {

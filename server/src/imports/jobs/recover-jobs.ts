@@ -35,7 +35,7 @@ async function restoreQueueEntries(database: Database, isStale: SQL): Promise<vo
   for (const job of waitingJobs) await enqueueJob(database, job);
 }
 
-/** Takes up the jobs of dead workers, which the queue itself would keep locked for four hours. */
+/** Recovers the jobs of dead workers, which the queue itself would keep locked for four hours. */
 export async function recoverJobs(context: ServerContext, leaseTimeoutMs: number): Promise<void> {
   const staleBefore = sql`now() - make_interval(secs => ${leaseTimeoutMs / 1000})`;
   const isStale = lt(importJobs.heartbeatAt, staleBefore);

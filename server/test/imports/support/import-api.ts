@@ -4,13 +4,9 @@ import { tmpdir } from 'node:os';
 
 import { buildPostUrl } from '@tamarindo/core';
 import { eq } from 'drizzle-orm';
-import { vi } from 'vitest';
 
 import { pictures } from '../../../src/pictures/tables.ts';
-
-export function waitUntil(condition) {
-  return vi.waitUntil(condition, { timeout: 50_000, interval: 25 });
-}
+import { waitUntil } from '../../support/waits.ts';
 
 /** Starts an import and returns its job. The default link is to a new post. */
 export async function startImport(client, body = {}) {

@@ -5,8 +5,7 @@ import { generateEmail } from '../../../test/support/api-client.ts';
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { createPicture } from '../../src/imports/encode-picture.ts';
 import { storePictures } from '../../src/pictures/pictures.ts';
-import { waitForEmptyQueue } from '../faults/support/empty-queue.ts';
-import { waitUntil } from '../imports/support/import-api.ts';
+import { waitForEmptyQueue, waitUntil } from '../support/waits.ts';
 import { buildEventBatch } from '../usage/support/event-batch.ts';
 
 const server = await startTestServer();
