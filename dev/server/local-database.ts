@@ -1,12 +1,13 @@
-import '@tamarindo/server/database/database';
-
 import { createConnectionError } from '@tamarindo/server/database/migrations';
+import { applyPsqlDefaults } from '@tamarindo/server/database/psql-defaults';
 import { StartupError } from '@tamarindo/server/settings';
 import pg from 'pg';
 
 /** With no host or user, this reaches the local server as psql does. */
 const LOCAL_SERVER_URL = 'postgres:///';
 const UNKNOWN_DATABASE_CODE = '3D000';
+
+applyPsqlDefaults();
 
 /** Returns `serverUrl`, or the local server's address, with its database set to `databaseName`. */
 export function buildDatabaseUrl(serverUrl: string | undefined, databaseName: string): string {

@@ -50,7 +50,7 @@ async function importSampleReels(
   }
   const { recipes } = recipeChangesSchema.parse(await sendRequest('/recipes'));
   await revokeSession(database, token);
-  return recipes;
+  return recipes.filter(({ origin }) => origin === 'imported');
 }
 
 /** Creates the sample account with a full cookbook, unless it exists already. */
@@ -61,18 +61,15 @@ export async function seedSampleAccount(
   const { user, isNewUser } = await findOrCreateUser(context.database, SAMPLE_EMAIL, 'en');
   if (!isNewUser) return;
 
-  const importedRecipes =
-    importsReels && context.settings.ROLE === 'all'
-      ? await importSampleReels(context, user.id)
-      : [];
-  const recipes = [
-    ...importedRecipes.map((recipe) => ({ ...recipe, updatedAt: new Date().toISOString() })),
-    ...buildSampleRecipes(user.id),
-  ];
+  const recipes = buildSampleRecipes(user.id);
   for (const [index, recipe] of recipes.entries()) {
-    await writeRecipe(context, {
-      ...recipe,
-      status: index < recipes.length - DRAFT_COUNT ? 'saved' : 'draft',
-    });
+    const status = index < recipes.length - DRAFT_COUNT ? 'saved' : 'draft';
+    await writeRecipe(context, { ...recipe, status });
+  }
+
+  // The slow part comes last, so that a Ctrl-C during it does not leave the account empty.
+  if (!importsReels || context.settings.ROLE !== 'all') return;
+  for (const recipe of await importSampleReels(context, user.id)) {
+    await writeRecipe(context, { ...recipe, status: 'saved', updatedAt: new Date().toISOString() });
   }
 }

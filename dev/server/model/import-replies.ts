@@ -4,8 +4,6 @@ import { buildReelRecipe } from '../imports/build-reel-recipe.ts';
 import { findReelByCaption, SAMPLE_REELS } from '../imports/reels/index.ts';
 import type { ChatRequestBody } from './protocol-server.ts';
 
-export { buildTranscript } from '../imports/sample-transcripts.ts';
-
 const FRAME_LABEL = /^Frame \d+ at (\d+):(\d+)$/;
 const NO_RECIPE_CAPTION = /recipe in (my )?bio/i;
 const UNKNOWN_POST_REPLY =

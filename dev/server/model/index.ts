@@ -6,9 +6,10 @@ import {
 } from '@tamarindo/server/assistant/reply-formats';
 import { IMPORT_FORMAT } from '@tamarindo/server/writer/index';
 
+import { buildTranscript } from '../imports/sample-transcripts.ts';
 import { buildChatReply } from './assistant/chat-replies.ts';
 import { buildDescribeReply, buildPantryReply } from './assistant/draft-replies.ts';
-import { buildImportReply, buildTranscript } from './import-replies.ts';
+import { buildImportReply } from './import-replies.ts';
 import {
   type ChatRequestBody,
   type ProtocolServer,
