@@ -48,6 +48,7 @@ export const DESCRIPTORS = createWordSet(`
   temp rendered fleshed boxed packaged pastured pasture raised wheel variety
   tiny petite hearty culinary infused weight flavourless table australian argentine
   solid bulk shaped freshwater grown local seasonal undyed uncut your choice preferred
+  bio plump slender untoasted unsifted tightly imported sturdy
 
   italian french spanish german japanese korean chinese brazilian mexican greek thai english
   american asian indian turkish portuguese european atlantic pacific style british irish scottish

@@ -20,22 +20,29 @@ export function findSingleFood(words: readonly string[]): Food | null {
   return { ...lastFood, tags: [...new Set(foods.flatMap((food) => food.tags))] };
 }
 
+function isTableName(words: readonly string[]): boolean {
+  const { foods, unknownWords } = parseFoodName(words);
+  return foods.length === 1 && unknownWords.length === 0;
+}
+
+/** In "chicken or vegetable stock cube" the last words belong to both alternatives. */
+export function getFirstAlternative(words: readonly string[]): readonly string[] {
+  const [firstAlternative = [], ...otherAlternatives] = splitIntoClauses(
+    words,
+    ALTERNATIVE_SEPARATORS,
+  );
+  const [lastName = []] = splitIntoClauses(otherAlternatives.at(-1) ?? [], CONNECTORS);
+  const completedNames = lastName
+    .map((_, index) => lastName.slice(index + 1))
+    .filter((ending) => getKeywords(ending).some((word) => !CONNECTORS.has(word)))
+    .map((ending) => [...firstAlternative, ...ending]);
+  return completedNames.find(isTableName) ?? firstAlternative;
+}
+
 /**
  * Finds the one food that an English `name` means; of alternatives, the first. Returns null for
  * a mixture or a name with an unknown word, since no match is better than a wrong match.
  */
 export function findFood(name: string): Food | null {
-  const [firstAlternative = [], ...otherAlternatives] = splitIntoClauses(
-    splitIntoWords(name),
-    ALTERNATIVE_SEPARATORS,
-  );
-  // In "chicken or vegetable stock" the last word belongs to both alternatives.
-  const sharedWords = getKeywords(otherAlternatives.at(-1) ?? [])
-    .filter((word) => !CONNECTORS.has(word))
-    .slice(1)
-    .slice(-1);
-  const completedWords = [...firstAlternative, ...sharedWords];
-  const { foods, unknownWords } = parseFoodName(completedWords);
-  const isTableName = foods.length === 1 && unknownWords.length === 0;
-  return findSingleFood(isTableName ? completedWords : firstAlternative);
+  return findSingleFood(getFirstAlternative(splitIntoWords(name)));
 }

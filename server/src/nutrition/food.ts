@@ -8,7 +8,7 @@ export type Nutrients = Pick<Nutrition, 'kcal' | 'proteinG' | 'carbsG' | 'fatG'>
 // prettier-ignore
 export type PortionUnit =
   | 'cup' | 'piece' | 'large' | 'slice' | 'can' | 'bunch' | 'stalk' | 'sheet' | 'package'
-  | 'head' | 'stick';
+  | 'head' | 'stick' | 'loaf' | 'square';
 
 export interface Food {
   name: string;
@@ -29,4 +29,8 @@ export interface Food {
   unitGrams?: Partial<Record<PortionUnit, number>>;
   /** The share of the purchased weight that is left without bones, shells or canning liquid. */
   edibleShare?: number;
+  /** The share of a whole fruit's or vegetable's weight that is left without its peel and seeds. */
+  peeledShare?: number;
+  /** The share of a raw meat's fat that melts out in cooking, from USDA's raw and cooked rows. */
+  renderedFatShare?: number;
 }

@@ -51,7 +51,18 @@ describe('findFood', () => {
     ['water or chicken stock', 'water'],
     ['fresh or frozen peas', 'pea'],
     ['chicken or vegetable broth', 'chicken stock'],
+    ['chicken or vegetable stock cube', 'chicken bouillon'],
+    ['milk or dark chocolate chips', 'milk chocolate'],
+    ['vegetable or sunflower oil, plus extra for the tin', 'oil'],
   ])('takes the first alternative of %j', (name, expectedName) => {
+    expect(findFood(name)?.name).toBe(expectedName);
+  });
+
+  it.each([
+    ['80% lean ground beef', 'ground beef'],
+    ['90% lean ground beef', 'lean ground beef'],
+    ['5% fat beef mince', 'extra lean ground beef'],
+  ])('selects the row by the percentage in %j', (name, expectedName) => {
     expect(findFood(name)?.name).toBe(expectedName);
   });
 

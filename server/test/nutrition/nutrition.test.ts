@@ -49,6 +49,16 @@ describe('calculateNutrition', () => {
     [2, 'sticks', 'butter', 226],
     [4, null, 'baguette slices', 120],
     [1, 'kg', 'mussels', 350],
+    [1, 'kg', 'shelled mussels', 1000],
+    [1, 'kg', 'bone-in pork shoulder', 800],
+    [1, 'kg', 'boneless short ribs', 1000],
+    [1, 'kg', 'chicken bones', 100],
+    [1, 'kg', 'trout, gutted', 600],
+    [1, 'kg', 'whole watermelon', 520],
+    [1, 'loaf', 'sourdough', 600],
+    [4, 'slice', 'apple', 87.5],
+    [2, null, 'onions, cut into large wedges', 220],
+    [50, 'large', 'lettuce leaves', 100],
   ])('weighs %s %s of %s as %s edible grams', (quantity, unit, name, grams) => {
     const expectedKcal = calculateKcal(createIngredient(null, null, name, { grams }));
     expect(calculateKcal(createIngredient(quantity, unit, name))).toBe(expectedKcal ?? NaN);
@@ -62,6 +72,30 @@ describe('calculateNutrition', () => {
     expect(calculateKcal(createIngredient(1, 'kg', 'oil for deep-frying'))).toBe(1326);
   });
 
+  it('counts deep-frying oil without an amount as 5% of the weight of the food', () => {
+    const potatoes = createIngredient(1, 'kg', 'potatoes');
+    expect(calculateKcal(potatoes, createIngredient(null, null, 'oil for deep-frying'))).toBe(
+      770 + 442,
+    );
+  });
+
+  it('subtracts the fat that is poured off cooked meat', () => {
+    const ingredients = [createIngredient(1, 'kg', 'ground pork')];
+    expect(calculateNutrition({ servings: 1, ingredients })).toMatchObject({
+      kcal: 2129,
+      fatG: 156,
+    });
+  });
+
+  it('subtracts half the fat of trimmed meat', () => {
+    const ingredients = [createIngredient(1, 'kg', 'pork shoulder, trimmed')];
+    expect(calculateNutrition({ servings: 1, ingredients })?.fatG).toBe(62);
+  });
+
+  it('uses the closest food for an unknown variety', () => {
+    expect(calculateKcal(createIngredient(100, 'g', 'sebago potatoes'))).toBe(77);
+  });
+
   it('leaves out an ingredient without an amount', () => {
     expect(calculateKcal(SUGAR, createIngredient(null, null, 'butter'))).toBe(SUGAR_KCAL);
   });
@@ -73,6 +107,19 @@ describe('calculateNutrition', () => {
   it('cannot tell when a main ingredient is unknown, however much water there is', () => {
     const water = createIngredient(3, 'l', 'water');
     expect(calculateKcal(SUGAR, water, createIngredient(100, 'g', 'quandong'))).toBeNull();
+  });
+
+  it('cannot tell when a light unknown ingredient may hold most of the kcal', () => {
+    const stock = createIngredient(2, 'l', 'vegetable stock');
+    expect(calculateKcal(stock, createIngredient(100, 'g', 'quandong'))).toBeNull();
+  });
+
+  it('leaves out a low-calorie food with an unknown unit', () => {
+    expect(calculateKcal(SUGAR, createIngredient(1, 'bowl', 'lettuce'))).toBe(SUGAR_KCAL);
+  });
+
+  it('does not weigh a counted cut as the whole animal', () => {
+    expect(calculateKcal(createIngredient(4, null, 'rabbit legs'))).toBeNull();
   });
 
   it('cannot tell when a main ingredient has an unknown unit', () => {

@@ -84,7 +84,6 @@ export const CHEESES: readonly Food[] = [
       'buffalo mozzarella',
       'mozzarella di bufala',
       'fior di latte',
-      'bocconcini',
       'mozzarella ball',
       'mussarela',
       'oaxaca cheese',
@@ -95,6 +94,14 @@ export const CHEESES: readonly Food[] = [
     kindOf: 'cheese',
     per100g: { kcal: 300, proteinG: 22.2, carbsG: 2.2, fatG: 22.4 },
     unitGrams: { cup: 113, slice: 21, piece: 125 },
+  },
+  {
+    name: 'bocconcini',
+    aliases: ['ciliegine', 'mini mozzarella ball', 'small mozzarella ball'],
+    tags: ['dairy', 'cheese'],
+    kindOf: 'mozzarella',
+    per100g: { kcal: 250, proteinG: 18, carbsG: 2, fatG: 19 },
+    unitGrams: { cup: 150, piece: 15 },
   },
   {
     name: 'low-fat mozzarella',
@@ -258,7 +265,7 @@ export const CHEESES: readonly Food[] = [
   },
   {
     name: 'feta',
-    aliases: ['feta crumbles', 'feta cheese crumbles'],
+    aliases: ['feta crumbles', 'feta cheese crumbles', 'fetta'],
     tags: ['dairy', 'cheese'],
     kindOf: 'cheese',
     per100g: { kcal: 264, proteinG: 14.2, carbsG: 4.1, fatG: 21.3 },
@@ -271,11 +278,11 @@ export const CHEESES: readonly Food[] = [
     kindOf: 'cheese',
     hasFlavors: true,
     per100g: { kcal: 264, proteinG: 18.5, carbsG: 0, fatG: 21.1 },
-    unitGrams: { cup: 140, slice: 21 },
+    unitGrams: { cup: 140, slice: 21, package: 113 },
   },
   {
     name: 'halloumi',
-    aliases: ['queijo coalho', 'coalho'],
+    aliases: ['queijo coalho', 'coalho', 'haloumi'],
     tags: ['dairy', 'cheese'],
     kindOf: 'cheese',
     per100g: { kcal: 320, proteinG: 22, carbsG: 2, fatG: 25 },
@@ -361,6 +368,7 @@ export const CHEESES: readonly Food[] = [
   },
   {
     name: 'cottage cheese',
+    aliases: ['small curd cottage cheese'],
     tags: ['dairy', 'cheese'],
     kindOf: 'cheese',
     per100g: { kcal: 98, proteinG: 11.1, carbsG: 3.4, fatG: 4.3 },
@@ -376,7 +384,7 @@ export const CHEESES: readonly Food[] = [
   },
   {
     name: 'quark',
-    aliases: ['fromage blanc', 'fromage frais', 'topfen', 'magerquark'],
+    aliases: ['fromage blanc', 'fromage frais', 'topfen', 'magerquark', 'curd cheese'],
     tags: ['dairy', 'cheese'],
     kindOf: 'cheese',
     per100g: { kcal: 85, proteinG: 11.5, carbsG: 3.8, fatG: 2.5 },

@@ -21,6 +21,7 @@ export const CURED_MEATS: readonly Food[] = [
     kindOf: 'pork',
     per100g: { kcal: 417, proteinG: 12.6, carbsG: 1.3, fatG: 39.7 },
     unitGrams: { cup: 140, slice: 24, piece: 24, package: 340 },
+    renderedFatShare: 0.6,
   },
   {
     name: 'cooked bacon',
@@ -32,7 +33,14 @@ export const CURED_MEATS: readonly Food[] = [
   },
   {
     name: 'back bacon',
-    aliases: ['canadian bacon', 'kassler', 'kasseler', 'gammon'],
+    aliases: [
+      'canadian bacon',
+      'kassler',
+      'kasseler',
+      'gammon',
+      'cooked canadian bacon',
+      'cooked back bacon',
+    ],
     tags: ['pork'],
     kindOf: 'bacon',
     per100g: { kcal: 165, proteinG: 19, carbsG: 0.5, fatG: 9.5 },
@@ -117,9 +125,6 @@ export const CURED_MEATS: readonly Food[] = [
     aliases: [
       'pork sausage',
       'sausage meat',
-      'breakfast sausage',
-      'salsiccia',
-      'chipolata',
       'toulouse sausage',
       'cumberland sausage',
       'wurst',
@@ -142,7 +147,27 @@ export const CURED_MEATS: readonly Food[] = [
     kindOf: 'pork',
     hasFlavors: true,
     per100g: { kcal: 300, proteinG: 14.5, carbsG: 1, fatG: 26.5 },
-    unitGrams: { cup: 140, piece: 75, package: 454 },
+    unitGrams: { cup: 140, piece: 65, package: 454 },
+    renderedFatShare: 0.2,
+  },
+  {
+    name: 'chipolata',
+    aliases: ['breakfast sausage'],
+    tags: ['pork'],
+    possibleTags: ['gluten'],
+    kindOf: 'sausage',
+    per100g: { kcal: 288, proteinG: 15.4, carbsG: 0.9, fatG: 24.8 },
+    unitGrams: { cup: 140, piece: 28, package: 340 },
+  },
+  {
+    name: 'italian sausage',
+    aliases: ['salsiccia'],
+    tags: ['pork'],
+    possibleTags: ['gluten'],
+    kindOf: 'sausage',
+    per100g: { kcal: 300, proteinG: 14, carbsG: 1, fatG: 26.5 },
+    unitGrams: { cup: 140, piece: 91, package: 454 },
+    renderedFatShare: 0.35,
   },
   {
     name: 'bratwurst',
@@ -200,6 +225,14 @@ export const CURED_MEATS: readonly Food[] = [
     unitGrams: { cup: 140, piece: 60, slice: 5 },
   },
   {
+    name: 'fresh chorizo',
+    aliases: ['mexican chorizo', 'cooking chorizo'],
+    tags: ['pork', 'garlic', 'chili'],
+    kindOf: 'chorizo',
+    per100g: { kcal: 300, proteinG: 14, carbsG: 3.5, fatG: 25 },
+    unitGrams: { cup: 140, piece: 75 },
+  },
+  {
     name: 'salami',
     aliases: [
       'salame',
@@ -227,7 +260,7 @@ export const CURED_MEATS: readonly Food[] = [
     tags: ['pork', 'beef', 'chili'],
     kindOf: 'sausage',
     per100g: { kcal: 504, proteinG: 19.3, carbsG: 1.2, fatG: 46.3 },
-    unitGrams: { cup: 140, slice: 2 },
+    unitGrams: { cup: 140, slice: 2, piece: 2 },
   },
   {
     name: 'mortadella',

@@ -129,27 +129,27 @@ export const FRUITS: readonly Food[] = [
     aliases: ['bilberry', 'huckleberry'],
     kindOf: 'berry',
     per100g: { kcal: 57, proteinG: 0.7, carbsG: 14.5, fatG: 0.3 },
-    unitGrams: { cup: 150, piece: 1.4 },
+    unitGrams: { cup: 150, piece: 1.4, package: 170 },
   },
   {
     name: 'raspberry',
     kindOf: 'berry',
     per100g: { kcal: 52, proteinG: 1.2, carbsG: 11.9, fatG: 0.7 },
-    unitGrams: { cup: 123, piece: 2 },
+    unitGrams: { cup: 123, piece: 2, package: 170 },
   },
   {
     name: 'blackberry',
     aliases: ['mulberry', 'boysenberry', 'marionberry', 'loganberry'],
     kindOf: 'berry',
     per100g: { kcal: 43, proteinG: 1.4, carbsG: 9.6, fatG: 0.5 },
-    unitGrams: { cup: 144, piece: 5 },
+    unitGrams: { cup: 144, piece: 5, package: 170 },
   },
   {
     name: 'cranberry',
     aliases: ['lingonberry'],
     kindOf: 'berry',
     per100g: { kcal: 46, proteinG: 0.5, carbsG: 12, fatG: 0.1 },
-    unitGrams: { cup: 100, package: 340 },
+    unitGrams: { cup: 100, package: 340, piece: 1 },
   },
   {
     name: 'redcurrant',
@@ -243,12 +243,14 @@ export const FRUITS: readonly Food[] = [
     name: 'mango',
     per100g: { kcal: 60, proteinG: 0.8, carbsG: 15, fatG: 0.4 },
     unitGrams: { cup: 165, piece: 250 },
+    peeledShare: 0.71,
   },
   {
     name: 'pineapple',
     aliases: ['pineapple tidbit'],
     per100g: { kcal: 50, proteinG: 0.5, carbsG: 13.1, fatG: 0.1 },
     unitGrams: { cup: 165, piece: 905, slice: 70 },
+    peeledShare: 0.52,
   },
   {
     name: 'canned pineapple',
@@ -262,6 +264,7 @@ export const FRUITS: readonly Food[] = [
     aliases: ['pawpaw'],
     per100g: { kcal: 43, proteinG: 0.5, carbsG: 10.8, fatG: 0.3 },
     unitGrams: { cup: 150, piece: 350 },
+    peeledShare: 0.62,
   },
   {
     name: 'guava',
@@ -329,6 +332,7 @@ export const FRUITS: readonly Food[] = [
     name: 'watermelon',
     per100g: { kcal: 30, proteinG: 0.6, carbsG: 7.6, fatG: 0.2 },
     unitGrams: { cup: 150, piece: 4000, slice: 286 },
+    peeledShare: 0.52,
   },
   {
     name: 'melon',
@@ -344,12 +348,14 @@ export const FRUITS: readonly Food[] = [
     ],
     per100g: { kcal: 34, proteinG: 0.8, carbsG: 8.2, fatG: 0.2 },
     unitGrams: { cup: 165, piece: 700, slice: 80 },
+    peeledShare: 0.51,
   },
   {
     name: 'avocado',
     aliases: ['hass avocado'],
     per100g: { kcal: 160, proteinG: 2, carbsG: 8.5, fatG: 14.7 },
     unitGrams: { cup: 150, piece: 150 },
+    peeledShare: 0.74,
   },
   {
     name: 'rhubarb',
@@ -445,6 +451,14 @@ export const FRUITS: readonly Food[] = [
     ],
     per100g: { kcal: 322, proteinG: 0.3, carbsG: 82.7, fatG: 0.1 },
     unitGrams: { cup: 170, piece: 5 },
+  },
+  {
+    name: 'sweet mincemeat',
+    aliases: ['fruit mincemeat'],
+    possibleTags: ['beef', 'treeNut', 'alcohol', 'gluten', 'dairy'],
+    madeWith: ['raisin', 'apple'],
+    per100g: { kcal: 290, proteinG: 0.6, carbsG: 62, fatG: 4.3 },
+    unitGrams: { cup: 270, package: 410 },
   },
   {
     name: 'citrus',

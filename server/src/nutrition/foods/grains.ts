@@ -43,7 +43,7 @@ export const GRAINS: readonly Food[] = [
     aliases: ['day-old rice', 'ready rice', 'ready made rice'],
     kindOf: 'rice',
     per100g: { kcal: 130, proteinG: 2.7, carbsG: 28.2, fatG: 0.3 },
-    unitGrams: { cup: 165 },
+    unitGrams: { cup: 165, package: 250 },
   },
   {
     name: 'instant rice',
@@ -69,7 +69,7 @@ export const GRAINS: readonly Food[] = [
     name: 'cooked brown rice',
     kindOf: 'brown rice',
     per100g: { kcal: 123, proteinG: 2.7, carbsG: 25.6, fatG: 1 },
-    unitGrams: { cup: 198 },
+    unitGrams: { cup: 198, package: 250 },
   },
   {
     name: 'glutinous rice',
@@ -82,6 +82,14 @@ export const GRAINS: readonly Food[] = [
     name: 'wild rice',
     per100g: { kcal: 357, proteinG: 14.7, carbsG: 74.9, fatG: 1.1 },
     unitGrams: { cup: 160 },
+  },
+  {
+    name: 'wild rice blend',
+    aliases: ['long grain and wild rice'],
+    possibleTags: ['gluten'],
+    kindOf: 'rice',
+    per100g: { kcal: 362, proteinG: 9, carbsG: 77, fatG: 1.5 },
+    unitGrams: { cup: 175, package: 170 },
   },
   {
     name: 'cooked wild rice',
@@ -127,10 +135,25 @@ export const GRAINS: readonly Food[] = [
   },
   {
     name: 'oats',
-    aliases: ['oatmeal', 'porridge oats', 'old-fashioned oats', 'oat flour', 'oat groats'],
+    aliases: ['oatmeal', 'porridge oats', 'old-fashioned oats'],
     possibleTags: ['gluten'],
     per100g: { kcal: 379, proteinG: 13.2, carbsG: 67.7, fatG: 6.5 },
     unitGrams: { cup: 84 },
+  },
+  {
+    name: 'oat flour',
+    possibleTags: ['gluten'],
+    kindOf: 'oats',
+    per100g: { kcal: 404, proteinG: 14.7, carbsG: 65.7, fatG: 9.1 },
+    unitGrams: { cup: 104 },
+  },
+  {
+    name: 'steel-cut oats',
+    aliases: ['pinhead oats', 'pinhead oatmeal', 'oat groats'],
+    possibleTags: ['gluten'],
+    kindOf: 'oats',
+    per100g: { kcal: 379, proteinG: 13.2, carbsG: 67.7, fatG: 6.5 },
+    unitGrams: { cup: 160 },
   },
   {
     name: 'cooked oats',
@@ -329,7 +352,7 @@ export const GRAINS: readonly Food[] = [
   },
   {
     name: 'cornflakes',
-    aliases: ['corn flakes'],
+    aliases: ['corn flakes', 'cornflake crumbs'],
     tags: ['corn'],
     possibleTags: ['gluten'],
     per100g: { kcal: 357, proteinG: 7.5, carbsG: 84.1, fatG: 0.4 },

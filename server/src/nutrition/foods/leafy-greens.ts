@@ -3,6 +3,7 @@ import type { Food } from '../food.ts';
 export const LEAFY_GREENS: readonly Food[] = [
   {
     name: 'spinach',
+    aliases: ['palak'],
     per100g: { kcal: 23, proteinG: 2.9, carbsG: 3.6, fatG: 0.4 },
     unitGrams: { cup: 30, bunch: 340, package: 280 },
   },
@@ -109,6 +110,8 @@ export const LEAFY_GREENS: readonly Food[] = [
       'mâche',
       'corn salad',
       'sorrel',
+      'salad leaves',
+      'mixed salad leaves',
     ],
     madeWith: ['lettuce'],
     per100g: { kcal: 18, proteinG: 1.6, carbsG: 3, fatG: 0.3 },

@@ -64,7 +64,7 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
     aliases: ['macadamia nut', 'candlenut'],
     tags: ['treeNut'],
     per100g: { kcal: 718, proteinG: 7.9, carbsG: 13.8, fatG: 75.8 },
-    unitGrams: { cup: 134 },
+    unitGrams: { cup: 134, piece: 2.5 },
   },
   {
     name: 'brazil nut',
@@ -110,6 +110,14 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
     tags: ['peanut'],
     per100g: { kcal: 598, proteinG: 22.2, carbsG: 22.3, fatG: 51.4 },
     unitGrams: { cup: 258 },
+  },
+  {
+    name: 'powdered peanut butter',
+    aliases: ['peanut butter powder'],
+    tags: ['peanut'],
+    kindOf: 'peanut butter',
+    per100g: { kcal: 428, proteinG: 33.8, carbsG: 31.3, fatG: 21.9 },
+    unitGrams: { cup: 100 },
   },
   {
     name: 'almond butter',
@@ -165,7 +173,15 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
   },
   {
     name: 'flaxseed',
-    aliases: ['flax seed', 'linseed', 'flax', 'flaxseed meal', 'flax meal', 'perilla seed'],
+    aliases: [
+      'flax seed',
+      'linseed',
+      'flax',
+      'flaxseed meal',
+      'flax meal',
+      'perilla seed',
+      'flax seed meal',
+    ],
     per100g: { kcal: 534, proteinG: 18.3, carbsG: 28.9, fatG: 42.2 },
     unitGrams: { cup: 140 },
   },
@@ -217,6 +233,19 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
     tags: ['coconut'],
     per100g: { kcal: 660, proteinG: 6.9, carbsG: 23.7, fatG: 64.5 },
     unitGrams: { cup: 80 },
+  },
+  {
+    name: 'sweetened coconut',
+    aliases: [
+      'sweetened shredded coconut',
+      'sweetened flaked coconut',
+      'sweetened coconut flakes',
+      'sweetened desiccated coconut',
+    ],
+    tags: ['coconut'],
+    kindOf: 'desiccated coconut',
+    per100g: { kcal: 456, proteinG: 3.1, carbsG: 51.9, fatG: 28 },
+    unitGrams: { cup: 85 },
   },
   {
     name: 'nut butter',

@@ -146,7 +146,7 @@ export const PLANT_BASED: readonly Food[] = [
   },
   {
     name: 'almond milk',
-    aliases: ['almond beverage', 'almond drink'],
+    aliases: ['almond beverage', 'almond drink', 'almondmilk'],
     tags: ['treeNut'],
     madeWith: ['almond'],
     per100g: { kcal: 17, proteinG: 0.5, carbsG: 1, fatG: 1.2 },
@@ -202,6 +202,13 @@ export const PLANT_BASED: readonly Food[] = [
     tags: ['coconut'],
     per100g: { kcal: 197, proteinG: 2, carbsG: 2.8, fatG: 21.3 },
     unitGrams: { cup: 226, can: 400 },
+  },
+  {
+    name: 'coconut milk beverage',
+    aliases: ['coconut milk drink', 'coconut drink'],
+    tags: ['coconut'],
+    per100g: { kcal: 31, proteinG: 0.2, carbsG: 2.9, fatG: 2.1 },
+    unitGrams: { cup: 240 },
   },
   {
     name: 'light coconut milk',

@@ -36,6 +36,7 @@ export const POULTRY: readonly Food[] = [
     per100g: { kcal: 215, proteinG: 18.6, carbsG: 0, fatG: 15.1 },
     unitGrams: { cup: 140, piece: 1050 },
     edibleShare: 0.68,
+    renderedFatShare: 0.4,
   },
   {
     name: 'chicken breast',
@@ -43,7 +44,15 @@ export const POULTRY: readonly Food[] = [
     tags: ['poultry'],
     kindOf: 'chicken',
     per100g: { kcal: 120, proteinG: 22.5, carbsG: 0, fatG: 2.6 },
-    unitGrams: { cup: 140, piece: 190 },
+    unitGrams: { cup: 140, piece: 170 },
+  },
+  {
+    name: 'split chicken breast',
+    tags: ['poultry'],
+    kindOf: 'chicken breast',
+    per100g: { kcal: 172, proteinG: 20.9, carbsG: 0, fatG: 9.2 },
+    unitGrams: { cup: 140, piece: 230 },
+    edibleShare: 0.8,
   },
   {
     name: 'chicken tenderloin',
@@ -60,6 +69,7 @@ export const POULTRY: readonly Food[] = [
     per100g: { kcal: 221, proteinG: 16.5, carbsG: 0.3, fatG: 16.6 },
     unitGrams: { cup: 140, piece: 130 },
     edibleShare: 0.85,
+    renderedFatShare: 0.4,
   },
   {
     name: 'skinless chicken thigh',
@@ -79,6 +89,14 @@ export const POULTRY: readonly Food[] = [
     edibleShare: 0.67,
   },
   {
+    name: 'skinless chicken drumstick',
+    tags: ['poultry'],
+    kindOf: 'chicken drumstick',
+    per100g: { kcal: 116, proteinG: 19.4, carbsG: 0, fatG: 3.7 },
+    unitGrams: { cup: 140, piece: 75 },
+    edibleShare: 0.63,
+  },
+  {
     name: 'chicken leg',
     aliases: ['chicken leg quarter'],
     tags: ['poultry'],
@@ -86,6 +104,7 @@ export const POULTRY: readonly Food[] = [
     per100g: { kcal: 214, proteinG: 16.4, carbsG: 0.2, fatG: 16 },
     unitGrams: { cup: 140, piece: 210 },
     edibleShare: 0.73,
+    renderedFatShare: 0.6,
   },
   {
     name: 'chicken wing',
@@ -151,6 +170,15 @@ export const POULTRY: readonly Food[] = [
     unitGrams: { cup: 140, slice: 25 },
   },
   {
+    name: 'turkey leg',
+    aliases: ['turkey drumstick', 'turkey thigh', 'turkey wing'],
+    tags: ['poultry'],
+    kindOf: 'turkey',
+    per100g: { kcal: 141, proteinG: 20, carbsG: 0, fatG: 6.8 },
+    unitGrams: { cup: 140, piece: 356 },
+    edibleShare: 0.75,
+  },
+  {
     name: 'turkey breast',
     aliases: ['turkey cutlet', 'turkey steak', 'deli turkey', 'turkey ham'],
     tags: ['poultry'],
@@ -205,6 +233,7 @@ export const POULTRY: readonly Food[] = [
     per100g: { kcal: 404, proteinG: 11.5, carbsG: 0, fatG: 39.3 },
     unitGrams: { cup: 140, piece: 1270 },
     edibleShare: 0.72,
+    renderedFatShare: 0.55,
   },
   {
     name: 'duck breast',
@@ -213,6 +242,7 @@ export const POULTRY: readonly Food[] = [
     kindOf: 'duck',
     per100g: { kcal: 200, proteinG: 19, carbsG: 0, fatG: 13.5 },
     unitGrams: { cup: 140, piece: 220 },
+    renderedFatShare: 0.55,
   },
   {
     name: 'duck leg',
@@ -228,6 +258,7 @@ export const POULTRY: readonly Food[] = [
     per100g: { kcal: 371, proteinG: 15.9, carbsG: 0, fatG: 33.6 },
     unitGrams: { cup: 140, piece: 2600 },
     edibleShare: 0.75,
+    renderedFatShare: 0.6,
   },
   {
     name: 'quail',

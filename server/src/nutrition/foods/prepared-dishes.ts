@@ -18,6 +18,14 @@ export const PREPARED_DISHES: readonly Food[] = [
     unitGrams: { cup: 100 },
   },
   {
+    name: 'shredded hash brown',
+    aliases: ['hash brown potato'],
+    possibleTags: ['gluten'],
+    madeWith: ['potato'],
+    per100g: { kcal: 82, proteinG: 2.1, carbsG: 17.7, fatG: 0.6 },
+    unitGrams: { cup: 160, package: 850 },
+  },
+  {
     name: 'mashed potato',
     aliases: ['potato puree'],
     tags: ['dairy'],
@@ -503,7 +511,7 @@ export const PREPARED_DISHES: readonly Food[] = [
   },
   {
     name: 'rice cracker',
-    aliases: ['senbei', 'arare', 'papadum', 'poppadom'],
+    aliases: ['senbei', 'arare', 'papadum', 'poppadom', 'poppadum', 'papad'],
     possibleTags: ['soy', 'gluten', 'fish'],
     madeWith: ['rice'],
     per100g: { kcal: 385, proteinG: 7.5, carbsG: 83, fatG: 2 },

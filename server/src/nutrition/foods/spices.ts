@@ -160,7 +160,7 @@ export const SPICES: readonly Food[] = [
   },
   {
     name: 'turmeric',
-    aliases: ['tumeric'],
+    aliases: ['tumeric', 'haldi'],
     per100g: { kcal: 312, proteinG: 9.7, carbsG: 67.1, fatG: 3.3 },
     unitGrams: { cup: 145, piece: 8 },
   },
@@ -189,7 +189,7 @@ export const SPICES: readonly Food[] = [
   },
   {
     name: 'cardamom',
-    aliases: ['cardamom seed'],
+    aliases: ['cardamom seed', 'elaichi', 'cardamon'],
     per100g: { kcal: 311, proteinG: 10.8, carbsG: 68.5, fatG: 6.7 },
     unitGrams: { cup: 93, piece: 0.2 },
   },
@@ -208,7 +208,15 @@ export const SPICES: readonly Food[] = [
   },
   {
     name: 'fennel seed',
-    aliases: ['ground fennel', 'dill seed', 'nigella seed', 'nigella', 'ajwain', 'fennel pollen'],
+    aliases: [
+      'ground fennel',
+      'dill seed',
+      'nigella seed',
+      'nigella',
+      'ajwain',
+      'fennel pollen',
+      'kalonji',
+    ],
     per100g: { kcal: 345, proteinG: 15.8, carbsG: 52.3, fatG: 14.9 },
     unitGrams: { cup: 93, piece: 1 },
   },
@@ -338,6 +346,14 @@ export const SPICES: readonly Food[] = [
     hasFlavors: true,
     per100g: { kcal: 250, proteinG: 9, carbsG: 50, fatG: 6 },
     unitGrams: { cup: 130, piece: 1, package: 28 },
+  },
+  {
+    name: 'dressing mix',
+    aliases: ['salad dressing mix', 'ranch dressing mix', 'ranch seasoning', 'ranch mix'],
+    tags: ['onion', 'garlic'],
+    possibleTags: ['dairy', 'gluten', 'soy', 'egg', 'mustard', 'celery'],
+    per100g: { kcal: 250, proteinG: 5, carbsG: 55, fatG: 1 },
+    unitGrams: { cup: 140, package: 28 },
   },
   {
     name: 'taco seasoning',

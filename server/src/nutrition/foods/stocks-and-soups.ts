@@ -151,6 +151,7 @@ export const STOCKS_AND_SOUPS: readonly Food[] = [
       'bovril',
       'beef extract',
       'dashida',
+      'beef base',
     ],
     tags: ['beef'],
     possibleTags: ['gluten', 'celery', 'onion'],
@@ -190,6 +191,15 @@ export const STOCKS_AND_SOUPS: readonly Food[] = [
     aliases: ['condensed cream of celery soup'],
     tags: ['celery', 'dairy', 'gluten'],
     per100g: { kcal: 72, proteinG: 1.3, carbsG: 7, fatG: 4.5 },
+    unitGrams: { cup: 250, can: 298 },
+  },
+  {
+    name: 'cream of potato soup',
+    aliases: ['condensed cream of potato soup'],
+    tags: ['dairy', 'gluten'],
+    possibleTags: ['soy', 'onion', 'celery', 'poultry'],
+    madeWith: ['potato'],
+    per100g: { kcal: 74, proteinG: 1.5, carbsG: 12.8, fatG: 1.9 },
     unitGrams: { cup: 250, can: 298 },
   },
   {
