@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import { SERVER_TIME_HEADER } from '@tamarindo/core';
-import { fastify, type FastifyBaseLogger } from 'fastify';
+import { fastify, type FastifyBaseLogger, type FastifyReply } from 'fastify';
 import {
   serializerCompiler,
   validatorCompiler,
@@ -35,6 +35,11 @@ function isNearestProxy(_address: string, hopIndex: number): boolean {
   return hopIndex === 0;
 }
 
+function setCommonHeaders(reply: FastifyReply): void {
+  reply.headers({ 'x-request-id': reply.request.id, [SERVER_TIME_HEADER]: Date.now() });
+  if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+}
+
 export async function createApi(context: ServerContext): Promise<Router> {
   const { TRUST_PROXY, PUBLIC_URL } = context.settings;
   const api = fastify({
@@ -43,7 +48,11 @@ export async function createApi(context: ServerContext): Promise<Router> {
     trustProxy: TRUST_PROXY === true ? isNearestProxy : TRUST_PROXY,
     bodyLimit: context.limits.bodyBytes,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    frameworkErrors: handleError,
+    // Fastify runs no hooks for a URL that it cannot route.
+    frameworkErrors: (error, request, reply) => {
+      setCommonHeaders(reply);
+      handleError(error, request, reply);
+    },
     // The database stays open until the last response, so a request during shutdown can be served.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
@@ -55,10 +64,7 @@ export async function createApi(context: ServerContext): Promise<Router> {
   api.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No such route');
   });
-  api.addHook('onSend', async (request, reply) => {
-    reply.headers({ 'x-request-id': request.id, [SERVER_TIME_HEADER]: Date.now() });
-    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
-  });
+  api.addHook('onSend', async (_request, reply) => setCommonHeaders(reply));
 
   await api.register(helmet);
   // Any origin may call: authentication is by bearer token, which a browser never adds by itself.

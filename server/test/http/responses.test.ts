@@ -36,7 +36,7 @@ it('accepts a DELETE with a JSON content type and no body', async () => {
   expect(status).toBe(204);
 });
 
-it.each(['/health', '/ready', '/me', '/unknown'])(
+it.each(['/health', '/ready', '/me', '/unknown', '/pictures/%ff'])(
   'sends a request id and the time with %s',
   async (path) => {
     const startMs = Date.now();
