@@ -7,14 +7,19 @@ export const FOOD_TAGS = [
 ] as const;
 export type FoodTag = (typeof FOOD_TAGS)[number];
 
+export interface Contents {
+  tags: readonly FoodTag[];
+  possibleTags: readonly FoodTag[];
+}
+
 export const MEAT_TAGS: readonly FoodTag[] = ['beef', 'pork', 'lamb', 'poultry', 'otherMeat'];
 export const SEAFOOD_TAGS: readonly FoodTag[] = ['fish', 'shellfish'];
+export const MEAT_AND_SEAFOOD_TAGS: readonly FoodTag[] = [...MEAT_TAGS, ...SEAFOOD_TAGS];
 export const DAIRY_TAGS: readonly FoodTag[] = ['dairy', 'cheese'];
 export const NUT_TAGS: readonly FoodTag[] = ['treeNut', 'peanut'];
 
 export const NON_VEGETARIAN_TAGS: readonly FoodTag[] = [
-  ...MEAT_TAGS,
-  ...SEAFOOD_TAGS,
+  ...MEAT_AND_SEAFOOD_TAGS,
   'gelatin',
   'animalRennet',
 ];

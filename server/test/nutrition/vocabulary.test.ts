@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import { matchVocabulary } from '../../src/nutrition/contents/match-vocabulary.ts';
-import { listNames } from '../../src/nutrition/contents/name-group.ts';
-import { VOCABULARY } from '../../src/nutrition/contents/vocabulary/index.ts';
 import { findFood } from '../../src/nutrition/index.ts';
-import { splitIntoWords } from '../../src/nutrition/name-words.ts';
+import { splitIntoWords } from '../../src/nutrition/names/split-into-words.ts';
+import { VOCABULARY } from '../../src/nutrition/vocabulary/index.ts';
+import { listNames } from '../../src/nutrition/vocabulary/name-group.ts';
 
 const NAMES = VOCABULARY.flatMap(listNames);
 

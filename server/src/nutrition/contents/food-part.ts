@@ -1,5 +1,6 @@
 import type { Food } from '../food.ts';
-import type { Contents } from '../modifiers.ts';
+import type { Contents } from '../food-tags.ts';
+import { isKindOf } from '../lookup/food-links.ts';
 
 /** One food within a name: "green beans with bacon" has two. */
 export interface FoodPart extends Contents {
@@ -15,4 +16,9 @@ export interface PartMatch {
   wordCount: number;
   /** The qualifiers that belong to the food's name, and so do not modify it. */
   qualifiers: readonly string[];
+}
+
+export function isPartKindOf(part: FoodPart, generalRow: Food | undefined): boolean {
+  const row = part.row ?? part.generalRow;
+  return row !== undefined && generalRow !== undefined && isKindOf(row, generalRow);
 }

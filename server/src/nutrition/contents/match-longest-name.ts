@@ -1,6 +1,6 @@
-import { isQualifier } from '../food-index.ts';
+import { matchTable } from '../lookup/food-index.ts';
+import { isQualifier } from '../names/qualifiers.ts';
 import type { PartMatch } from './food-part.ts';
-import { matchTable } from './match-table.ts';
 import { matchVocabulary } from './match-vocabulary.ts';
 
 /** The longer or more qualified name wins. If both have the same name, the table wins. */
@@ -18,5 +18,8 @@ export function matchLongestName(
     if (extraWordCount > 0 || (extraWordCount === 0 && isMoreQualified)) return vocabularyMatch;
   }
   // A longer name of the vocabulary may start after the qualifier.
-  return isQualifier(words[0] ?? '') ? null : tableMatch;
+  if (isQualifier(words[0] ?? '')) return null;
+
+  const { food: row, ...match } = tableMatch;
+  return { ...match, part: { tags: row.tags ?? [], possibleTags: row.possibleTags ?? [], row } };
 }

@@ -1,5 +1,3 @@
-import { findFood } from '../find-food.ts';
-import { isQualifier } from '../food-index.ts';
 import {
   DAIRY_TAGS,
   FOOD_TAGS,
@@ -9,10 +7,12 @@ import {
   NON_VEGETARIAN_TAGS,
   NUT_TAGS,
 } from '../food-tags.ts';
-import { splitIntoWords } from '../name-words.ts';
+import { getRow } from '../lookup/food-index.ts';
+import { isQualifier } from '../names/qualifiers.ts';
+import { splitIntoWords } from '../names/split-into-words.ts';
+import { VOCABULARY } from '../vocabulary/index.ts';
+import { listNames, type NameGroup } from '../vocabulary/name-group.ts';
 import type { FoodPart, PartMatch } from './food-part.ts';
-import { listNames, type NameGroup } from './name-group.ts';
-import { VOCABULARY } from './vocabulary/index.ts';
 
 const MAX_WORDS_PER_NAME = 6;
 
@@ -27,7 +27,7 @@ function createPart({ tags = [], possibleTags = [], kindOf }: NameGroup): FoodPa
   return {
     tags,
     possibleTags: [...possibleTags, ...relatedTags, ...NON_DIET_TAGS],
-    generalRow: kindOf === undefined ? undefined : (findFood(kindOf) ?? undefined),
+    generalRow: getRow(kindOf),
   };
 }
 

@@ -1,4 +1,4 @@
-import { splitIntoWords } from '../name-words.ts';
+import { splitIntoWords } from '../names/split-into-words.ts';
 
 /**
  * Words that change no diet tag. They are not descriptors, since some change the nutrition

@@ -193,7 +193,7 @@ export const FLOURS: readonly Food[] = [
   },
   {
     name: 'cornstarch',
-    aliases: ['corn starch', 'cornflour', 'maizena'],
+    aliases: ['corn starch', 'maizena'],
     tags: ['corn'],
     per100g: { kcal: 381, proteinG: 0.3, carbsG: 91.3, fatG: 0.1 },
     unitGrams: { cup: 128 },

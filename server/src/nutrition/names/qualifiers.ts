@@ -1,0 +1,26 @@
+import { CONNECTORS, DESCRIPTORS } from './descriptors.ts';
+import { MODIFIERS } from './modifiers.ts';
+
+/** A claim after one of these is not about the food: "parmesan (optional for vegan)". */
+const CLAIM_CANCELING_WORDS = new Set(['not', 'non', 'for', 'if', 'unless']);
+
+/** A qualifier may stand anywhere in a name. All other words are keywords, whose order matters. */
+export function isQualifier(word: string): boolean {
+  return DESCRIPTORS.has(word) || MODIFIERS.has(word);
+}
+
+export function getKeywords(words: readonly string[]): string[] {
+  return words.filter((word) => !isQualifier(word));
+}
+
+/** False if `words` are only qualifiers and connectors. */
+export function hasFoodWord(words: readonly string[]): boolean {
+  return getKeywords(words).some((word) => !CONNECTORS.has(word));
+}
+
+/** Returns the qualifiers of `words`, without canceled claims. */
+export function listQualifiers(words: readonly string[]): string[] {
+  const isCanceledClaim = (word: string, index: number): boolean =>
+    MODIFIERS.get(word)?.removes !== undefined && CLAIM_CANCELING_WORDS.has(words[index - 1] ?? '');
+  return words.filter((word, index) => isQualifier(word) && !isCanceledClaim(word, index));
+}

@@ -1,0 +1,90 @@
+import type { NameGroup } from './name-group.ts';
+
+export const BREADS: readonly NameGroup[] = [
+  // Flour, water, salt, yeast and oil.
+  {
+    tags: ['gluten'],
+    kindOf: 'bread',
+    names: `
+      pain au levain, pain complet, pain de seigle, miche, bloomer, cob loaf, pane di altamura,
+      pagnotta, filone, pugliese, michetta, pinsa base, barra de pan, hogaza, chapata,
+      pan de payés, mischbrot, roggenbrot, dinkelbrot, graubrot, landbrot, khubz, khobz,
+      aish baladi, markook, saj bread, taboon, laffa, sangak, barbari, taftoon, kesra, batbout,
+      yufka, warka, feuille de brick, malsouka, fillo, kadaif, kadayif, pocket bread, phulka,
+      tandoori roti, hardtack, carta di musica, matza, matzoh, papo seco, broa`,
+  },
+  {
+    tags: ['gluten'],
+    possibleTags: ['dairy', 'egg', 'honey'],
+    kindOf: 'bread',
+    names: `
+      pain, pane, pão, brot, pullman, texas toast, toast point, bread bowl, hero roll,
+      hot dog roll, frankfurter roll, frankfurter bun, hamburger roll, burger roll, grinder roll,
+      deli roll, submarine roll, torpedo roll, parker house roll, crescent dinner roll, barm cake,
+      stottie, bannock, damper, farl, bialy, fougasse, petit pain, pain viennois, biscotte,
+      fette biscottate, toastbrot, weissbrot, fladenbrot, laugenstange, brezel, bretzel, weckle,
+      kaisersemmel, simit, bazlama, lepinja, somun, pogača, kaak, samoon, msemen, baghrir, harcha,
+      pav, pao bun, ladi pav, kulcha, bhatura, bhature, puri, poori, luchi, parotta, parantha,
+      rumali roti, roti canai, roti prata, thepla, khakhra, papdi, mathri, pandesal, pão de forma,
+      pan de molde, banh mi roll, banh mi bread, banh mi baguette, hua juan, lotus leaf bun,
+      agege bread, hard dough bread, coco bread, fry bread, lefse, tunnbröd, limpa, panini bread,
+      panini roll, sandwich bun, sandwich wrap, sandwich thin, sandwich loaf, tortilla bowl,
+      fajita tortilla, fajita wrap, taco size flour tortilla, fajita size flour tortilla,
+      burrito size flour tortilla, low carb tortilla, low carb wrap, bagel chip, water biscuit,
+      oatcake, triscuit, wheat thins, ryvita, wasa, ritz, club cracker, saltine crumbs, pikelet,
+      tangzhong, bread mix, nan, morning bun, graham wafer`,
+  },
+  // Often made with lard.
+  {
+    tags: ['gluten'],
+    possibleTags: ['pork', 'dairy', 'egg'],
+    kindOf: 'bread',
+    names: `
+      cuban bread, pan cubano, pan sobao, pan de agua, pan amasado, marraqueta, hallulla, telera,
+      birote, cemita, sopaipilla, sopapilla, tigelle, crescentine, gnocco fritto, schiacciata,
+      coppia ferrarese, torta de aceite, sweet bread, hot water crust, suet pastry`,
+  },
+  {
+    tags: ['gluten', 'dairy'],
+    possibleTags: ['egg', 'honey'],
+    kindOf: 'bread',
+    names: `
+      soda bread, garlic bread, garlic knot, garlic baguette, garlic toast, cinnamon toast,
+      popover, spoon bread, hush puppy, scone dough, hushpuppy mix, johnnycake, hoecake, zopf,
+      hefezopf, pain au lait, pão de leite, bisnaguinha, medialuna, cornetto, kipferl, kifli,
+      malawach, jachnun, feteer, sheermal, khachapuri, tiropita, spanakopita, hojaldre,
+      massa folhada, pasta sfoglia, puff paste, brisée, goldfish cracker, cheez-it`,
+  },
+  { tags: ['dairy', 'egg', 'cheese'], names: 'chipa, pandebono, pan de yuca, almojábana, cuñapé' },
+  {
+    possibleTags: ['gluten', 'dairy'],
+    names: `
+      injera, dosa, dosai, uttapam, bhakri, makki di roti, makki ki roti, dhokla, khaman,
+      pesarattu, adai, kisra, cachapa`,
+  },
+  {
+    names: `
+      idli, idli batter, dosa batter, appam, puttu, socca, farinata, fainá, panisse, panelle,
+      beiju, totopos, tlayuda shell, fritos`,
+  },
+  {
+    tags: ['corn'],
+    possibleTags: ['pork', 'dairy'],
+    names: `
+      masa dough, tamale dough, masa preparada, sope, gordita shell, tlacoyo, huarache, pupusa,
+      corn pone`,
+  },
+  // Egg, milk powder and almond flour commonly take the place of gluten.
+  {
+    possibleTags: ['egg', 'dairy', 'honey', 'treeNut'],
+    names: `
+      gluten-free pizza crust, gluten-free pizza dough, gluten-free pizza base,
+      gluten-free cracker, gluten-free flatbread, gluten-free wrap`,
+  },
+  {
+    possibleTags: ['egg', 'dairy', 'honey'],
+    names: `
+      gluten-free bread, gluten-free breadcrumbs, gluten-free panko, gluten-free baguette,
+      gluten-free pita, gluten-free sourdough, gluten-free focaccia, gluten-free ciabatta`,
+  },
+];

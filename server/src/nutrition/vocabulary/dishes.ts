@@ -1,0 +1,100 @@
+import type { NameGroup } from './name-group.ts';
+
+/** Recipes vary, so a dish has as `tags` only what defines it. */
+export const DISHES: readonly NameGroup[] = [
+  {
+    tags: ['pork'],
+    possibleTags: ['gluten', 'dairy', 'egg', 'treeNut'],
+    names: `
+      al pastor, cochinita pibil, chilorio, menudo, pozole, posole, sisig, dinuguan,
+      lechon kawali, bak kut teh, babi guling, bun cha, thit kho, moo ping, butadon, katsudon,
+      tonjiru, gamjatang, tangsuyuk, lion's head meatball, ants climbing a tree, amatriciana,
+      gricia, tartiflette, garbure, potée, baeckeoffe, saumagen, bigos, francesinha, bifana,
+      migas, dirty rice, red beans and rice, hoppin john, charro beans, frijoles charros,
+      boston baked beans, jambalaya, eggs benedict, blt, cobb salad, muffuletta, mofongo,
+      lo bak go, turnip cake, zongzi`,
+  },
+  {
+    tags: ['beef'],
+    possibleTags: ['gluten', 'dairy', 'egg', 'treeNut'],
+    names: `
+      chicken fried steak, country fried steak, swiss steak, cheesesteak, cheeseburger,
+      sloppy joe, reuben, taco meat, corned beef hash, beef tataki, philly steak, chili colorado,
+      texas chili, chili mac, chili with beans, chili and beans, chili cheese fries, picadillo,
+      ropa vieja, birria, lomo saltado, anticucho, barreado, carbonnade, stifado, peposo,
+      braciole, pho, pho broth, bo kho, bun bo hue, rendang, bakso, bulalo, seolleongtang,
+      gomtang, galbitang, shabu shabu, hayashi rice, nihari, haleem, suya, kilishi, kitfo, tibs,
+      bobotie, cholent, cornish pasty, jamaican patty`,
+  },
+  {
+    tags: ['poultry'],
+    possibleTags: ['gluten', 'dairy', 'egg', 'treeNut'],
+    names: `
+      coq au vin, fricassee, cacciatore, piccata, tinga, ají de gallina, arroz con pollo,
+      galinhada, canja, peking duck, buffalo wing, hot wing, turducken, white chili, samgyetang,
+      dak bokkeum, tsukune, soto ayam, doro wat, yassa, shish taouk, musakhan, pastilla, bastilla,
+      avgolemono, cock-a-leekie, egg drop soup, matzo ball soup`,
+  },
+  {
+    tags: ['otherMeat'],
+    possibleTags: ['gluten', 'dairy', 'egg', 'treeNut'],
+    names: `
+      shawarma, gyro, döner, doner kebab, shish kebab, seekh kebab, souvlaki, köfte, kefta, kafta,
+      keftedes, ćevapi, ćevapčići, kleftiko, rogan josh, mansaf, lahmacun, sfiha, esfiha,
+      irish stew, lancashire hotpot, scotch broth, navarin, larb, laab, sancocho, rissole,
+      kebab meat, gyro meat, pelmeni, khinkali, manti`,
+  },
+  {
+    tags: ['gluten'],
+    possibleTags: ['pork', 'dairy', 'egg', 'honey', 'treeNut'],
+    names: `
+      sandwich, panini, panino, tramezzino, bocadillo, banh mi, burrito, chimichanga,
+      vegetable wrap, veggie wrap, vegetarian wrap, stromboli, panzerotti, pissaladière, pasty,
+      knish, pierogi, pirozhki, piroshki, vareniki, börek, burek, gözleme, fatayer, manakish,
+      sambousek, brik, briouat, momo, bao, siopao, lumpia, popiah, kachori, pani puri, vada pav,
+      pav bhaji, upma, salteña, empadinha, stuffing, matzo ball, fattoush, fideuà, jeon,
+      buchimgae, sujebi, naengmyeon, tsukemen, mie goreng, mee goreng, khao soi, shanghai noodles,
+      jianbing, koshari`,
+  },
+  {
+    tags: ['dairy'],
+    possibleTags: ['gluten', 'treeNut', 'honey'],
+    names: `
+      palak paneer, saag paneer, matar paneer, kadai paneer, shahi paneer, paneer tikka,
+      paneer makhani, paneer butter masala, butter masala, paneer masala, makhani, makhani sauce,
+      dal makhani, malai kofta, kadhi, dahi vada, curd rice, avial, pongal, khandvi`,
+  },
+  // Cooked with oil or ghee, and often with asafoetida.
+  {
+    possibleTags: ['dairy', 'gluten', 'treeNut'],
+    names: `
+      sambar, sambhar, rasam, dal tadka, tarka dal, dal fry, chole, chana masala, rajma masala,
+      jeera rice, jeera aloo, lemon rice, tamarind rice, dal palak, aloo gobi, aloo matar,
+      aloo methi, aloo palak, aloo tikki, aloo masala, dum aloo, saag, baingan bharta,
+      bhindi masala, gobi masala, mushroom masala, vegetable masala, sabzi, poriyal, thoran,
+      kootu, undhiyu, khichdi, vada, medu vada, pakora, bhaji, bhajia, bonda, murukku, chakli,
+      bhel puri, chaat, shiro wat, misir wat, mujadara, ful medames`,
+  },
+  { possibleTags: ['gluten', 'dairy'], names: 'chips' },
+  { possibleTags: ['gluten', 'dairy', 'egg'], names: 'crumbs' },
+  { possibleTags: ['dairy', 'gluten'], names: 'drink mix, tea mix' },
+  {
+    possibleTags: ['poultry', 'gluten', 'dairy', 'egg'],
+    names: 'soup mix, dip mix, coating mix, batter mix',
+  },
+  // The words of these names look like a plain food.
+  {
+    possibleTags: ['poultry', 'dairy', 'egg', 'gluten'],
+    names: `
+      spanish rice, mexican rice, yellow rice, rice and beans, beans and rice, rice and peas,
+      mexican corn, mexican beans, stinky tofu, potato skins, twice baked potato, bean dip,
+      flavored tortilla chips, flavored potato chips, salt and vinegar crisps,
+      salt and vinegar chips, duxelles, roast potato, vegetable cube, mushroom cube`,
+  },
+  {
+    possibleTags: ['dairy'],
+    names: `
+      mashed sweet potato, mashed cauliflower, mashed swede, mashed turnip, mashed rutabaga,
+      mashed parsnip, mashed celeriac, mashed yam, mash`,
+  },
+];

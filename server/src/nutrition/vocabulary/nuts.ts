@@ -1,0 +1,47 @@
+import type { NameGroup } from './name-group.ts';
+
+export const NUTS: readonly NameGroup[] = [
+  {
+    tags: ['treeNut'],
+    kindOf: 'almond',
+    names: `
+      badam, marcona, nonpareil almond, almendra, amande, mandorla, mandorle, mandel, amêndoa`,
+  },
+  { tags: ['treeNut'], kindOf: 'cashew', names: 'kaju, anacardo, noix de cajou' },
+  { tags: ['treeNut'], kindOf: 'pistachio', names: 'pista, pistache, pistacchio, pistacho' },
+  {
+    tags: ['treeNut'],
+    kindOf: 'hazelnut',
+    names: 'nocciola, nocciole, avellana, avelã, haselnuss',
+  },
+  {
+    tags: ['treeNut'],
+    kindOf: 'walnut',
+    names: 'akhrot, noix, noci, nuez, nueces, nozes, walnuss, kurumi, heartnut',
+  },
+  {
+    tags: ['treeNut'],
+    names: `
+      acorn, beechnut, bunya nut, kukui, kemiri, kola nut, kenari, mongongo, paradise nut,
+      sapucaia, baru, chironji, charoli, chilgoza, piñón, pignon, pignolia, ginkgo, gingko,
+      ginnan, castaña, castagna, castagne, castanha, châtaigne, maroni, apricot kernel, persipan,
+      argan, nutmeat, crème de noyaux, disaronno, falernum, kaju katli`,
+  },
+  {
+    tags: ['peanut'],
+    kindOf: 'peanut',
+    names: `
+      goober, cacahuate, cacahuete, maní, arachide, erdnuss, moongphali, shengdana, kuli kuli,
+      chikki, pb2`,
+  },
+  {
+    tags: ['treeNut'],
+    possibleTags: ['dairy', 'egg', 'honey', 'gluten'],
+    names: `
+      nut roast, nut loaf, nut bar, almond bark, crocant, croccante, gianduiotto, rocher,
+      mendiant, mazapán, massepain, amlou, duqqa, dukka, tarator, skordalia, charoset, haroset,
+      churchkhela, salsa macha, nogada, pkhali, spiced nuts, spiced pecan, spiced almond,
+      spiced walnut, sugared almond, sugared pecan, beer nuts, bombay mix, chivda, chevdo,
+      namkeen, chex mix, kuri kinton, yaksik`,
+  },
+];

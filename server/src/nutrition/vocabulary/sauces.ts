@@ -1,0 +1,114 @@
+import type { NameGroup } from './name-group.ts';
+
+export const SAUCES: readonly NameGroup[] = [
+  {
+    names: `
+      tamarind sauce, mango sauce, pineapple sauce, apricot sauce, peach sauce, blackberry sauce,
+      berry sauce, rhubarb sauce, date sauce, cumberland sauce, onion paste, shallot paste,
+      coriander paste, cumin paste, poppy seed paste, olive juice, pomegranate sauce,
+      raspberry sauce, strawberry sauce, blueberry sauce, cherry sauce, nar ekşisi, pekmez,
+      petimezi, arrope, mosto cotto, tkemali, mignonette sauce, chrain, kyopolou, amba,
+      mignonette, mojo, mojo criollo, salsa criolla, salsa fresca, salsa cruda, salsa ranchera,
+      xnipec, recaito, epis, hogao, refogado, matbucha, zaalouk, lutenitsa, ljutenica, pindjur,
+      zacuscă, ezme, kachumber, kachumbari, chakalaka, shirazi salad, israeli salad, tucupi,
+      nam jim gai, sikil pak, gastrique, balsamic syrup, balsamic cream, crema di balsamico`,
+  },
+  {
+    possibleTags: ['gluten'],
+    names: `
+      browning, browning sauce, gravy browning, kitchen bouquet, gravy master, salsa lizano,
+      pickapeppa, pickapeppa sauce, henderson's relish, jerk sauce, jerk paste, jerk marinade,
+      liquid seasoning, bean paste, bean sauce, soy paste, doenzang, toenjang, dwenjang, taucu,
+      preserved bean curd, preserved tofu, nam yu, tauco, taucheo, tao jiew, tausi,
+      chinese black bean, preserved black bean, saikyo miso, shinshu miso, genmai miso,
+      inaka miso, moromi, axone, kinema, thua nao, fukujinzuke, japanese pickle, shibazuke,
+      nukazuke, jangajji`,
+  },
+  {
+    tags: ['soy', 'gluten'],
+    names: `
+      kecap, dark soy, mushroom soy, thin soy, thick soy, black soy, light soy, sweet soy, ketjap,
+      kecap asin, kicap, toyo, toyomansi, sillao, see ew, golden mountain sauce, seasoning sauce,
+      maggi sauce, soy glaze, teriyaki glaze, shiro shoyu, yangjo ganjang, joseon ganjang,
+      yangnyeomjang, chojang, kochujang, kochujan, gochuchang, tenmenjan, chee hou sauce,
+      chu hou paste, peking sauce, peking duck sauce, sweet flour sauce, gyoza sauce,
+      potsticker sauce, douban, toban jiang`,
+  },
+  {
+    tags: ['soy', 'gluten'],
+    possibleTags: ['fish', 'honey', 'peanut'],
+    names: `
+      szechuan sauce, sichuan sauce, hunan sauce, mongolian sauce, general tso sauce,
+      yuxiang sauce, mala sauce, chow mein sauce, lo mein sauce, wok sauce, kalbi sauce,
+      galbi sauce, kalbi marinade, korean barbecue sauce, japanese barbecue sauce,
+      chinese barbecue sauce, kabayaki sauce, tempura sauce, tempura dipping sauce, soba sauce,
+      warishita, wafu dressing`,
+  },
+  {
+    possibleTags: ['dairy', 'gluten', 'beef'],
+    names: `
+      black pepper sauce, peppercorn sauce, mushroom sauce, diane sauce, onion sauce,
+      red wine sauce, white wine sauce, madeira sauce, marsala sauce, chasseur sauce, jägersauce,
+      mushroom gravy, onion gravy, vegetable gravy, ranchero sauce, creole sauce,
+      tomato basil sauce, sloppy joe sauce, wing sauce`,
+  },
+  {
+    tags: ['dairy'],
+    possibleTags: ['animalRennet', 'gluten', 'egg'],
+    names: `
+      vodka sauce, rosa sauce, blush sauce, rahmsauce, sauce suprême, sauce normande, queso dip,
+      cheese dip, chile con queso, onion dip, spinach dip, artichoke dip, spinach artichoke dip,
+      sour cream dip, yogurt dip, dill dip, grüne sosse, frankfurt green sauce, liptauer,
+      cheese soup, cheddar soup, vichyssoise, corn chowder, chowder, welsh rarebit,
+      glamorgan sausage, salsa con queso, au gratin, au gratin potato, welsh rabbit,
+      cauliflower cheese, broccoli cheese, cream of mushroom, cream of celery, cream of potato,
+      cream of broccoli, cream of cauliflower, cream of asparagus, cream of tomato,
+      cream of onion, cream of spinach, cream of corn`,
+  },
+  {
+    tags: ['egg'],
+    possibleTags: ['dairy', 'fish', 'gluten'],
+    names: `
+      mayonesa, maionese, burger sauce, yum yum sauce, comeback sauce, boom boom sauce,
+      bang bang sauce, dynamite sauce, andalouse sauce, samurai sauce, louis dressing,
+      green goddess dressing, green goddess, coleslaw dressing, dijonnaise, ravigote, tártara`,
+  },
+  {
+    possibleTags: ['egg', 'dairy', 'gluten'],
+    names: `
+      mustard sauce, dill sauce, garlic spread, garlic dip, eggplant dip, mutabal, moutabal,
+      melitzanosalata, aji verde, guasacaca, doritos, pringles`,
+  },
+  { possibleTags: ['fish'], names: 'olive paste, olive spread, olivada, olive pâté, olive salad' },
+  {
+    tags: ['fish'],
+    possibleTags: ['gluten', 'peanut'],
+    names: `
+      nam prik, nam phrik, nam jim, nam jim jaew, prik nam pla, jeow, pad thai sauce,
+      pad thai paste, shito, sambal terasi, sambal belacan, balachaung, balichão, kimchi base,
+      kimchi paste, kimchi sauce, kimuchi, mukeunji, geotjeori, oi sobagi, sinigang mix,
+      tsukudani, sanbaizu, tosazu`,
+  },
+  {
+    possibleTags: ['shellfish', 'treeNut', 'gluten'],
+    names: `
+      rendang paste, rempah, bumbu, kroeung, khao soi paste, tom kha paste, nasi goreng paste,
+      spice paste, biryani paste, jalfrezi paste, bhuna paste, masala paste, tagine paste,
+      sambal bajak, sambal badjak, sambal matah`,
+  },
+  {
+    tags: ['peanut'],
+    possibleTags: ['shellfish', 'gluten', 'dairy', 'egg'],
+    names: `
+      sambal kacang, bumbu kacang, pecel, peanut dressing, gado gado, saté sauce, ocopa, pipián,
+      encacahuatado, mole negro, mole rojo, mole coloradito, maafe, mafé, domoda, groundnut stew,
+      groundnut soup, peanut stew, peanut soup, kare kare, massaman, panang, som tam, rojak`,
+  },
+  { possibleTags: ['treeNut'], names: 'caponata, adjika, ajika' },
+  {
+    possibleTags: ['dairy', 'peanut', 'gluten'],
+    names: `
+      green chutney, mint chutney, coriander chutney, cilantro chutney, coconut chutney,
+      garlic chutney, podi, idli podi, milagai podi, thecha`,
+  },
+];

@@ -1,0 +1,78 @@
+import type { NameGroup } from './name-group.ts';
+
+/** Plant-based foods, many of them named after the animal food that they replace. */
+export const SUBSTITUTES: readonly NameGroup[] = [
+  {
+    tags: ['soy'],
+    kindOf: 'tofu',
+    names: `
+      tahu, baiye, tokwa, taukwa, tau pok, tau hu, fuzhu, nama yuba, kinu tofu, tofu crumbles,
+      tofu knot, tofu feta, tofu sour cream, tofu cream cheese, tofu mayonnaise, soy mayonnaise`,
+  },
+  {
+    tags: ['soy'],
+    names: `
+      tempe, soy butter, soy nut butter, soy quark, soy milk yogurt, soy milk creamer, soy kefir,
+      soy creamer, soy sour cream, soy whipped cream, soy paper, soy wrapper, kuromame bean,
+      daizu, edamame pasta, edamame spaghetti, edamame noodle, tofutti`,
+  },
+  {
+    names: `
+      rice yogurt, hemp cream, hemp butter, hemp yogurt, flax yogurt, quinoa milk, millet milk,
+      potato milk, seed milk, sunflower milk, sunflower cream, coconut creamer,
+      coconut milk creamer, coconut kefir, coconut sour cream, coconut evaporated milk,
+      fig butter, pear butter, aquafaba meringue, aquafaba mayonnaise, vegenaise, veganaise,
+      chickpea tofu, burmese tofu, palm butter, jackfruit meat, celeriac steak, pumpkin steak,
+      watermelon steak, chard rib, kale rib, corn rib, cowboy caviar, seaweed caviar, kelp caviar,
+      texas caviar, eggplant caviar, lime caviar, balsamic caviar, vanilla caviar`,
+  },
+  {
+    tags: ['sesame'],
+    kindOf: 'sesame seed',
+    names: 'sesame milk, sesame butter, sesame flour, goma dofu',
+  },
+  {
+    tags: ['treeNut'],
+    names: `
+      almond creamer, almond milk creamer, almond milk cheese, almond cheese, almond ricotta,
+      almond feta, almond cream cheese, cashew sour cream, cashew mozzarella, cashew queso,
+      cashew creamer, macadamia cheese, macadamia ricotta, macadamia cream, shea butter,
+      chestnut milk`,
+  },
+  { tags: ['peanut'], kindOf: 'peanut', names: 'peanut milk, peanut tofu, jimami tofu, oncom' },
+  {
+    possibleTags: ['gluten'],
+    names: `
+      oat creamer, oat crème fraîche, oatly, oat milk yogurt, oat milk creamer, coconut bacon,
+      mushroom bacon, eggplant bacon, tofu bacon, rice paper bacon, carrot lox, mushroom jerky,
+      soy jerky, soy crumbles, pulled jackfruit, mushroom oyster sauce`,
+  },
+  {
+    possibleTags: ['gluten', 'egg', 'dairy', 'treeNut'],
+    names: `
+      veggie bacon, veggie dog, veggie hot dog, veggie nugget, veggie crumbles, veggie chicken,
+      veggie ham, veggie ground round, facon, tofurky, tofu dog, tofu sausage, soy sausage,
+      soy burger, soy bacon, soy chicken, soy nugget, tempeh sausage, tempeh burger,
+      mushroom burger patty, quinoa burger, falafel burger, beyond meat, beyond burger,
+      beyond beef, beyond sausage, impossible burger, impossible beef, impossible meat, gardein,
+      field roast, lentil loaf, mushroom pâté, lentil pâté, vegetable pâté, vegetarian pâté,
+      vegetarian burger, vegetarian meatball, vegetarian meatloaf, vegetarian haggis,
+      vegetable cutlet, soya chaap, soy ice cream, oat ice cream, coconut milk ice cream,
+      nice cream`,
+  },
+  {
+    possibleTags: ['gluten', 'treeNut'],
+    names: `
+      vegan pâté, vegan meatloaf, vegan foie gras, vegan taco meat, vegan crumbles, vegan chorizo,
+      vegan patty, vegan burger patty, vegan nugget, vegan roast, vegan protein powder,
+      plant protein, plant protein powder, vegan milk substitute, daiya, violife, earth balance`,
+  },
+  // In the United States "non-dairy" products may contain caseinate.
+  {
+    possibleTags: ['dairy', 'treeNut'],
+    names: `
+      non-dairy creamer, non-dairy coffee creamer, non-dairy whipped topping, non-dairy topping,
+      coffee whitener, coffee mate, soy cheese, rice cheese, veggie cheese`,
+  },
+  { tags: ['egg', 'soy'], possibleTags: ['fish', 'gluten'], names: 'egg tofu, tamago tofu' },
+];
