@@ -133,6 +133,68 @@ describe('isFoodAllowed', () => {
     },
   );
 
+  it.each([
+    ['soy', 'gluten-free', false],
+    ['soy oil', 'gluten-free', true],
+    ['vegetable suet', 'gluten-free', false],
+    ['drambuie', 'vegan', false],
+    ['kibbeh', 'nut-free', false],
+    ['Italian breadcrumbs', 'dairy-free', false],
+    ['mooncake', 'vegetarian', false],
+    ['hazelnut butter', 'dairy-free', true],
+    ['angel food cake', 'dairy-free', true],
+  ])('tells %s from similar foods and judges it for %s as %s', (name, diet, expected) => {
+    expect(isFoodAllowed(name, diet)).toBe(expected);
+  });
+
+  it.each([
+    ['canned chili', false],
+    ['canned chilies', true],
+    ['mints', null],
+    ['mint', true],
+  ])('tells a plural from its singular and judges %s for vegetarian as %s', (name, expected) => {
+    expect(isFoodAllowed(name, 'vegetarian')).toBe(expected);
+  });
+
+  it.each([
+    ['linguine', true],
+    ['fresh linguine', false],
+    ['vegan fresh linguine', true],
+    ['linguine with fresh basil', true],
+  ])('finds egg only in fresh pasta and judges %s for vegan as %s', (name, expected) => {
+    expect(isFoodAllowed(name, 'vegan')).toBe(expected);
+  });
+
+  it.each([
+    ['oyster or chili sauce', 'gluten-free', false],
+    ['button or cremini mushrooms', 'vegan', true],
+  ])(
+    'gives each alternative of %s the ending and judges it for %s as %s',
+    (name, diet, expected) => {
+      expect(isFoodAllowed(name, diet)).toBe(expected);
+    },
+  );
+
+  it('does not let a shared ending hide the first alternative', () => {
+    expect(isFoodAllowed('butter or chopped nuts', 'dairy-free')).not.toBe(true);
+  });
+
+  it.each([
+    ['glass of red wine', true],
+    ['squares of tofu', true],
+    ['coconut squares', null],
+  ])('skips a measure only before a food and judges %s for vegan as %s', (name, expected) => {
+    expect(isFoodAllowed(name, 'vegan')).toBe(expected);
+  });
+
+  it('does not take an adjective for a pastry', () => {
+    expect(isFoodAllowed('crisp white wine', 'gluten-free')).toBe(true);
+  });
+
+  it('does not take misspelled flour for a flower', () => {
+    expect(isFoodAllowed('all purpose flower', 'gluten-free')).toBe(false);
+  });
+
   it('does not take the source of a milk for meat', () => {
     expect(isFoodAllowed('buffalo ricotta', 'vegetarian')).toBe(true);
   });

@@ -7,7 +7,7 @@ describe('findClosestFood', () => {
     ['sebago potatoes', 'potato'],
     ['vanilla soy milk', 'soy milk'],
     ['cave-aged gruyère cheese', 'gruyère'],
-    ['herb stuffing mix', 'crouton'],
+    ['herb stuffing mix', 'stuffing mix'],
   ])('ignores the variety or flavor in %j', (name, expectedName) => {
     expect(findClosestFood(name)?.name).toBe(expectedName);
   });

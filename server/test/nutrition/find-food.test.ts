@@ -31,6 +31,7 @@ describe('findFood', () => {
     ['mayonnaise, low-fat', 'low-fat mayonnaise'],
     ['sharp cheddar cheese', 'cheddar'],
     ['tuna steaks', 'tuna'],
+    ['prune plums', 'plum'],
   ])('takes the most specific row for %j', (name, expectedName) => {
     expect(findFood(name)?.name).toBe(expectedName);
   });
@@ -64,6 +65,10 @@ describe('findFood', () => {
     ['5% fat beef mince', 'extra lean ground beef'],
   ])('selects the row by the percentage in %j', (name, expectedName) => {
     expect(findFood(name)?.name).toBe(expectedName);
+  });
+
+  it('ignores spacing', () => {
+    expect(findFood('won ton wrappers')?.name).toBe('wonton wrapper');
   });
 
   it('adds the tags of a flavor', () => {

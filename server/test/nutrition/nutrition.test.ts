@@ -52,6 +52,8 @@ describe('calculateNutrition', () => {
     [1, 'kg', 'shelled mussels', 1000],
     [1, 'kg', 'bone-in pork shoulder', 800],
     [1, 'kg', 'boneless short ribs', 1000],
+    [1, 'kg', 'leg of lamb', 770],
+    [1, 'kg', 'head-on prawns', 500],
     [1, 'kg', 'chicken bones', 100],
     [1, 'kg', 'trout, gutted', 600],
     [1, 'kg', 'whole watermelon', 520],

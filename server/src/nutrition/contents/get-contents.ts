@@ -3,7 +3,7 @@ import { memoizeByName } from '../names/memoize-by-name.ts';
 import type { Clause } from '../names/parse-name.ts';
 import { type FoodPart, isPartKindOf } from './food-part.ts';
 import { isUnknownDish } from './is-unknown-dish.ts';
-import { listClauses } from './list-clauses.ts';
+import { listClauses, listLiteralTags } from './list-clauses.ts';
 
 /** Unknown words that make the tags of the known foods beside them uncertain: "mock chicken". */
 const UNCERTAIN_TAGS_BY_WORD = new Map<string, readonly FoodTag[]>([
@@ -39,6 +39,8 @@ export const getContents = memoizeByName((name: string): Contents => {
     clauses.every((clause) => clause.unknownWords.length === 0 && !isUnknownDish(clause));
   return {
     tags: clauses.flatMap(listCertainTags),
-    possibleTags: isKnown ? clauses.flatMap(listPossibleTags) : FOOD_TAGS,
+    possibleTags: isKnown
+      ? [...clauses.flatMap(listPossibleTags), ...listLiteralTags(name)]
+      : FOOD_TAGS,
   };
 });

@@ -3,7 +3,7 @@ import { CONNECTORS } from '../names/descriptors.ts';
 import { isQualifier } from '../names/qualifiers.ts';
 import type { WordContext } from '../names/word-context.ts';
 import type { FoodPart } from './food-part.ts';
-import { FORM_WORDS, NEUTRAL_WORDS, PLACE_WORDS } from './neutral-words.ts';
+import { FORM_WORDS, MEASURE_WORDS, NEUTRAL_WORDS, PLACE_WORDS } from './neutral-words.ts';
 
 const ANIMAL_PART_WORDS = new Set(['fat', 'fillet', 'shell', 'tender']);
 
@@ -21,5 +21,6 @@ export function isIgnorable({ word, nextWords, previousPart }: WordContext<FoodP
   const endsPhrase = CONNECTORS.has(nextWords[0] ?? ',');
   if (endsPhrase && (FOOD_NOUNS.has(word) || PLACE_WORDS.has(word))) return false;
   if (FORM_WORDS.has(word) && previousPart) return true;
+  if (MEASURE_WORDS.has(word) && !previousPart && !endsPhrase) return true;
   return isQualifier(word) || [CONNECTORS, NEUTRAL_WORDS, PLACE_WORDS].some((set) => set.has(word));
 }

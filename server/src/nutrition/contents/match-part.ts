@@ -1,8 +1,10 @@
 import { hasAnyTag, MEAT_AND_SEAFOOD_TAGS } from '../food-tags.ts';
+import { getRow } from '../lookup/food-index.ts';
+import { CONNECTORS } from '../names/descriptors.ts';
 import { applyModifiers } from '../names/modifiers.ts';
-import { isQualifier } from '../names/qualifiers.ts';
+import { getKeywords, isQualifier } from '../names/qualifiers.ts';
 import type { WordContext } from '../names/word-context.ts';
-import type { FoodPart, PartMatch } from './food-part.ts';
+import { type FoodPart, isPartKindOf, type PartMatch } from './food-part.ts';
 import { matchLongestName } from './match-longest-name.ts';
 
 type Context = WordContext<FoodPart>;
@@ -10,6 +12,9 @@ type Context = WordContext<FoodPart>;
 const MILK_ANIMALS = new Set(['buffalo', 'camel', 'cow', 'ewe', 'goat', 'sheep', 'yak']);
 
 const SEASONING_WORDS = new Set(['seasoning', 'spice', 'rub']);
+
+/** Names of foods that are adjectives before another food: "crisp white wine". */
+const ADJECTIVE_HOMONYMS = new Set(['crisp', 'tart']);
 
 /** Matches "goat butter" as butter, which has no meat. */
 function matchAnimalDairy({ word, nextWords, qualifiers }: Context): PartMatch | null {
@@ -23,6 +28,15 @@ function matchOverlappingName({ word, previousKeyword, previousPart }: Context):
   if (!previousPart || isQualifier(word)) return null;
   const match = matchLongestName([previousKeyword, word], []);
   return match?.wordCount === 2 ? { ...match, wordCount: 1 } : null;
+}
+
+/** A one-word name may mean something else before another word: "soy" is the sauce, "soy oil" has none. */
+function resolveHomonym(match: PartMatch, context: Context): PartMatch | null {
+  const { word, nextWords, previousPart } = context;
+  const [nextKeyword = ','] = getKeywords(nextWords);
+  if (match.wordCount > 1 || CONNECTORS.has(nextKeyword)) return match;
+  if (word === 'soy') return matchLongestName(['soybean'], []);
+  return ADJECTIVE_HOMONYMS.has(word) && !previousPart ? null : match;
 }
 
 /** True if the food is what the ingredient is used for: "lamb seasoning", "oil for the fish". */
@@ -39,9 +53,18 @@ function isFlourOfOtherFood({ word, previousPart }: Context, { wordCount }: Part
   return word === 'flour' && wordCount === 1 && previousPart !== undefined;
 }
 
+/** Dried pasta is wheat and water, but fresh pasta is made with egg. */
+function addEggToFreshPasta(part: FoodPart, qualifiers: readonly string[]): FoodPart {
+  const isFreshPasta = qualifiers.includes('fresh') && isPartKindOf(part, getRow('pasta'));
+  return isFreshPasta ? { ...part, tags: [...part.tags, 'egg'] } : part;
+}
+
 function applyContext(match: PartMatch, context: Context): FoodPart {
-  const modifiers = context.qualifiers.filter((word) => !match.qualifiers.includes(word));
-  const { tags, possibleTags } = applyModifiers(match.part, modifiers);
+  const qualifiers = context.qualifiers.filter((word) => !match.qualifiers.includes(word));
+  const { tags, possibleTags } = applyModifiers(
+    addEggToFreshPasta(match.part, qualifiers),
+    qualifiers,
+  );
   return isFlourOfOtherFood(context, match) || isPurpose(context, match)
     ? { ...match.part, tags: [], possibleTags: [...tags, ...possibleTags] }
     : { ...match.part, tags, possibleTags };
@@ -49,9 +72,10 @@ function applyContext(match: PartMatch, context: Context): FoodPart {
 
 /** Finds the food whose name starts at `context.word`, with the tags that it has in `context`. */
 export function matchPart(context: Context): PartMatch | null {
-  const match =
+  const nameMatch =
     matchAnimalDairy(context) ??
     matchLongestName([context.word, ...context.nextWords], context.qualifiers) ??
     matchOverlappingName(context);
+  const match = nameMatch && resolveHomonym(nameMatch, context);
   return match && { ...match, part: applyContext(match, context) };
 }

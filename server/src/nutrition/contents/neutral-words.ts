@@ -2,7 +2,8 @@ import { splitIntoWords } from '../names/split-into-words.ts';
 
 /**
  * Words that change no diet tag. They are not descriptors, since some change the nutrition
- * figures. A word that can hide an ingredient must not be listed, nor a maker of prepared foods.
+ * figures. A word that can hide an ingredient must not be listed, nor a brand that makes a dish
+ * of a plain food's name ("Hormel chili").
  */
 export const NEUTRAL_WORDS: ReadonlySet<string> = new Set(
   splitIntoWords(`
@@ -21,10 +22,33 @@ export const NEUTRAL_WORDS: ReadonlySet<string> = new Set(
     tablespoon teaspoon litre liter ml kg g packet package sachet jar can tin bottle bag box carton
     deli premade spreadable unsifted hardboiled imitation rich carbonated sparkling granular country
     fashioned converted full bodied calorie decorating spring family brand lake river prebaked
-    brandied
+    brandied blend medley selection assortment combination type kind similar equivalent
+    an all their its if desired required
+    preferably ideally possible remaining purchased supermarket home bagged prewashed individual
+    meaty fatty marbled rindless crustless stoneless live sustainable sustainably responsibly sourced
+    crisp tart fluffy cloudy rustic woody smoky salty peppery delicate dense chewy crumbly silky bright rough
+    even evenly narrow inner outer middle larger smaller ripest semisoft semihard bittersweet
+    semisweet flavorful flavourful tasty delicious nice excellent inexpensive cheap unblemished
+    unsprayed unscented tri color colour nonstick fridge icy barely fairly perfectly stiffly
+    naturally locally diagonally lengthwise crosswise grind griddled chargrilled scalded simmering
+    heated pared bashed scraped stripped unsliced topped tailed stabilized pack
 
     mccormick schwartz morton heinz goya mazola wesson domino karo bragg dole libby hunt mutti cento
-    argo pompeian tilda ortega herdez calumet absolut smirnoff realemon
+    argo pompeian tilda ortega herdez calumet absolut smirnoff realemon kraft hellmann duke kikkoman
+    bertolli barilla ronzoni sargento cabot tillamook breakstone daisy carnation fleischmann
+    ghirardelli guittard valrhona callebaut swanson smucker jif skippy mott welch tropicana knox lawry
+    nabisco maille poupon colavita marukan mizkan chaokoh megachef nielsen massey butterball
+  `),
+);
+
+/** Before a food these give its amount or shape. After one they may name a dish: "lemon squares". */
+export const MEASURE_WORDS: ReadonlySet<string> = new Set(
+  splitIntoWords(`
+    cup glass mug shot pint quart gallon pound gram spoon spoonful scoop ladle tub pot punnet pouch
+    tube sleeve container envelope drop splash drizzle glug spritz squirt shake twist knob
+    dollop pat lump hunk slab bar ball log round square ring nest bundle branch ear thumb length
+    rack side saddle few couple several plenty enough mix mixture from one two three four five six
+    eight ten twelve dozen
   `),
 );
 
@@ -34,7 +58,7 @@ export const FORM_WORDS: ReadonlySet<string> = new Set(
     pulp concentrate from fiber fibre isolate meal groat husk hull pit pip skin top heart
     bottom frond floweret round coin disc disk chiffonade julienne brunoise flavoring
     flavouring aroma oleoresin pomace vine sap rhizome tuber quill blade lobe knob end brine
-    spray crystal pearl nib aril resin curl morsel product covered
+    spray crystal pearl nib aril resin curl morsel product covered branch trimming shard scrap
   `),
 );
 

@@ -86,20 +86,19 @@ export const FATS: readonly Food[] = [
   },
   {
     name: 'shortening',
-    aliases: [
-      'vegetable shortening',
-      'vegetable fat',
-      'vegetable suet',
-      'vegetable ghee',
-      'crisco',
-      'copha',
-    ],
+    aliases: ['vegetable shortening', 'vegetable fat', 'vegetable ghee', 'crisco', 'copha'],
     per100g: { kcal: 884, proteinG: 0, carbsG: 0, fatG: 100 },
     unitGrams: { cup: 205 },
   },
   {
+    name: 'vegetable suet',
+    tags: ['gluten'],
+    per100g: { kcal: 750, proteinG: 2, carbsG: 24, fatG: 72 },
+    unitGrams: { cup: 120 },
+  },
+  {
     name: 'margarine',
-    aliases: ['plant butter', 'vegetable margarine'],
+    aliases: ['vegetable margarine'],
     possibleTags: ['dairy', 'soy'],
     per100g: { kcal: 717, proteinG: 0.2, carbsG: 0.7, fatG: 80.7 },
     unitGrams: { cup: 227, stick: 113 },
@@ -120,7 +119,7 @@ export const FATS: readonly Food[] = [
   },
   {
     name: 'dairy-free spread',
-    aliases: ['vegan spread'],
+    aliases: ['vegan spread', 'plant butter'],
     possibleTags: ['soy', 'treeNut', 'coconut'],
     per100g: { kcal: 533, proteinG: 0.2, carbsG: 0.9, fatG: 59.8 },
     unitGrams: { cup: 229 },
@@ -154,10 +153,17 @@ export const FATS: readonly Food[] = [
   },
   {
     name: 'tallow',
-    aliases: ['suet', 'beef dripping', 'dripping', 'beef fat', 'beef tallow', 'beef suet'],
+    aliases: ['beef dripping', 'dripping', 'beef fat', 'beef tallow'],
     tags: ['beef'],
     per100g: { kcal: 902, proteinG: 0, carbsG: 0, fatG: 100 },
     unitGrams: { cup: 205 },
+  },
+  {
+    name: 'suet',
+    aliases: ['beef suet'],
+    tags: ['beef', 'gluten'],
+    per100g: { kcal: 810, proteinG: 1.5, carbsG: 12, fatG: 84 },
+    unitGrams: { cup: 120 },
   },
   {
     name: 'duck fat',

@@ -360,8 +360,7 @@ export const FISH: readonly Food[] = [
   {
     name: 'unagi',
     aliases: ['kabayaki'],
-    tags: ['fish'],
-    possibleTags: ['gluten', 'soy'],
+    tags: ['fish', 'gluten', 'soy'],
     kindOf: 'eel',
     per100g: { kcal: 290, proteinG: 23, carbsG: 3, fatG: 21 },
     unitGrams: { cup: 150, piece: 150 },
@@ -417,7 +416,7 @@ export const FISH: readonly Food[] = [
       'satsuma age',
     ],
     tags: ['fish', 'gluten'],
-    possibleTags: ['egg'],
+    possibleTags: ['egg', 'dairy'],
     kindOf: 'fish',
     per100g: { kcal: 115, proteinG: 12, carbsG: 13, fatG: 1.5 },
     unitGrams: { cup: 150, piece: 40, sheet: 50, slice: 8 },

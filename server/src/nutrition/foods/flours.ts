@@ -26,8 +26,16 @@ export const FLOURS: readonly Food[] = [
   },
   {
     name: 'self-rising flour',
-    aliases: ['self-raising flour', 'tempura flour', 'tempura batter', 'tempura batter mix'],
+    aliases: ['self-raising flour'],
     tags: ['gluten'],
+    kindOf: 'flour',
+    per100g: { kcal: 354, proteinG: 9.9, carbsG: 74.2, fatG: 1 },
+    unitGrams: { cup: 125 },
+  },
+  {
+    name: 'tempura batter mix',
+    aliases: ['tempura flour', 'tempura mix'],
+    tags: ['gluten', 'egg'],
     kindOf: 'flour',
     per100g: { kcal: 354, proteinG: 9.9, carbsG: 74.2, fatG: 1 },
     unitGrams: { cup: 125 },
@@ -123,6 +131,7 @@ export const FLOURS: readonly Food[] = [
   },
   {
     name: 'buckwheat flour',
+    aliases: ['whole grain buckwheat flour'],
     madeWith: ['buckwheat'],
     per100g: { kcal: 335, proteinG: 12.6, carbsG: 70.6, fatG: 3.1 },
     unitGrams: { cup: 120 },

@@ -3,10 +3,18 @@ import type { Food } from '../food.ts';
 export const NUTS_AND_SEEDS: readonly Food[] = [
   {
     name: 'nuts',
-    aliases: ['mixed nuts', 'trail mix', 'tree nuts'],
+    aliases: ['mixed nuts', 'tree nuts', 'nut mix'],
     tags: ['treeNut', 'peanut'],
     madeWith: ['almond', 'cashew', 'walnut', 'hazelnut', 'pecan'],
     per100g: { kcal: 607, proteinG: 20, carbsG: 21, fatG: 54 },
+    unitGrams: { cup: 140 },
+  },
+  {
+    name: 'trail mix',
+    tags: ['treeNut', 'peanut'],
+    possibleTags: ['dairy', 'gluten'],
+    madeWith: ['nuts', 'raisin'],
+    per100g: { kcal: 462, proteinG: 13.8, carbsG: 44.9, fatG: 29.4 },
     unitGrams: { cup: 140 },
   },
   {
@@ -92,6 +100,7 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
       'chestnut paste',
       'castanha portuguesa',
       'kuri',
+      'chestnut cream',
     ],
     tags: ['treeNut'],
     per100g: { kcal: 245, proteinG: 3.2, carbsG: 53, fatG: 2.2 },

@@ -40,7 +40,6 @@ export const PLANT_BASED: readonly Food[] = [
       'abura age',
       'atsuage',
       'tofu puff',
-      'inari age',
       'usuage',
       'yubu',
       'ganmodoki',

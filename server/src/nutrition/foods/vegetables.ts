@@ -222,7 +222,7 @@ export const VEGETABLES: readonly Food[] = [
     unitGrams: { cup: 90, piece: 14, can: 113 },
   },
   {
-    name: 'canned chili',
+    name: 'canned chilies',
     tags: ['chili'],
     kindOf: 'chili',
     per100g: { kcal: 21, proteinG: 0.7, carbsG: 4.6, fatG: 0.3 },
@@ -250,7 +250,7 @@ export const VEGETABLES: readonly Food[] = [
   },
   {
     name: 'celery',
-    aliases: ['celery rib', 'rib of celery', 'celery heart'],
+    aliases: ['celery rib', 'ribs celery', 'celery heart'],
     tags: ['celery'],
     per100g: { kcal: 16, proteinG: 0.7, carbsG: 3, fatG: 0.2 },
     unitGrams: { cup: 101, piece: 40, bunch: 450, head: 450 },
@@ -378,7 +378,6 @@ export const VEGETABLES: readonly Food[] = [
       'mu',
       'chonggak radish',
       'kiriboshi daikon',
-      'tsukemono',
     ],
     kindOf: 'radish',
     per100g: { kcal: 18, proteinG: 0.6, carbsG: 4.1, fatG: 0.1 },
@@ -419,8 +418,16 @@ export const VEGETABLES: readonly Food[] = [
   },
   {
     name: 'bamboo shoot',
-    aliases: ['menma', 'takenoko'],
+    aliases: ['takenoko'],
     per100g: { kcal: 27, proteinG: 2.6, carbsG: 5.2, fatG: 0.3 },
+    unitGrams: { cup: 151, can: 140, piece: 140 },
+  },
+  {
+    name: 'menma',
+    tags: ['soy', 'gluten'],
+    possibleTags: ['sesame', 'fish'],
+    kindOf: 'bamboo shoot',
+    per100g: { kcal: 60, proteinG: 2.5, carbsG: 8, fatG: 2 },
     unitGrams: { cup: 151, can: 140, piece: 140 },
   },
   {
@@ -438,7 +445,7 @@ export const VEGETABLES: readonly Food[] = [
   },
   {
     name: 'artichoke heart',
-    aliases: ['marinated artichoke heart', 'artichoke bottom'],
+    aliases: ['marinated artichoke heart', 'artichoke bottom', 'marinated artichoke'],
     kindOf: 'artichoke',
     per100g: { kcal: 47, proteinG: 3.3, carbsG: 10.5, fatG: 0.2 },
     unitGrams: { cup: 168, piece: 30, can: 240 },

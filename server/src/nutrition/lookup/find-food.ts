@@ -1,7 +1,8 @@
 import type { Food } from '../food.ts';
-import { splitIntoAlternatives, splitIntoClauses } from '../names/split-into-clauses.ts';
+import { splitIntoAlternatives } from '../names/split-into-alternatives.ts';
+import { splitIntoClauses } from '../names/split-into-clauses.ts';
 import { splitIntoWords } from '../names/split-into-words.ts';
-import { findTableFoods } from './find-table-foods.ts';
+import { findTableFoods, TABLE_LEXICON } from './find-table-foods.ts';
 import { isKindOf } from './food-links.ts';
 
 /** Returns the one food that `words` name, or null if they name none or a mixture. */
@@ -18,14 +19,9 @@ export function findSingleFood(words: readonly string[]): Food | null {
   return { ...lastFood, tags: [...new Set(foods.flatMap((food) => food.tags))] };
 }
 
-function isTableName(words: readonly string[]): boolean {
-  const { foods, unknownWords } = findTableFoods(words);
-  return foods.length === 1 && unknownWords.length === 0;
-}
-
 /** Returns the words of `name`; of "butter or margarine", those of the first alternative. */
 export function getFirstAlternative(name: string): readonly string[] {
-  return splitIntoAlternatives(splitIntoWords(name), isTableName)[0] ?? [];
+  return splitIntoAlternatives(splitIntoWords(name), TABLE_LEXICON)[0] ?? [];
 }
 
 /**

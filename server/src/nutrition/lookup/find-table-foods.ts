@@ -20,7 +20,7 @@ function applyQualifiers(food: Food, qualifiers: readonly string[]): Food & Cont
   return { ...row, ...applyModifiers({ tags, possibleTags }, qualifiers) };
 }
 
-const TABLE_LEXICON: Lexicon<Food & Contents> = {
+export const TABLE_LEXICON: Lexicon<Food & Contents> = {
   matchPart({ word, nextWords, qualifiers }) {
     const match = isQualifier(word) ? null : matchTable([word, ...nextWords], qualifiers);
     if (!match) return null;

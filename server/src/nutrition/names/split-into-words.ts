@@ -2,6 +2,9 @@ import { memoizeByName } from './memoize-by-name.ts';
 
 /** Phrases that act as one word, or as none. They apply in order, to lower-case text. */
 const PHRASE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  [/\b(purpose|plain|raising|rising|wheat|bread|cake|almond|00) flower\b/g, '$1 flour'],
+  // Canned chili is the dish, but canned chilies are peppers.
+  [/\b(canned|tinned|leftover) chill?i(?= ?($|[,(]))/g, 'chili con carne'],
   [/\b(no (salt|sodium) added|no added salt|(low|lower|reduced|less|no) (sodium|salt))\b/g, ''],
   [
     /\b((salt|sodium|cage|lactose|calorie|alumini?um|nitrate) free|free range|(grass|corn) fed|(oil|water) packed)\b/g,
@@ -16,6 +19,7 @@ const PHRASE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
     /\b((fine|coarse) grain(ed)?|easy cook|(all|multi) purpose|no boil|sodium reduced|center cut|low moisture|ready to (use|cook))\b/g,
     '',
   ],
+  [/\b((sprinkle|dab) of|wafer thin)\b/g, ''],
   [/\b(sugar free|no sugar added|no added sugar)\b/g, 'unsweetened'],
   [/\b(low fat|(reduced|lower|half) (fat|calorie)|part skim|semi skimmed)\b/g, 'lowfat'],
   [/\b[12]%( fat)?/g, 'lowfat'],
@@ -43,6 +47,7 @@ const SYNONYMS = new Map(Object.entries({
   broth: 'stock', soya: 'soy', filet: 'fillet', bbq: 'barbecue', flavoured: 'flavored', caramelised: 'caramelized',
   microwave: 'cooked', barbeque: 'barbecue', flatleaf: 'flat', dessicated: 'desiccated',
   pasteurised: 'pasteurized', crystalized: 'crystallized', cornflour: 'cornstarch',
+  flakey: 'flaky', unflavoured: 'unflavored', crystallised: 'crystallized', readymade: 'ready',
   meatless: 'vegetarian', meatfree: 'vegetarian', eggless: 'eggfree', gf: 'glutenfree',
 }));
 
@@ -51,7 +56,7 @@ const IRREGULAR_PLURALS = new Map(Object.entries({
   leaves: 'leaf', halves: 'half', loaves: 'loaf', cookies: 'cookie', brownies: 'brownie',
   veggies: 'veggie', pies: 'pie', quiches: 'quiche', brioches: 'brioche',
   // The singular of these means something else.
-  greens: 'greens', bitters: 'bitters', crisps: 'crisps', sweets: 'sweets',
+  greens: 'greens', bitters: 'bitters', crisps: 'crisps', mints: 'mints', sweets: 'sweets',
 }));
 
 function convertToSingular(word: string): string {
@@ -70,6 +75,7 @@ function convertToSingular(word: string): string {
  */
 export const splitIntoWords = memoizeByName((name: string): string[] => {
   const plainText = name
+    .replaceAll('™', '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/\p{M}|['’`]/gu, '')

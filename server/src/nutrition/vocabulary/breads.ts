@@ -11,7 +11,9 @@ export const BREADS: readonly NameGroup[] = [
       pan de payés, mischbrot, roggenbrot, dinkelbrot, graubrot, landbrot, khubz, khobz,
       aish baladi, markook, saj bread, taboon, laffa, sangak, barbari, taftoon, kesra, batbout,
       yufka, warka, feuille de brick, malsouka, fillo, kadaif, kadayif, pocket bread, phulka,
-      tandoori roti, hardtack, carta di musica, matza, matzoh, papo seco, broa`,
+      tandoori roti, hardtack, carta di musica, matza, matzoh, papo seco, broa, fajita tortilla,
+      fajita wrap, taco size flour tortilla, fajita size flour tortilla,
+      burrito size flour tortilla, sourdough roll`,
   },
   {
     tags: ['gluten'],
@@ -29,10 +31,10 @@ export const BREADS: readonly NameGroup[] = [
       pan de molde, banh mi roll, banh mi bread, banh mi baguette, hua juan, lotus leaf bun,
       agege bread, hard dough bread, coco bread, fry bread, lefse, tunnbröd, limpa, panini bread,
       panini roll, sandwich bun, sandwich wrap, sandwich thin, sandwich loaf, tortilla bowl,
-      fajita tortilla, fajita wrap, taco size flour tortilla, fajita size flour tortilla,
-      burrito size flour tortilla, low carb tortilla, low carb wrap, bagel chip, water biscuit,
-      oatcake, triscuit, wheat thins, ryvita, wasa, ritz, club cracker, saltine crumbs, pikelet,
-      tangzhong, bread mix, nan, morning bun, graham wafer`,
+      low carb tortilla, low carb wrap, bagel chip, water biscuit, oatcake, triscuit, wheat thins,
+      ryvita, wasa, ritz, club cracker, saltine crumbs, pikelet, tangzhong, bread mix, nan,
+      morning bun, graham wafer, chapatti, pizza shell, pizza crust mix, hot roll mix, dough ball,
+      everything bagel, teacake, breading, chocolate cake mix, fudge brownie mix, sugar cookie mix`,
   },
   // Often made with lard.
   {
@@ -40,9 +42,8 @@ export const BREADS: readonly NameGroup[] = [
     possibleTags: ['pork', 'dairy', 'egg'],
     kindOf: 'bread',
     names: `
-      cuban bread, pan cubano, pan sobao, pan de agua, pan amasado, marraqueta, hallulla, telera,
-      birote, cemita, sopaipilla, sopapilla, tigelle, crescentine, gnocco fritto, schiacciata,
-      coppia ferrarese, torta de aceite, sweet bread, hot water crust, suet pastry`,
+      pan de agua, marraqueta, hallulla, telera, birote, cemita, sopaipilla, sopapilla, tigelle,
+      crescentine, schiacciata, torta de aceite, sweet bread`,
   },
   {
     tags: ['gluten', 'dairy'],
@@ -53,7 +54,9 @@ export const BREADS: readonly NameGroup[] = [
       popover, spoon bread, hush puppy, scone dough, hushpuppy mix, johnnycake, hoecake, zopf,
       hefezopf, pain au lait, pão de leite, bisnaguinha, medialuna, cornetto, kipferl, kifli,
       malawach, jachnun, feteer, sheermal, khachapuri, tiropita, spanakopita, hojaldre,
-      massa folhada, pasta sfoglia, puff paste, brisée, goldfish cracker, cheez-it`,
+      massa folhada, pasta sfoglia, puff paste, brisée, goldfish cracker, cheez-it, pastry crust,
+      patty shell, tartlet shell, crumb topping, crumb crust, buttery cracker,
+      buttery round cracker, feuilletine, bread sauce, semolina pudding`,
   },
   { tags: ['dairy', 'egg', 'cheese'], names: 'chipa, pandebono, pan de yuca, almojábana, cuñapé' },
   {
@@ -65,7 +68,8 @@ export const BREADS: readonly NameGroup[] = [
   {
     names: `
       idli, idli batter, dosa batter, appam, puttu, socca, farinata, fainá, panisse, panelle,
-      beiju, totopos, tlayuda shell, fritos`,
+      beiju, totopos, tlayuda shell, fritos, cassava tortilla, cassava flour tortilla,
+      plantain tortilla`,
   },
   {
     tags: ['corn'],
@@ -86,5 +90,17 @@ export const BREADS: readonly NameGroup[] = [
     names: `
       gluten-free bread, gluten-free breadcrumbs, gluten-free panko, gluten-free baguette,
       gluten-free pita, gluten-free sourdough, gluten-free focaccia, gluten-free ciabatta`,
+  },
+  {
+    tags: ['gluten', 'dairy', 'cheese'],
+    possibleTags: ['egg', 'animalRennet'],
+    names: 'gougère, cheese straw',
+  },
+  {
+    tags: ['gluten', 'pork'],
+    possibleTags: ['dairy', 'egg'],
+    names: `
+      piadina, hot water crust, cuban bread, pan cubano, pan sobao, pan amasado, gnocco fritto,
+      coppia ferrarese`,
   },
 ];

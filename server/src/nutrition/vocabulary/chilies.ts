@@ -21,7 +21,8 @@ export const CHILIES: readonly NameGroup[] = [
       kanthari, bhavnagri, dundicut, prik, prik kee noo, prik chee fa, prik bon, spur chili, cabe,
       cabai, cabe rawit, chili padi, siling labuyo, siling haba, lombok, takanotsume, manganji,
       silgochu, kochukaru, gochukaru, putgochu, erjingtiao, tien tsin, lantern chili, xiaomila,
-      pao jiao`,
+      pao jiao, new mexico pepper, shishito chili, pepperoncini ring, banana pepper ring,
+      hot pepper ring, chipotle chili in adobo, chili in adobo, african bird's eye, fat red chili`,
   },
   {
     tags: ['chili'],
@@ -29,6 +30,7 @@ export const CHILIES: readonly NameGroup[] = [
       tapatio, cholula, valentina, frank's red hot, texas pete, crystal hot sauce, salsa picante,
       sambal ulek, sambal olek, siracha, sriacha, shatta, schug, zhoug, skhug, awaze, kanzuri,
       pebre, llajwa, chamoy, habanero sauce, tomatillo sauce, ancho paste, paprika paste,
-      massa de pimentão, erős pista, bomba calabrese, mitmita`,
+      massa de pimentão, erős pista, bomba calabrese, mitmita, chamoy sauce, harissa sauce,
+      jalapeño sauce, pepper paste`,
   },
 ];

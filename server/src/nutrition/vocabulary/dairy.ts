@@ -14,7 +14,9 @@ export const DAIRY: readonly NameGroup[] = [
       schmelzkäse, käse, formaggio, perline, ovoline, mozarella, mozzarela, muçarela, marscapone,
       mató, queso de burgos, queso crema, queso de freír, quesillo, queso quesadilla,
       quesadilla cheese, panela cheese, cuajada, queijo fresco, akkawi, nabulsi, jibneh,
-      shanklish, hellim, ayib, wagashi cheese, wara, kesong puti, rubing, chhurpi, leipäjuusto`,
+      shanklish, hellim, ayib, wagashi cheese, wara, kesong puti, rubing, chhurpi, leipäjuusto,
+      goat cheese log, goat cheese round, chèvre log, cheese crumbles, goat cheese crumbles,
+      cheese mix, shredded jack, monterrey jack, pepperjack cheese, greek salad`,
   },
   {
     tags: ['dairy', 'cheese'],
@@ -40,7 +42,7 @@ export const DAIRY: readonly NameGroup[] = [
     kindOf: 'parmesan',
     names: `
       parm, gorgonzola dolce, gorgonzola piccante, reggiano, parmesano, parmezan, parmagiano,
-      parmigiana reggiano, padano`,
+      parmigiana reggiano, padano, grated romano, parmesan crisps, locatelli`,
   },
   {
     tags: ['dairy'],
@@ -51,13 +53,13 @@ export const DAIRY: readonly NameGroup[] = [
       crème épaisse, crème légère, crème chantilly, crema agria, crema de leche, suero, sauerrahm,
       rahm, obers, dickmilch, kajmak, ashta, qishta, elmlea, laban, leben, labne, labna, lebneh,
       kashk, jameed, qurut, doogh, chaas, matsoni, ryazhenka, filmjölk, viili, amasi, kumis,
-      junket, yogurt culture, yogurt starter, yogurt drink, drinking yogurt, cacik, tirokafteri,
+      yogurt culture, yogurt starter, yogurt drink, drinking yogurt, cacik, tirokafteri,
       mast o khiar, flat white, white coffee, cortado, macchiato, frappuccino, golden milk,
       masala chai, bubble tea, boba tea, thai iced tea, vietnamese iced coffee, white russian,
       brazilian lemonade, spanish coffee, mashed russet potato, mashed yukon gold potato,
       mashed idaho potato, rumchata, amarula, dream whip, dessert topping, reddi wip, hard sauce,
       drawn butter, colcannon, champ, pommes purée, pommes anna, potatoes anna, beurre monté,
-      confiture de lait, leche quemada`,
+      confiture de lait, leche quemada, buttery mash`,
   },
   {
     tags: ['dairy'],
@@ -65,7 +67,7 @@ export const DAIRY: readonly NameGroup[] = [
     names: `
       khoa, khova, mawa, rabri, rabdi, basundi, shrikhand, kheer, payasam, phirni, rasgulla,
       rasmalai, sandesh, peda, pedha, kalakand, cham cham, mishti doi, barfi, burfi, muhallebi,
-      mahalabia, sahlab, sütlaç, thandai, falooda`,
+      mahalabia, sahlab, sütlaç, falooda, bingsu`,
   },
   {
     tags: ['dairy', 'egg'],
@@ -73,7 +75,8 @@ export const DAIRY: readonly NameGroup[] = [
     names: `
       natillas, leche flan, pot de crème, île flottante, floating island, crème mousseline,
       rompope, coquito, ponche crema, eton mess, duchess potato, turkish egg, çılbır,
-      oeufs en cocotte, elote, esquites, mexican street corn, pimento cheese`,
+      oeufs en cocotte, elote, esquites, mexican street corn, pimento cheese, cauliflower crust,
+      cauliflower pizza crust`,
   },
   {
     tags: ['egg'],
@@ -90,5 +93,9 @@ export const DAIRY: readonly NameGroup[] = [
     names: `
       miel, miele, honig, propolis, mead, hydromel, tej, oxymel, comb honey, heather honey,
       tupelo honey, chestnut honey, eucalyptus honey, mountain honey`,
+  },
+  {
+    tags: ['dairy', 'animalRennet'],
+    names: 'junket',
   },
 ];

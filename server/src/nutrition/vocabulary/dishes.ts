@@ -7,24 +7,22 @@ export const DISHES: readonly NameGroup[] = [
     possibleTags: ['gluten', 'dairy', 'egg', 'treeNut'],
     names: `
       al pastor, cochinita pibil, chilorio, menudo, pozole, posole, sisig, dinuguan,
-      lechon kawali, bak kut teh, babi guling, bun cha, thit kho, moo ping, butadon, katsudon,
-      tonjiru, gamjatang, tangsuyuk, lion's head meatball, ants climbing a tree, amatriciana,
-      gricia, tartiflette, garbure, potée, baeckeoffe, saumagen, bigos, francesinha, bifana,
-      migas, dirty rice, red beans and rice, hoppin john, charro beans, frijoles charros,
-      boston baked beans, jambalaya, eggs benedict, blt, cobb salad, muffuletta, mofongo,
-      lo bak go, turnip cake, zongzi`,
+      lechon kawali, bak kut teh, babi guling, bun cha, thit kho, moo ping, tonjiru, gamjatang,
+      lion's head meatball, ants climbing a tree, amatriciana, gricia, tartiflette, garbure,
+      potée, baeckeoffe, saumagen, bigos, migas, dirty rice, red beans and rice, hoppin john,
+      charro beans, frijoles charros, boston baked beans, jambalaya, cobb salad, muffuletta,
+      mofongo, lo bak go, turnip cake, zongzi`,
   },
   {
     tags: ['beef'],
     possibleTags: ['gluten', 'dairy', 'egg', 'treeNut'],
     names: `
-      chicken fried steak, country fried steak, swiss steak, cheesesteak, cheeseburger,
-      sloppy joe, reuben, taco meat, corned beef hash, beef tataki, philly steak, chili colorado,
-      texas chili, chili mac, chili with beans, chili and beans, chili cheese fries, picadillo,
-      ropa vieja, birria, lomo saltado, anticucho, barreado, carbonnade, stifado, peposo,
-      braciole, pho, pho broth, bo kho, bun bo hue, rendang, bakso, bulalo, seolleongtang,
-      gomtang, galbitang, shabu shabu, hayashi rice, nihari, haleem, suya, kilishi, kitfo, tibs,
-      bobotie, cholent, cornish pasty, jamaican patty`,
+      swiss steak, taco meat, corned beef hash, beef tataki, philly steak, chili colorado,
+      texas chili, chili with beans, chili and beans, chili cheese fries, picadillo, ropa vieja,
+      birria, lomo saltado, anticucho, barreado, carbonnade, stifado, peposo, braciole, pho,
+      pho broth, bo kho, bun bo hue, rendang, bakso, bulalo, seolleongtang, gomtang, galbitang,
+      shabu shabu, hayashi rice, nihari, haleem, suya, kilishi, kitfo, tibs, bobotie, cholent,
+      carpaccio, yukhoe`,
   },
   {
     tags: ['poultry'],
@@ -42,7 +40,7 @@ export const DISHES: readonly NameGroup[] = [
       shawarma, gyro, döner, doner kebab, shish kebab, seekh kebab, souvlaki, köfte, kefta, kafta,
       keftedes, ćevapi, ćevapčići, kleftiko, rogan josh, mansaf, lahmacun, sfiha, esfiha,
       irish stew, lancashire hotpot, scotch broth, navarin, larb, laab, sancocho, rissole,
-      kebab meat, gyro meat, pelmeni, khinkali, manti`,
+      kebab meat, gyro meat, pelmeni, khinkali, manti, kofta`,
   },
   {
     tags: ['gluten'],
@@ -54,7 +52,7 @@ export const DISHES: readonly NameGroup[] = [
       sambousek, brik, briouat, momo, bao, siopao, lumpia, popiah, kachori, pani puri, vada pav,
       pav bhaji, upma, salteña, empadinha, stuffing, matzo ball, fattoush, fideuà, jeon,
       buchimgae, sujebi, naengmyeon, tsukemen, mie goreng, mee goreng, khao soi, shanghai noodles,
-      jianbing, koshari`,
+      jianbing, koshari, pajeon`,
   },
   {
     tags: ['dairy'],
@@ -89,12 +87,40 @@ export const DISHES: readonly NameGroup[] = [
       spanish rice, mexican rice, yellow rice, rice and beans, beans and rice, rice and peas,
       mexican corn, mexican beans, stinky tofu, potato skins, twice baked potato, bean dip,
       flavored tortilla chips, flavored potato chips, salt and vinegar crisps,
-      salt and vinegar chips, duxelles, roast potato, vegetable cube, mushroom cube`,
+      salt and vinegar chips, duxelles, roast potato, vegetable cube, mushroom cube,
+      stuffed pepper, stuffed vine leaf, stuffed grape leaf, dolma, dolmades, fondant potato,
+      braised red cabbage, corn cake`,
   },
   {
     possibleTags: ['dairy'],
     names: `
       mashed sweet potato, mashed cauliflower, mashed swede, mashed turnip, mashed rutabaga,
-      mashed parsnip, mashed celeriac, mashed yam, mash`,
+      mashed parsnip, mashed celeriac, mashed yam, mash, coconut milk powder,
+      coconut cream powder, popcorn seasoning, creamed corn, chocolate sorbet`,
+  },
+  {
+    tags: ['lamb', 'gluten', 'treeNut'],
+    possibleTags: ['dairy'],
+    names: 'kibbeh, kibe',
+  },
+  {
+    tags: ['beef', 'dairy'],
+    possibleTags: ['gluten'],
+    names: 'steak au poivre',
+  },
+  {
+    tags: ['beef', 'gluten', 'dairy'],
+    possibleTags: ['egg'],
+    names: `
+      cheeseburger, cheesesteak, reuben, chicken fried steak, country fried steak, chili mac`,
+  },
+  {
+    tags: ['beef', 'gluten'],
+    possibleTags: ['dairy', 'egg'],
+    names: 'sloppy joe, cornish pasty, jamaican patty, suet pastry',
+  },
+  {
+    possibleTags: ['shellfish', 'pork', 'peanut', 'gluten', 'egg'],
+    names: 'summer roll, rice paper roll, rice seasoning',
   },
 ];

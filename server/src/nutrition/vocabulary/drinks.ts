@@ -16,7 +16,8 @@ export const DRINKS: readonly NameGroup[] = [
       crème de mûre, crème de pêche, crème de framboise, crème de violette, crème de banane,
       fernet, fernet branca, cynar, averna, suze, pimm's, lillet, dubonnet, noilly prat,
       martini rosso, martini bianco, pacharán, mirto, génépi, ginjinha, pommeau, pineau, perry,
-      palm wine, bokbunja, maesilju, margarita, mojito, daiquiri, caipirinha, negroni, mimosa`,
+      palm wine, bokbunja, maesilju, margarita, mojito, daiquiri, caipirinha, negroni, mimosa,
+      malt whiskey`,
   },
   {
     tags: ['alcohol'],
@@ -53,7 +54,8 @@ export const DRINKS: readonly NameGroup[] = [
       agua fresca, tepache, chicha morada, rooh afza, margarita mix, daiquiri mix, lemonade mix,
       iced tea mix, perrier, san pellegrino, fizzy water, purified water, drinking water,
       luke warm water, water kefir, arabica, espresso bean, robusta, americano, ristretto,
-      nescafé, dark roast coffee, medium roast coffee, french roast coffee`,
+      nescafé, dark roast coffee, medium roast coffee, french roast coffee, fresca,
+      espresso coffee bean`,
   },
   { possibleTags: ['fish', 'gluten'], names: 'bloody mary, bloody mary mix, michelada' },
   { tags: ['shellfish'], names: 'clamato' },
@@ -62,5 +64,9 @@ export const DRINKS: readonly NameGroup[] = [
     names: `
       sour mix, sweet and sour mix, whiskey sour, pisco sour, gin fizz, piña colada,
       piña colada mix, iced coffee, chai`,
+  },
+  {
+    tags: ['alcohol', 'otherMeat'],
+    names: 'alchermes, alkermes',
   },
 ];

@@ -77,7 +77,10 @@ export const FRUITS: readonly NameGroup[] = [
       durazno, sandía, ciruela, higo, pasas, uva passa, melon ball, cantaloupe ball,
       watermelon ball, pie apple, pie cherry, sour apple, glacé ginger, glacé pineapple,
       glacé fruit, preserved ginger, apple ring, apple chip, mixed citrus peel, tutti frutti,
-      gulkand, murabba, abacaxi, piña, anardana, fruit leather, amardeen, lavashak, heavy syrup`,
+      gulkand, murabba, abacaxi, piña, anardana, fruit leather, amardeen, lavashak, heavy syrup,
+      candied cherry, candied pineapple, candied citron, candied lemon, candied orange,
+      candied angelica, cocktail cherry, honeydew ball, palm seed, damask plum, forced rhubarb,
+      fruit mix`,
   },
   {
     tags: ['coconut'],

@@ -12,7 +12,7 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       samba rice, seeraga samba, gobindobhog, ambemohar, kalijira, sella rice, ofada rice,
       akitakomachi, sasanishiki, chapssal, malagkit, pinipig, aval, murmura, muri, idli rava,
       rice rava, rice semolina, rice grits, cream of rice, rice protein, khao khua, domyoji,
-      dangoko`,
+      dangoko, red yeast rice`,
   },
   {
     names: `
@@ -35,7 +35,7 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
     kindOf: 'cornmeal',
     names: `
       mealie meal, mielie meal, ugali, sadza, nshima, posho, banku, kenkey, makki atta,
-      makki ka atta, makki flour, harina pan, maseca, quirera, xerém, canjiquinha`,
+      makki ka atta, makki flour, harina pan, maseca, quirera, xerém, canjiquinha, puffed corn`,
   },
   {
     tags: ['gluten'],
@@ -47,7 +47,8 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       kyorikiko, wondra, cream flour, sauce flour, gravy flour, puffed wheat, puffed spelt,
       puffed kamut, puffed barley, whole wheat berry, wheat protein, wheatena, weetabix, weet-bix,
       grape nuts, all-bran, wheaties, wort, diastatic malt, yeotgireum, nuruk, mugicha, boricha,
-      moghrabieh, maftoul, ptitim, fregula, farfel, tarhonya, cake meal, kao fu, mianjin`,
+      moghrabieh, maftoul, ptitim, fregula, farfel, tarhonya, cake meal, kao fu, mianjin,
+      baking spray, chapatti flour, roti flour, self-rising cake flour, caputo flour`,
   },
   {
     tags: ['gluten', 'dairy'],
@@ -59,7 +60,9 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       self-rising cornmeal, self-rising corn meal mix, cornmeal mix, sattu, fufu, bawang goreng,
       fufu flour, multigrain, multigrain flour, mixed grain, ancient grain, avena, aveia,
       haferflocken, wheatgrass, barley grass, rice chex, rice bubbles, grains, sweet potato fries,
-      corn chex, pappadam, papadam, appalam, sev, boondi, khari boondi`,
+      corn chex, pappadam, papadam, appalam, sev, boondi, khari boondi, fried shallot,
+      fried garlic, frozen potato wedges, baked tofu, five spice tofu, cheerios, chex,
+      frosted flakes`,
   },
   {
     kindOf: 'lentil',
@@ -67,7 +70,8 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       daal, toovar, masur, moong lentil, udad, ulundu, paruppu, kollu, moth dal, val dal, dahl,
       urad, urid, urad daal, moong, mung, toor, tuvar, tur dal, arhar, black gram, green gram,
       red gram, horse gram, kulthi, matki, lenteja, lenticchie, lentilha, linsen, lentille,
-      du puy lentil`,
+      du puy lentil, chana daal, channa dal, bengal gram dal, orange lentil, split gram,
+      black gram dal, green gram dal`,
   },
   {
     kindOf: 'chickpea',

@@ -31,7 +31,7 @@ export const HERBS_AND_SPICES: readonly NameGroup[] = [
       cornflower, pansy, viola, geranium, honeysuckle, lilac, magnolia, safflower, sunflower,
       poppy, camomile, butterfly pea, rosebud, spruce tip, pine needle, hops, hemp, potherb,
       herb mix, herb mixture, spice mixture, pepper blend, herb bundle, herbes salées,
-      erbe aromatiche`,
+      erbe aromatiche, herbs de provence`,
   },
   // Spices.
   {
@@ -54,7 +54,8 @@ export const HERBS_AND_SPICES: readonly NameGroup[] = [
       gentian, badian, sumach, sumaq, golpar, jimbu, camphor, season salt, pimento seed, atsuete,
       bijol, vanillin, bourbon vanilla, vanille, kewra, kevda, edible camphor, dong quai,
       dang gui, codonopsis, ashwagandha, gardenia, grey salt, celtic salt, celtic sea salt,
-      diamond crystal, alaea, sendha namak, moshio, jugyeom, sel de guérande, salt substitute`,
+      diamond crystal, alaea, sendha namak, moshio, jugyeom, sel de guérande, salt substitute,
+      black onion seed, onion seed, finishing salt, season all`,
   },
   { tags: ['mustard'], kindOf: 'mustard seed', names: 'rai, sarson, kasundi' },
   // Blends of spices alone.
@@ -62,20 +63,19 @@ export const HERBS_AND_SPICES: readonly NameGroup[] = [
     names: `
       advieh, hawaij, bzar, tabil, kabsa spice, shawarma spice, shawarma seasoning, tagine spice,
       khmeli suneli, svaneti salt, panch phoran, panch puran, tandoori spice, tandoori seasoning,
-      tandoori powder, tikka spice, chai masala, biryani masala, biryani spice, goda masala,
-      kala masala, malvani masala, kolhapuri masala, colombo powder, massalé, jerk spice,
-      jerk rub, blackened seasoning, montreal steak seasoning, grill seasoning, steak rub,
-      coffee rub, steak spice, rib rub, barbecue seasoning, barbecue spice, seasoning rub,
-      pizza seasoning, seafood seasoning, crab boil, shrimp boil seasoning, adobo powder,
-      recado rojo, sazonador, paella seasoning, paella spice, speculaas spice, speculoos spice,
-      mulled wine spice, potato seasoning, mrs dash, accent seasoning, meat tenderizer,
-      meat tenderiser`,
+      tandoori powder, tikka spice, chai masala, biryani masala, biryani spice, kolhapuri masala,
+      colombo powder, massalé, jerk spice, jerk rub, blackened seasoning,
+      montreal steak seasoning, grill seasoning, steak rub, coffee rub, steak spice, rib rub,
+      barbecue seasoning, barbecue spice, seasoning rub, pizza seasoning, seafood seasoning,
+      crab boil, shrimp boil seasoning, adobo powder, recado rojo, sazonador, paella seasoning,
+      paella spice, speculaas spice, speculoos spice, mulled wine spice, potato seasoning,
+      mrs dash, accent seasoning, meat tenderizer, meat tenderiser, garam marsala, house seasoning`,
   },
   {
     tags: ['sesame'],
     names: `
       zahtar, bagel seasoning, everything seasoning, til, gingelly, benne, ajonjolí, gergelim,
-      irigoma, surigoma, kkaesogeum, tehina, tahin`,
+      irigoma, surigoma, kkaesogeum, tehina, tahin, sesame seed paste`,
   },
   // Compounded asafoetida and fillers are made with wheat.
   {
@@ -86,8 +86,8 @@ export const HERBS_AND_SPICES: readonly NameGroup[] = [
       meat curry powder, fish curry powder, tortilla shell, fish masala powder,
       chicken masala powder, enchilada seasoning, burrito seasoning, taco spice, fajita spice,
       achar, achaar, lime pickle, mango pickle, lemon pickle, mixed pickle, indian pickle,
-      brinjal pickle, english mustard, colman's mustard, piccalilli, chow chow, branston pickle,
-      mustard pickle`,
+      brinjal pickle, english mustard, colman's mustard, chow chow, mustard pickle, goda masala,
+      kala masala, malvani masala, chili seasoning, chili seasoning mix`,
   },
   {
     tags: ['peanut'],

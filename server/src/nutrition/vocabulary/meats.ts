@@ -13,7 +13,8 @@ export const MEATS: readonly NameGroup[] = [
       entraña, vacío, matambre, tira de asado, falda, suadero, acém, patinho, coxão mole,
       coxão duro, lagarto, lengua, gyutan, sagol, dogani, omasum, pastirma, basturma,
       bündnerfleisch, viande des grisons, machaca, tasajo, chipped beef, bully beef, droëwors,
-      sucuk, sujuk, ponmo, kpomo, shaki, rocky mountain oyster, prairie oyster, khlii`,
+      sucuk, sujuk, ponmo, kpomo, shaki, rocky mountain oyster, prairie oyster, khlii,
+      round roast, eye round roast, beef marrow, brisket point, flap beef, stew beef, meat glaze`,
   },
   {
     tags: ['pork'],
@@ -26,7 +27,8 @@ export const MEATS: readonly NameGroup[] = [
       grattons, ciccioli, grieben, side pork, lardoon, ventrèche, petit salé, poitrine fumée,
       peameal bacon, middle bacon, tasso, smithfield ham, city ham, jambon cru, jambonneau,
       paleta ibérica, lonzino, capicollo, gabagool, cicciolata, lachsschinken, kochschinken,
-      schinkenspeck, dörrfleisch, salo, szalonna, boczek, la rou, lap yoke`,
+      schinkenspeck, dörrfleisch, salo, szalonna, boczek, la rou, lap yoke, maple bacon,
+      apple smoked bacon, pepper bacon, peppered bacon, maple cured bacon, pork shoulder butt`,
   },
   {
     tags: ['lamb'],
@@ -40,7 +42,8 @@ export const MEATS: readonly NameGroup[] = [
     kindOf: 'chicken',
     names: `
       broiler fryer, pullet, poularde, coquelet, gallina, galinha, hähnchen, murgh, ayam,
-      wingette, drumette, drummette, tebasaki, sasami, chicken maryland, chicken oyster`,
+      wingette, drumette, drummette, tebasaki, sasami, chicken maryland, chicken oyster,
+      rock cornish hen, roaster chicken`,
   },
   {
     tags: ['poultry'],
@@ -95,6 +98,16 @@ export const MEATS: readonly NameGroup[] = [
     names: `
       white pudding, hog's pudding, alheira, farinheira, goetta, haslet, kishka, corn dog,
       chili dog, scotch egg, toad in the hole, pigs in blankets, pigs in a blanket, pork pie,
-      tourtière`,
+      tourtière, scrapple, blt, katsudon, butadon, tangsuyuk, francesinha, bifana, eggs benedict,
+      menchi katsu`,
+  },
+  {
+    tags: ['lamb', 'gluten'],
+    names: 'haggis',
+  },
+  {
+    tags: ['pork', 'honey'],
+    kindOf: 'ham',
+    names: 'honey ham, honey baked ham, honey roasted ham, honey glazed ham',
   },
 ];

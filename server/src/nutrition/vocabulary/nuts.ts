@@ -42,6 +42,7 @@ export const NUTS: readonly NameGroup[] = [
       mendiant, mazapán, massepain, amlou, duqqa, dukka, tarator, skordalia, charoset, haroset,
       churchkhela, salsa macha, nogada, pkhali, spiced nuts, spiced pecan, spiced almond,
       spiced walnut, sugared almond, sugared pecan, beer nuts, bombay mix, chivda, chevdo,
-      namkeen, chex mix, kuri kinton, yaksik`,
+      namkeen, chex mix, kuri kinton, yaksik, walnut sauce, chestnut spread, pistachio spread,
+      almond spread, almond filling, fruit and nut mix, protein bar, energy bar`,
   },
 ];

@@ -11,7 +11,8 @@ export const SAUCES: readonly NameGroup[] = [
       mignonette, mojo, mojo criollo, salsa criolla, salsa fresca, salsa cruda, salsa ranchera,
       xnipec, recaito, epis, hogao, refogado, matbucha, zaalouk, lutenitsa, ljutenica, pindjur,
       zacuscă, ezme, kachumber, kachumbari, chakalaka, shirazi salad, israeli salad, tucupi,
-      nam jim gai, sikil pak, gastrique, balsamic syrup, balsamic cream, crema di balsamico`,
+      nam jim gai, sikil pak, gastrique, balsamic syrup, balsamic cream, crema di balsamico,
+      sofrito sauce, cornstarch paste, parsley paste, cilantro paste, lemon paste, onion confit`,
   },
   {
     possibleTags: ['gluten'],
@@ -22,7 +23,8 @@ export const SAUCES: readonly NameGroup[] = [
       preserved bean curd, preserved tofu, nam yu, tauco, taucheo, tao jiew, tausi,
       chinese black bean, preserved black bean, saikyo miso, shinshu miso, genmai miso,
       inaka miso, moromi, axone, kinema, thua nao, fukujinzuke, japanese pickle, shibazuke,
-      nukazuke, jangajji`,
+      nukazuke, jangajji, schezwan sauce, mushroom ketchup, tsukemono, hot pepper paste,
+      seaweed salad, wasabi pea, ginger scallion sauce, orange sauce`,
   },
   {
     tags: ['soy', 'gluten'],
@@ -41,8 +43,7 @@ export const SAUCES: readonly NameGroup[] = [
       szechuan sauce, sichuan sauce, hunan sauce, mongolian sauce, general tso sauce,
       yuxiang sauce, mala sauce, chow mein sauce, lo mein sauce, wok sauce, kalbi sauce,
       galbi sauce, kalbi marinade, korean barbecue sauce, japanese barbecue sauce,
-      chinese barbecue sauce, kabayaki sauce, tempura sauce, tempura dipping sauce, soba sauce,
-      warishita, wafu dressing`,
+      chinese barbecue sauce, kabayaki sauce, warishita, wafu dressing, inari age`,
   },
   {
     possibleTags: ['dairy', 'gluten', 'beef'],
@@ -50,7 +51,7 @@ export const SAUCES: readonly NameGroup[] = [
       black pepper sauce, peppercorn sauce, mushroom sauce, diane sauce, onion sauce,
       red wine sauce, white wine sauce, madeira sauce, marsala sauce, chasseur sauce, jägersauce,
       mushroom gravy, onion gravy, vegetable gravy, ranchero sauce, creole sauce,
-      tomato basil sauce, sloppy joe sauce, wing sauce`,
+      sloppy joe sauce, wing sauce, truffle paste, truffle sauce`,
   },
   {
     tags: ['dairy'],
@@ -59,11 +60,9 @@ export const SAUCES: readonly NameGroup[] = [
       vodka sauce, rosa sauce, blush sauce, rahmsauce, sauce suprême, sauce normande, queso dip,
       cheese dip, chile con queso, onion dip, spinach dip, artichoke dip, spinach artichoke dip,
       sour cream dip, yogurt dip, dill dip, grüne sosse, frankfurt green sauce, liptauer,
-      cheese soup, cheddar soup, vichyssoise, corn chowder, chowder, welsh rarebit,
-      glamorgan sausage, salsa con queso, au gratin, au gratin potato, welsh rabbit,
-      cauliflower cheese, broccoli cheese, cream of mushroom, cream of celery, cream of potato,
-      cream of broccoli, cream of cauliflower, cream of asparagus, cream of tomato,
-      cream of onion, cream of spinach, cream of corn`,
+      cheese soup, cheddar soup, vichyssoise, corn chowder, chowder, salsa con queso, au gratin,
+      au gratin potato, broccoli cheese, cream of potato, cream of broccoli, cream of cauliflower,
+      cream of asparagus, cream of tomato, cream of onion, cream of spinach, cream of corn`,
   },
   {
     tags: ['egg'],
@@ -71,13 +70,15 @@ export const SAUCES: readonly NameGroup[] = [
     names: `
       mayonesa, maionese, burger sauce, yum yum sauce, comeback sauce, boom boom sauce,
       bang bang sauce, dynamite sauce, andalouse sauce, samurai sauce, louis dressing,
-      green goddess dressing, green goddess, coleslaw dressing, dijonnaise, ravigote, tártara`,
+      green goddess dressing, green goddess, coleslaw dressing, dijonnaise, ravigote, tártara,
+      thousand island, russian salad`,
   },
   {
     possibleTags: ['egg', 'dairy', 'gluten'],
     names: `
       mustard sauce, dill sauce, garlic spread, garlic dip, eggplant dip, mutabal, moutabal,
-      melitzanosalata, aji verde, guasacaca, doritos, pringles`,
+      melitzanosalata, aji verde, guasacaca, doritos, pringles, lemon pie filling, chipotle sauce,
+      garlic sauce, herb sauce, avocado dip, avocado sauce`,
   },
   { possibleTags: ['fish'], names: 'olive paste, olive spread, olivada, olive pâté, olive salad' },
   {
@@ -110,5 +111,24 @@ export const SAUCES: readonly NameGroup[] = [
     names: `
       green chutney, mint chutney, coriander chutney, cilantro chutney, coconut chutney,
       garlic chutney, podi, idli podi, milagai podi, thecha`,
+  },
+  {
+    tags: ['soy', 'gluten', 'fish'],
+    names: 'tempura sauce, tempura dipping sauce, soba sauce',
+  },
+  {
+    tags: ['dairy', 'gluten'],
+    possibleTags: ['egg', 'animalRennet'],
+    names: `
+      welsh rarebit, welsh rabbit, glamorgan sausage, cauliflower cheese, cream of mushroom,
+      cream of celery`,
+  },
+  {
+    tags: ['gluten'],
+    names: 'piccalilli, branston pickle',
+  },
+  {
+    tags: ['poultry', 'dairy', 'gluten'],
+    names: 'cream of chicken',
   },
 ];

@@ -28,7 +28,8 @@ export const SEAFOOD: readonly NameGroup[] = [
       reineta, paiche, arapaima, pacu, piranha, dourado, pescada, tainha, sardinha, carapau,
       tamboril, namorado, bloater, finnan haddie, arbroath smokie, brisling, gravadlax, nova lox,
       lutefisk, surströmming, salt herring, salt mackerel, soused herring, sashimi grade fish,
-      sushi grade fish, sushi grade tuna, sushi grade salmon`,
+      sushi grade fish, sushi grade tuna, sushi grade salmon, rock cod, largemouth bass,
+      smallmouth bass, alaska pollock, salt packed anchovy, blackfish`,
   },
   {
     tags: ['fish'],
@@ -43,7 +44,7 @@ export const SEAFOOD: readonly NameGroup[] = [
     names: `
       fish paste, fish mousse, otak otak, tod mun, cha ca, pempek, fish tofu, fish floss,
       fish patty, salmon patty, gefilte fish, taramasalata, taramosalata, brandade,
-      gentleman's relish, fish cracker, kedgeree, cullen skink`,
+      gentleman's relish, fish cracker, kedgeree, cullen skink, bolinho de bacalhau`,
   },
   {
     tags: ['shellfish'],
@@ -61,7 +62,8 @@ export const SEAFOOD: readonly NameGroup[] = [
       calamar, calamares, calamaretti, totani, moscardini, polpo, polvo, poulpe, nakji, jukkumi,
       hotaru ika, tentacle, nero di seppia, sea squirt, sea pineapple, meongge, kina, trepang,
       bêche de mer, bagoong, alamang, mam tom, mam ruoc, blachan, belachan, trassi, petis, hae ko,
-      cincalok, ngapi, hae bee`,
+      cincalok, ngapi, hae bee, clam base, lobster base, crab paste, tomalley, shrimp sauce,
+      shrimp bouillon`,
   },
   {
     tags: ['shellfish', 'dairy'],

@@ -14,7 +14,9 @@ export const SUBSTITUTES: readonly NameGroup[] = [
     names: `
       tempe, soy butter, soy nut butter, soy quark, soy milk yogurt, soy milk creamer, soy kefir,
       soy creamer, soy sour cream, soy whipped cream, soy paper, soy wrapper, kuromame bean,
-      daizu, edamame pasta, edamame spaghetti, edamame noodle, tofutti`,
+      daizu, edamame pasta, edamame spaghetti, edamame noodle, tofutti, soy grits,
+      soy coffee creamer, chocolate soy milk, soy cream cheese, soy margarine, tofutti sour cream,
+      tofutti cream cheese`,
   },
   {
     names: `
@@ -24,7 +26,8 @@ export const SUBSTITUTES: readonly NameGroup[] = [
       fig butter, pear butter, aquafaba meringue, aquafaba mayonnaise, vegenaise, veganaise,
       chickpea tofu, burmese tofu, palm butter, jackfruit meat, celeriac steak, pumpkin steak,
       watermelon steak, chard rib, kale rib, corn rib, cowboy caviar, seaweed caviar, kelp caviar,
-      texas caviar, eggplant caviar, lime caviar, balsamic caviar, vanilla caviar`,
+      texas caviar, eggplant caviar, lime caviar, balsamic caviar, vanilla caviar, rice cream,
+      just egg`,
   },
   {
     tags: ['sesame'],
@@ -37,7 +40,7 @@ export const SUBSTITUTES: readonly NameGroup[] = [
       almond creamer, almond milk creamer, almond milk cheese, almond cheese, almond ricotta,
       almond feta, almond cream cheese, cashew sour cream, cashew mozzarella, cashew queso,
       cashew creamer, macadamia cheese, macadamia ricotta, macadamia cream, shea butter,
-      chestnut milk`,
+      chestnut milk, almond flour tortilla, cashew cheese sauce, chocolate almond milk`,
   },
   { tags: ['peanut'], kindOf: 'peanut', names: 'peanut milk, peanut tofu, jimami tofu, oncom' },
   {

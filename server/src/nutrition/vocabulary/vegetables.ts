@@ -22,7 +22,11 @@ export const VEGETABLES: readonly NameGroup[] = [
       lotus stem, bamboo, bambou, alfalfa, clover sprout, cactus paddle, cactus pad, nopalitos,
       aloe, aloe vera, chrysanthemum, lily flower, golden needle, cardo, finocchio, carciofi,
       broccoli slaw, cabbage slaw mix, crudités, vegetable blend, salad blend, lettuce mix,
-      lettuce blend, heart of romaine, spring salad mix`,
+      lettuce blend, heart of romaine, spring salad mix, green salad, mixed salad,
+      mixed green salad, side salad, leaf salad, mixed leaf salad, garden salad, herb salad,
+      micro salad, bagged salad, rocket salad, mixed leaves, baby leaves, green leaves,
+      micro leaves, round lettuce, stir fry veg, stir fry veggie, stir fry mix, veggie mix,
+      romanesco broccoli, romanesco cauliflower, sugar pea, baby broccoli stem`,
   },
   // Roots and tubers.
   {
@@ -64,13 +68,16 @@ export const VEGETABLES: readonly NameGroup[] = [
     names: `
       spud, tattie, patata, kartoffel, pomme de terre, fingerling, maris piper, king edward,
       kipfler, desiree, bintje, kennebec, red bliss potato, rooster potato, dutch cream potato,
-      marble potato, nicola potato, agria potato, papa amarilla, papa criolla, papa seca, chuño`,
+      marble potato, nicola potato, agria potato, papa amarilla, papa criolla, papa seca, chuño,
+      honey gold potato, sebago potato, anya potato, mashing potato, red skin potato,
+      red skinned potato, vivaldi potato`,
   },
   {
     kindOf: 'bell pepper',
     names: `
       shimla mirch, poivron, peperone, pimentão, pimiento morrón, spitzpaprika, cubanelle,
-      ramiro pepper, corno di toro, bull horn pepper, gypsy pepper, jimmy nardello`,
+      ramiro pepper, corno di toro, bull horn pepper, gypsy pepper, jimmy nardello, pepper ring,
+      sweet mini bell`,
   },
   {
     tags: ['tomato'],
@@ -87,14 +94,14 @@ export const VEGETABLES: readonly NameGroup[] = [
       vidalia, maui onion, cipolla, cipolline, cipollotto, oignon, zwiebel, cebola, cebolleta,
       cebollita, pyaz, silverskin onion, torpedo onion, bunching onion, sambar onion,
       roscoff onion, wakegi, asatsuki, jjokpa, dallae, poireau, porro, lauch, schnittlauch,
-      ciboulette, holy trinity`,
+      ciboulette, holy trinity, red onion ring, raw onion ring`,
   },
   {
     tags: ['garlic'],
     kindOf: 'garlic',
     names: `
       ajo, aglio, alho, knoblauch, lahsun, ninniku, elephant garlic, solo garlic, garlic confit,
-      ramson, bear's garlic, ail des ours`,
+      ramson, bear's garlic, ail des ours, fat garlic clove, fat clove garlic`,
   },
   {
     tags: ['corn'],
@@ -135,6 +142,8 @@ export const VEGETABLES: readonly NameGroup[] = [
       caper brine, nonpareil caper, pimento stuffed olive, pimiento stuffed olive,
       pimento stuffed green olive, pimiento stuffed green olive, pao cai, mei cai, mui choy,
       meigan cai, chai poh, sour mustard greens, sour cabbage, sour bamboo shoot,
-      tianjin preserved vegetable, preserved vegetable, preserved turnip, kraut, pikliz`,
+      tianjin preserved vegetable, preserved vegetable, preserved turnip, kraut, pikliz,
+      pimento stuffed spanish olive, pimiento stuffed spanish olive, preserved cabbage,
+      alcaparrado, palm vinegar`,
   },
 ];
