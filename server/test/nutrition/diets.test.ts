@@ -82,6 +82,7 @@ describe('isFoodAllowed', () => {
     ['quandong milk', 'nut-free'],
     ['tomato surprise', 'vegetarian'],
     ['sesame chicken', 'gluten-free'],
+    ['soy vinaigrette', 'gluten-free'],
   ])('does not guess whether the unknown %s is %s', (name, diet) => {
     expect(isFoodAllowed(name, diet)).toBeNull();
   });
@@ -126,12 +127,16 @@ describe('isFoodAllowed', () => {
     expect(isFoodAllowed(name, diet)).toBe(expected);
   });
 
-  it.each(['Jamaican rum', 'decaffeinated coffee', 'lemon pulp', 'coconut oil spray'])(
-    'understands every word of %s',
-    (name) => {
-      expect(isFoodAllowed(name, 'vegan')).toBe(true);
-    },
-  );
+  it.each([
+    'Jamaican rum',
+    'decaffeinated coffee',
+    'lemon pulp',
+    'coconut oil spray',
+    'prechopped onion',
+    'corn with husks',
+  ])('understands every word of %s', (name) => {
+    expect(isFoodAllowed(name, 'vegan')).toBe(true);
+  });
 
   it.each([
     ['soy', 'gluten-free', false],

@@ -16,6 +16,9 @@ const SEASONING_WORDS = new Set(['seasoning', 'spice', 'rub']);
 /** Names of foods that are adjectives before another food: "crisp white wine". */
 const ADJECTIVE_HOMONYMS = new Set(['crisp', 'tart']);
 
+/** Before another food, "soy" may mean either: "soy mozzarella", "soy vinaigrette". */
+const SOYBEAN_OR_SOY_SAUCE: FoodPart = { tags: ['soy'], possibleTags: ['gluten'] };
+
 /** Matches "goat butter" as butter, which has no meat. */
 function matchAnimalDairy({ word, nextWords, qualifiers }: Context): PartMatch | null {
   const match = MILK_ANIMALS.has(word) ? matchLongestName(nextWords, qualifiers) : null;
@@ -30,12 +33,12 @@ function matchOverlappingName({ word, previousKeyword, previousPart }: Context):
   return match?.wordCount === 2 ? { ...match, wordCount: 1 } : null;
 }
 
-/** A one-word name may mean something else before another word: "soy" is the sauce, "soy oil" has none. */
+/** A one-word name may mean something else before another word. */
 function resolveHomonym(match: PartMatch, context: Context): PartMatch | null {
   const { word, nextWords, previousPart } = context;
   const [nextKeyword = ','] = getKeywords(nextWords);
   if (match.wordCount > 1 || CONNECTORS.has(nextKeyword)) return match;
-  if (word === 'soy') return matchLongestName(['soybean'], []);
+  if (word === 'soy') return { ...match, part: SOYBEAN_OR_SOY_SAUCE };
   return ADJECTIVE_HOMONYMS.has(word) && !previousPart ? null : match;
 }
 

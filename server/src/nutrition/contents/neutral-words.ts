@@ -30,14 +30,15 @@ export const NEUTRAL_WORDS: ReadonlySet<string> = new Set(
     even evenly narrow inner outer middle larger smaller ripest semisoft semihard bittersweet
     semisweet flavorful flavourful tasty delicious nice excellent inexpensive cheap unblemished
     unsprayed unscented tri color colour nonstick fridge icy barely fairly perfectly stiffly
-    naturally locally diagonally lengthwise crosswise grind griddled chargrilled scalded simmering
-    heated pared bashed scraped stripped unsliced topped tailed stabilized pack
+    naturally locally diagonally vertically horizontally lengthways strongly lengthwise crosswise grind griddled chargrilled scalded simmering
+    heated pared bashed scraped stripped unsliced topped tailed stabilized pack tied fed ordinary
+    crinkle caffeinated easy hefty
 
     mccormick schwartz morton heinz goya mazola wesson domino karo bragg dole libby hunt mutti cento
     argo pompeian tilda ortega herdez calumet absolut smirnoff realemon kraft hellmann duke kikkoman
     bertolli barilla ronzoni sargento cabot tillamook breakstone daisy carnation fleischmann
     ghirardelli guittard valrhona callebaut swanson smucker jif skippy mott welch tropicana knox lawry
-    nabisco maille poupon colavita marukan mizkan chaokoh megachef nielsen massey butterball
+    nabisco maille poupon colavita marukan mizkan chaokoh megachef nielsen massey butterball delallo
   `),
 );
 
@@ -46,7 +47,7 @@ export const MEASURE_WORDS: ReadonlySet<string> = new Set(
   splitIntoWords(`
     cup glass mug shot pint quart gallon pound gram spoon spoonful scoop ladle tub pot punnet pouch
     tube sleeve container envelope drop splash drizzle glug spritz squirt shake twist knob
-    dollop pat lump hunk slab bar ball log round square ring nest bundle branch ear thumb length
+    dollop pat lump hunk slab twig bar ball log round square ring nest bundle branch ear thumb length
     rack side saddle few couple several plenty enough mix mixture from one two three four five six
     eight ten twelve dozen
   `),

@@ -577,7 +577,7 @@ export const BAKING: readonly Food[] = [
   },
   {
     name: 'meringue',
-    aliases: ['royal icing', 'pavlova', 'meringue nest', 'meringue shell'],
+    aliases: ['royal icing', 'pavlova', 'meringue nest', 'meringue shell', 'meringue cookie'],
     tags: ['egg'],
     per100g: { kcal: 380, proteinG: 5, carbsG: 92, fatG: 0 },
     unitGrams: { cup: 40, piece: 12 },

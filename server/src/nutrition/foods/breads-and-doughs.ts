@@ -285,6 +285,7 @@ export const BREADS_AND_DOUGHS: readonly Food[] = [
       'seasoned panko',
       'seasoned panko breadcrumbs',
       'italian panko breadcrumbs',
+      'italian panko',
     ],
     tags: ['gluten', 'dairy'],
     possibleTags: ['cheese', 'onion', 'garlic'],

@@ -392,7 +392,7 @@ export const CHEESES: readonly Food[] = [
   },
   {
     name: 'processed cheese',
-    aliases: ['american cheese', 'velveeta'],
+    aliases: ['american cheese', 'velveeta', 'burger cheese'],
     tags: ['dairy', 'cheese'],
     kindOf: 'cheese',
     per100g: { kcal: 366, proteinG: 18.1, carbsG: 4.8, fatG: 30.7 },

@@ -220,6 +220,7 @@ export const CONDIMENTS: readonly Food[] = [
       'korean red pepper paste',
       'gochujang sauce',
       'chogochujang',
+      'korean hot pepper paste',
     ],
     tags: ['soy', 'gluten', 'chili'],
     per100g: { kcal: 220, proteinG: 4.5, carbsG: 47, fatG: 1.5 },
@@ -288,6 +289,7 @@ export const CONDIMENTS: readonly Food[] = [
       'tandoori curry paste',
       'mild curry paste',
       'medium curry paste',
+      'hot curry paste',
     ],
     tags: ['chili', 'garlic'],
     possibleTags: ['dairy', 'mustard'],
@@ -318,7 +320,7 @@ export const CONDIMENTS: readonly Food[] = [
   },
   {
     name: 'buffalo sauce',
-    aliases: ['buffalo wing sauce'],
+    aliases: ['buffalo wing sauce', 'buffalo pepper sauce'],
     tags: ['chili'],
     possibleTags: ['dairy'],
     per100g: { kcal: 150, proteinG: 0.5, carbsG: 2, fatG: 15 },
@@ -686,7 +688,7 @@ export const CONDIMENTS: readonly Food[] = [
   },
   {
     name: 'balsamic glaze',
-    aliases: ['balsamic reduction'],
+    aliases: ['balsamic reduction', 'balsamic vinegar reduction', 'balsamic vinegar glaze'],
     kindOf: 'vinegar',
     per100g: { kcal: 200, proteinG: 0.8, carbsG: 48, fatG: 0 },
     unitGrams: { cup: 300 },

@@ -166,7 +166,7 @@ export const DAIRY: readonly Food[] = [
   },
   {
     name: 'whipped cream',
-    aliases: ['chantilly', 'chantilly cream', 'whipped topping', 'cool whip'],
+    aliases: ['chantilly', 'chantilly cream', 'whipped topping', 'cool whip', 'squirty cream'],
     tags: ['dairy'],
     kindOf: 'heavy cream',
     per100g: { kcal: 257, proteinG: 3.2, carbsG: 12.5, fatG: 22.2 },

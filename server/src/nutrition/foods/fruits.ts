@@ -459,6 +459,7 @@ export const FRUITS: readonly Food[] = [
       'stem ginger',
       'candied citrus peel',
       'glazed cherry',
+      'candied mixed fruit',
     ],
     per100g: { kcal: 322, proteinG: 0.3, carbsG: 82.7, fatG: 0.1 },
     unitGrams: { cup: 170, piece: 5 },

@@ -18,6 +18,7 @@ export const MUSHROOMS: readonly Food[] = [
       'closed cup mushroom',
       'cup mushroom',
       'crimini',
+      'chestnut button mushroom',
     ],
     tags: ['mushroom'],
     per100g: { kcal: 22, proteinG: 3.1, carbsG: 3.3, fatG: 0.3 },

@@ -313,6 +313,7 @@ export const PASTA_AND_NOODLES: readonly Food[] = [
       'mixian',
       'shahe fen',
       'rice noodle roll',
+      'pad thai rice noodle',
     ],
     madeWith: ['rice'],
     per100g: { kcal: 364, proteinG: 6, carbsG: 80.2, fatG: 0.6 },

@@ -348,6 +348,7 @@ export const SPICES: readonly Food[] = [
       'tempero baiano',
       'blackening seasoning',
       'southwest seasoning',
+      'tajín clásico',
     ],
     possibleTags: ['garlic', 'onion', 'chili', 'celery', 'mustard'],
     hasFlavors: true,

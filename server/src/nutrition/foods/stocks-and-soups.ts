@@ -146,6 +146,7 @@ export const STOCKS_AND_SOUPS: readonly Food[] = [
       'stock pot',
       'bouillon paste',
       'better than bouillon',
+      'bouillon base',
     ],
     possibleTags: ['poultry', 'beef', 'gluten', 'celery', 'onion'],
     hasFlavors: true,

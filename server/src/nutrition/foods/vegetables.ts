@@ -308,7 +308,7 @@ export const VEGETABLES: readonly Food[] = [
   },
   {
     name: 'sweet potato',
-    aliases: ['satsumaimo', 'goguma', 'batata doce', 'kumara', 'boniato'],
+    aliases: ['satsumaimo', 'goguma', 'batata doce', 'kumara', 'boniato', 'orange sweet potato'],
     per100g: { kcal: 86, proteinG: 1.6, carbsG: 20.1, fatG: 0.1 },
     unitGrams: { cup: 133, piece: 150 },
   },

@@ -28,7 +28,8 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       lupin flour, bengal gram flour, besan flour, hemp flour, flax flour, flaxseed flour,
       chia flour, sunflower seed flour, pumpkin seed flour, mesquite flour, guar flour, egusi,
       ogbono, magaz, charmagaz, sacha inchi, cottonseed, rapeseed, colza, camelina, niger seed,
-      halim seed, isabgol, iru, dawadawa, sumbala, ogiri, locust bean`,
+      halim seed, isabgol, iru, dawadawa, sumbala, ogiri, locust bean, fonio grain, millet grain,
+      quinoa grain, teff grain, sorghum grain, amaranth grain, buckwheat grain`,
   },
   {
     tags: ['corn'],

@@ -16,7 +16,7 @@ export const SUBSTITUTES: readonly NameGroup[] = [
       soy creamer, soy sour cream, soy whipped cream, soy paper, soy wrapper, kuromame bean,
       daizu, edamame pasta, edamame spaghetti, edamame noodle, tofutti, soy grits,
       soy coffee creamer, chocolate soy milk, soy cream cheese, soy margarine, tofutti sour cream,
-      tofutti cream cheese`,
+      tofutti cream cheese, soy oil, soy sprout, soy flakes, soy fiber, soy isolate, soy powder`,
   },
   {
     names: `

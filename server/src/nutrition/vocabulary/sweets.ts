@@ -101,7 +101,7 @@ export const SWEETS: readonly NameGroup[] = [
       dark chocolate callet, chocolate liqueur, chocolate powder, chocolate flavored syrup,
       butter flavored cooking spray, butter flavored shortening, butter extract, caramel syrup,
       french dressing, coconut ice cream, bittersweet chocolate square, mexican chocolate,
-      smoothie, fruit smoothie`,
+      smoothie, fruit smoothie, jell-o pudding mix, jell-o instant pudding`,
   },
   {
     tags: ['gelatin'],

@@ -26,7 +26,8 @@ export const VEGETABLES: readonly NameGroup[] = [
       mixed green salad, side salad, leaf salad, mixed leaf salad, garden salad, herb salad,
       micro salad, bagged salad, rocket salad, mixed leaves, baby leaves, green leaves,
       micro leaves, round lettuce, stir fry veg, stir fry veggie, stir fry mix, veggie mix,
-      romanesco broccoli, romanesco cauliflower, sugar pea, baby broccoli stem`,
+      romanesco broccoli, romanesco cauliflower, sugar pea, baby broccoli stem, watercress salad,
+      tomato salad, cucumber salad, arugula salad`,
   },
   // Roots and tubers.
   {
@@ -36,11 +37,10 @@ export const VEGETABLES: readonly NameGroup[] = [
       ulluco, mashua, yacón, maca, arrowhead, kuwai, crosne, skirret, topinambur, topinambour,
       oyster plant, vegetable oyster, schwarzwurzel, yam bean, singkamas, water caltrop, singhara,
       chioggia, chioggia beet, candy cane beet, neep, hakurei, lo bok, lobak, muli, rettich,
-      easter egg radish, icicle radish, gajar, shalgam, chukandar, shakarkandi, jimikand,
-      kamal kakdi, ratalu, betterave, remolacha, beterraba, navet, nabo, zanahoria, cenoura,
-      panais, pastinake, steckrübe, chantenay, nantes carrot, knol khol, yurine, camote, kamote,
-      batata, garnet yam, jewel yam, murasaki, poi, attiéké, eba, amala, elubo, pounded yam,
-      casabe, bammy`,
+      easter egg radish, icicle radish, shalgam, chukandar, shakarkandi, jimikand, kamal kakdi,
+      ratalu, betterave, remolacha, beterraba, navet, nabo, panais, pastinake, steckrübe,
+      knol khol, yurine, camote, kamote, batata, garnet yam, jewel yam, murasaki, poi, attiéké,
+      eba, amala, elubo, pounded yam, casabe, bammy`,
   },
   // Gourds, pods and fruiting vegetables.
   {
@@ -94,7 +94,7 @@ export const VEGETABLES: readonly NameGroup[] = [
       vidalia, maui onion, cipolla, cipolline, cipollotto, oignon, zwiebel, cebola, cebolleta,
       cebollita, pyaz, silverskin onion, torpedo onion, bunching onion, sambar onion,
       roscoff onion, wakegi, asatsuki, jjokpa, dallae, poireau, porro, lauch, schnittlauch,
-      ciboulette, holy trinity, red onion ring, raw onion ring`,
+      ciboulette, holy trinity, red onion ring, raw onion ring, fat shallot`,
   },
   {
     tags: ['garlic'],
@@ -145,5 +145,9 @@ export const VEGETABLES: readonly NameGroup[] = [
       tianjin preserved vegetable, preserved vegetable, preserved turnip, kraut, pikliz,
       pimento stuffed spanish olive, pimiento stuffed spanish olive, preserved cabbage,
       alcaparrado, palm vinegar`,
+  },
+  {
+    kindOf: 'carrot',
+    names: 'gajar, zanahoria, cenoura, chantenay, nantes carrot',
   },
 ];
