@@ -15,7 +15,7 @@ export interface Food {
   aliases?: readonly string[];
   /** What the usual product or recipe contains. */
   tags?: readonly FoodTag[];
-  /** What it contains in some common brands or recipes, so that the name alone cannot tell. */
+  /** What a substantial share of brands or recipes contain, so that the name alone cannot tell. */
   possibleTags?: readonly FoodTag[];
   /** The name of a more general food: cheddar is a kind of cheese. */
   kindOf?: string;

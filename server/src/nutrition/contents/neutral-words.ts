@@ -15,51 +15,52 @@ export const NEUTRAL_WORDS: ReadonlySet<string> = new Set(
     unprepared unripened matured vintage nibbed stoneground wok flame hickory applewood mesquite
     beechwood grating melting eating slicing pickling canning roasting baking stewing quickcooking
     low reduced moisture diet zero gmo halal kosher grassfed artisan artisanal gourmet superior
-    common true commercial imported domestic heritage select deluxe basic simple authentic
-    blue gray grey gold silver amber ruby ivory crimson scarlet tricolor multicolor speckled striped
-    spotted bitter mellow pungent fragrant aromatic dwarf colossal oval slim skinny broad
-    flowering tropical exotic forest hothouse greenhouse hydroponic micro ounce oz lb tbsp tsp
-    tablespoon teaspoon litre liter ml kg g packet package sachet jar can tin bottle bag box carton
-    deli premade spreadable unsifted hardboiled imitation rich carbonated sparkling granular country
+    common true commercial domestic heritage select deluxe basic simple authentic blue
+    gray grey gold silver amber ruby ivory crimson scarlet tricolor multicolor speckled striped
+    spotted bitter mellow pungent fragrant aromatic dwarf colossal oval slim skinny broad flowering
+    tropical exotic forest hothouse greenhouse hydroponic micro ounce oz lb tbsp tsp tablespoon
+    teaspoon litre liter ml kg g packet package sachet jar can tin bottle bag box carton deli
+    premade spreadable hardboiled imitation rich carbonated sparkling granular country
     fashioned converted full bodied calorie decorating spring family brand lake river prebaked
-    brandied blend medley selection assortment combination type kind similar equivalent
-    an all their its if desired required
-    preferably ideally possible remaining purchased supermarket home bagged prewashed individual
-    meaty fatty marbled rindless crustless stoneless live sustainable sustainably responsibly sourced
-    crisp tart fluffy cloudy rustic woody smoky salty peppery delicate dense chewy crumbly silky bright rough
-    even evenly narrow inner outer middle larger smaller ripest semisoft semihard bittersweet
-    semisweet flavorful flavourful tasty delicious nice excellent inexpensive cheap unblemished
-    unsprayed unscented tri color colour nonstick fridge icy barely fairly perfectly stiffly
-    naturally locally diagonally vertically horizontally lengthways strongly lengthwise crosswise grind griddled chargrilled scalded simmering
-    heated pared bashed scraped stripped unsliced topped tailed stabilized pack tied fed ordinary
-    crinkle caffeinated easy hefty
+    brandied blend medley selection assortment combination type kind similar equivalent an all
+    their its if desired required preferably ideally possible remaining purchased supermarket home
+    bagged prewashed individual meaty fatty marbled rindless crustless stoneless live sustainable
+    sustainably responsibly sourced crisp tart fluffy cloudy rustic woody smoky salty peppery
+    delicate dense chewy crumbly silky bright rough even evenly narrow inner outer middle larger
+    smaller ripest semisoft semihard bittersweet semisweet flavorful flavourful tasty delicious
+    nice excellent inexpensive cheap unblemished unsprayed unscented tri color colour nonstick
+    fridge icy barely fairly perfectly stiffly naturally locally diagonally vertically horizontally
+    lengthways strongly lengthwise crosswise grind griddled chargrilled scalded simmering heated
+    pared bashed scraped stripped unsliced topped tailed stabilized pack tied fed ordinary crinkle
+    caffeinated easy hefty lighter vac vacuum straight
 
-    mccormick schwartz morton heinz goya mazola wesson domino karo bragg dole libby hunt mutti cento
-    argo pompeian tilda ortega herdez calumet absolut smirnoff realemon kraft hellmann duke kikkoman
-    bertolli barilla ronzoni sargento cabot tillamook breakstone daisy carnation fleischmann
-    ghirardelli guittard valrhona callebaut swanson smucker jif skippy mott welch tropicana knox lawry
-    nabisco maille poupon colavita marukan mizkan chaokoh megachef nielsen massey butterball delallo
+    mccormick schwartz morton heinz goya mazola wesson domino karo bragg dole libby hunt mutti
+    cento argo pompeian tilda ortega herdez calumet absolut smirnoff realemon kraft hellmann duke
+    kikkoman bertolli barilla ronzoni sargento cabot tillamook breakstone daisy carnation
+    fleischmann ghirardelli guittard valrhona callebaut swanson smucker jif skippy mott welch
+    tropicana knox lawry nabisco maille poupon colavita marukan mizkan chaokoh megachef nielsen
+    massey butterball delallo
   `),
 );
 
-/** Before a food these give its amount or shape. After one they may name a dish: "lemon squares". */
+/** Before a food these give its amount. After one they may name a dish: "lemon squares". */
 export const MEASURE_WORDS: ReadonlySet<string> = new Set(
   splitIntoWords(`
     cup glass mug shot pint quart gallon pound gram spoon spoonful scoop ladle tub pot punnet pouch
-    tube sleeve container envelope drop splash drizzle glug spritz squirt shake twist knob
-    dollop pat lump hunk slab twig bar ball log round square ring nest bundle branch ear thumb length
-    rack side saddle few couple several plenty enough mix mixture from one two three four five six
-    eight ten twelve dozen
+    tube sleeve container envelope drop splash drizzle glug spritz squirt shake twist knob dollop
+    pat lump hunk slab twig bar ball log round square ring nest bundle branch ear thumb length rack
+    side saddle few couple several plenty enough mix mixture from one two three four five six eight
+    ten twelve dozen
   `),
 );
 
 /** After a food's name these name a part or a form of it: "lemon pulp", "pea fiber". */
 export const FORM_WORDS: ReadonlySet<string> = new Set(
   splitIntoWords(`
-    pulp concentrate from fiber fibre isolate meal groat husk hull pit pip skin top heart
-    bottom frond floweret round coin disc disk chiffonade julienne brunoise flavoring
-    flavouring aroma oleoresin pomace vine sap rhizome tuber quill blade lobe knob end brine
-    spray crystal pearl nib aril resin curl morsel product covered branch trimming shard scrap
+    pulp concentrate from fiber fibre isolate meal groat husk hull pit pip skin top heart bottom
+    frond floweret round coin disc disk chiffonade julienne brunoise flavoring flavouring aroma
+    oleoresin pomace vine sap rhizome tuber quill blade lobe knob end brine spray crystal pearl nib
+    aril resin curl morsel product covered branch trimming shard scrap peeling
   `),
 );
 
@@ -71,9 +72,10 @@ export const PLACE_WORDS: ReadonlySet<string> = new Set(
     chilean colombian corsican creole croatian cuban cypriot czech dominican ecuadorian egyptian
     ethiopian filipino finnish florida galician georgian ghanaian goan himalayan hokkaido hunan
     iberian icelandic indonesian iranian israeli jamaican kashmiri kenyan kerala ligurian louisiana
-    maine malabar malaysian nepalese nigerian nordic northern okinawan oriental pakistani philippine
-    piedmont punjabi romanian russian saigon sardinian scandinavian senegalese serbian siberian
-    sichuan sichuanese southern swedish syrian szechuan szechwan tahitian tasmanian tibetan tunisian
-    ukrainian valencian venezuelan vermont virginia welsh yemeni yunnan north south east west
+    maine malabar malaysian nepalese nigerian nordic northern okinawan oriental pakistani
+    philippine piedmont punjabi romanian russian saigon sardinian scandinavian senegalese serbian
+    siberian sichuan sichuanese southern swedish syrian szechuan szechwan tahitian tasmanian
+    tibetan tunisian ukrainian valencian venezuelan vermont virginia welsh yemeni yunnan north
+    south east west
   `),
 );

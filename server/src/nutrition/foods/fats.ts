@@ -25,6 +25,8 @@ export const FATS: readonly Food[] = [
       'mct oil',
       'canola',
       'blended oil',
+      'high heat oil',
+      'high smoke point oil',
     ],
     hasFlavors: true,
     per100g: { kcal: 884, proteinG: 0, carbsG: 0, fatG: 100 },

@@ -108,6 +108,7 @@ export const FLOURS: readonly Food[] = [
       'buchimgaru',
       'waffle mix',
       'bisquick',
+      'bisquick mix',
     ],
     tags: ['gluten'],
     possibleTags: ['dairy', 'egg'],

@@ -157,7 +157,7 @@ export const MEATS: readonly Food[] = [
   },
   {
     name: 'flat cut brisket',
-    aliases: ['flat cut beef brisket'],
+    aliases: ['flat cut beef brisket', 'first cut brisket'],
     tags: ['beef'],
     kindOf: 'brisket',
     per100g: { kcal: 165, proteinG: 20.3, carbsG: 0, fatG: 9.3 },
@@ -308,7 +308,7 @@ export const MEATS: readonly Food[] = [
   },
   {
     name: 'meat',
-    aliases: ['ground meat', 'mince', 'hackfleisch'],
+    aliases: ['ground meat', 'mince', 'hackfleisch', 'meatloaf mix', 'meatloaf mixture'],
     tags: ['beef', 'pork'],
     per100g: { kcal: 250, proteinG: 17.5, carbsG: 0, fatG: 20 },
     unitGrams: { cup: 225 },

@@ -40,7 +40,7 @@ export const MUSHROOMS: readonly Food[] = [
   },
   {
     name: 'shiitake',
-    aliases: ['shitake'],
+    aliases: ['shitake', 'shittake'],
     tags: ['mushroom'],
     kindOf: 'mushroom',
     per100g: { kcal: 34, proteinG: 2.2, carbsG: 6.8, fatG: 0.5 },

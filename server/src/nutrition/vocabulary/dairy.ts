@@ -15,8 +15,8 @@ export const DAIRY: readonly NameGroup[] = [
       mató, queso de burgos, queso crema, queso de freír, quesillo, queso quesadilla,
       quesadilla cheese, panela cheese, cuajada, queijo fresco, akkawi, nabulsi, jibneh,
       shanklish, hellim, ayib, wagashi cheese, wara, kesong puti, rubing, chhurpi, leipäjuusto,
-      goat cheese log, goat cheese round, chèvre log, cheese crumbles, goat cheese crumbles,
-      cheese mix, shredded jack, monterrey jack, pepperjack cheese, greek salad`,
+      chèvre log, cheese crumbles, cheese mix, shredded jack, monterrey jack, pepperjack cheese,
+      greek salad`,
   },
   {
     tags: ['dairy', 'cheese'],

@@ -22,7 +22,7 @@ export const DISHES: readonly NameGroup[] = [
       birria, lomo saltado, anticucho, barreado, carbonnade, stifado, peposo, braciole, pho,
       pho broth, bo kho, bun bo hue, rendang, bakso, bulalo, seolleongtang, gomtang, galbitang,
       shabu shabu, hayashi rice, nihari, haleem, suya, kilishi, kitfo, tibs, bobotie, cholent,
-      carpaccio, yukhoe`,
+      carpaccio, yukhoe, kofta`,
   },
   {
     tags: ['poultry'],
@@ -40,7 +40,7 @@ export const DISHES: readonly NameGroup[] = [
       shawarma, gyro, döner, doner kebab, shish kebab, seekh kebab, souvlaki, köfte, kefta, kafta,
       keftedes, ćevapi, ćevapčići, kleftiko, rogan josh, mansaf, lahmacun, sfiha, esfiha,
       irish stew, lancashire hotpot, scotch broth, navarin, larb, laab, sancocho, rissole,
-      kebab meat, gyro meat, pelmeni, khinkali, manti, kofta`,
+      kebab meat, gyro meat, pelmeni, khinkali, manti`,
   },
   {
     tags: ['gluten'],
@@ -99,7 +99,7 @@ export const DISHES: readonly NameGroup[] = [
       coconut cream powder, popcorn seasoning, creamed corn, chocolate sorbet`,
   },
   {
-    tags: ['lamb', 'gluten', 'treeNut'],
+    tags: ['beef', 'lamb', 'gluten', 'treeNut'],
     possibleTags: ['dairy'],
     names: 'kibbeh, kibe',
   },

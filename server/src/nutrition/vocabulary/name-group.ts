@@ -4,7 +4,7 @@ import type { FoodTag } from '../food-tags.ts';
 export interface NameGroup {
   /** What the usual product or recipe contains. */
   tags?: readonly FoodTag[];
-  /** What it contains in some common brands or recipes, so that the name alone cannot tell. */
+  /** What a substantial share of brands or recipes contain, so that the name alone cannot tell. */
   possibleTags?: readonly FoodTag[];
   /** The name of a more general row of the food table: rohu is a kind of fish. */
   kindOf?: string;

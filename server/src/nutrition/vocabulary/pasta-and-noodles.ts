@@ -18,7 +18,7 @@ export const PASTA_AND_NOODLES: readonly NameGroup[] = [
       soup pasta, pasta spiral, pasta twist, pasta tube, pasta bow, coquillettes, hörnli,
       macarrão, macarrones, espagueti, tallarines, kritharaki, şehriye, seviyan, semiya, spagetti,
       spaghetti nest, fusili, conchiglione, cannolicchi, rigatoncini, piccolini, trenne,
-      acini de pepe, tripolini, thimble pasta`,
+      acini de pepe, tripolini, thimble pasta, sardinian gnocchi`,
   },
   {
     tags: ['gluten', 'egg'],

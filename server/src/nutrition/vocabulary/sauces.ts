@@ -23,7 +23,7 @@ export const SAUCES: readonly NameGroup[] = [
       preserved bean curd, preserved tofu, nam yu, tauco, taucheo, tao jiew, tausi,
       chinese black bean, preserved black bean, saikyo miso, shinshu miso, genmai miso,
       inaka miso, moromi, axone, kinema, thua nao, fukujinzuke, japanese pickle, shibazuke,
-      nukazuke, jangajji, schezwan sauce, mushroom ketchup, tsukemono, seaweed salad, wasabi pea,
+      nukazuke, jangajji, mushroom ketchup, tsukemono, seaweed salad, wasabi pea,
       ginger scallion sauce, orange sauce, hot pepper paste`,
   },
   {

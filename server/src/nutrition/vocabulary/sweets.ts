@@ -44,7 +44,7 @@ export const SWEETS: readonly NameGroup[] = [
     names: `
       concha, pan dulce, pan de muerto, eccles cake, christmas pudding, plum pudding,
       figgy pudding, spotted dick, mince pie, pineapple bun, hopia, pop tart, twinkie, moon pie,
-      cassata, manju, yakgwa, puff puff, cannoli, cannoli shell, pie crust mix`,
+      manju, yakgwa, puff puff, cannoli shell, pie crust mix`,
   },
   {
     tags: ['gluten', 'treeNut'],
@@ -86,11 +86,10 @@ export const SWEETS: readonly NameGroup[] = [
     names: `
       chocolate button, chocolate square, chocolate glaze, chocolate coating, chocolate topping,
       chocolate callet, chocolate drop, chocolate vermicelli, hagelslag, granulado, cinnamon chip,
-      baking chip, vanilla chip, yogurt chip, fudge sauce, fudge topping, butterscotch topping,
-      penuche, scottish tablet, hershey bar, hershey kiss, chocolate kiss, m&m, m&ms, rolo,
-      milk duds, tootsie roll, chocolate melts, white baking bar, caramel square,
-      butterscotch candy, caramel candy, white morsel, semi sweet morsel, caramel popcorn,
-      butter popcorn`,
+      baking chip, vanilla chip, yogurt chip, fudge topping, butterscotch topping, penuche,
+      scottish tablet, hershey bar, hershey kiss, chocolate kiss, m&m, m&ms, rolo, milk duds,
+      tootsie roll, chocolate melts, white baking bar, caramel square, butterscotch candy,
+      caramel candy, white morsel, semi sweet morsel, caramel popcorn, butter popcorn`,
   },
   {
     possibleTags: ['dairy'],
@@ -157,13 +156,18 @@ export const SWEETS: readonly NameGroup[] = [
       wife cake`,
   },
   {
-    tags: ['gluten', 'dairy', 'gelatin'],
-    possibleTags: ['egg', 'treeNut'],
+    tags: ['gluten', 'dairy', 'egg', 'gelatin'],
+    possibleTags: ['treeNut'],
     names: "trifle, charlotte russe, entremet, s'more",
   },
   {
     tags: ['gluten'],
     possibleTags: ['gelatin', 'dairy'],
     names: 'licorice, liquorice, twizzlers',
+  },
+  {
+    tags: ['gluten', 'dairy'],
+    possibleTags: ['pork', 'egg', 'treeNut'],
+    names: 'cannoli, cassata',
   },
 ];

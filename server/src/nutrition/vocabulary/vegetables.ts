@@ -23,11 +23,11 @@ export const VEGETABLES: readonly NameGroup[] = [
       aloe, aloe vera, chrysanthemum, lily flower, golden needle, cardo, finocchio, carciofi,
       broccoli slaw, cabbage slaw mix, crudités, vegetable blend, salad blend, lettuce mix,
       lettuce blend, heart of romaine, spring salad mix, green salad, mixed salad,
-      mixed green salad, side salad, leaf salad, mixed leaf salad, garden salad, herb salad,
-      micro salad, bagged salad, rocket salad, mixed leaves, baby leaves, green leaves,
-      micro leaves, round lettuce, stir fry veg, stir fry veggie, stir fry mix, veggie mix,
-      romanesco broccoli, romanesco cauliflower, sugar pea, baby broccoli stem, watercress salad,
-      tomato salad, cucumber salad, arugula salad`,
+      mixed green salad, side salad, garden salad, herb salad, micro salad, bagged salad,
+      rocket salad, mixed leaves, baby leaves, green leaves, micro leaves, round lettuce,
+      stir fry veg, stir fry veggie, stir fry mix, veggie mix, romanesco broccoli,
+      romanesco cauliflower, sugar pea, baby broccoli stem, watercress salad, tomato salad,
+      cucumber salad, arugula salad`,
   },
   // Roots and tubers.
   {
