@@ -20,6 +20,7 @@ test.each([
   [`/cook/${SAVED_RECIPE.id}`, 'Step 2 of 2'],
   ['/settings', 'Export my recipes'],
   ['/settings/voice', '“Open Tamarindo”'],
+  ['/settings/about', 'Pretendard'],
   ['/settings/privacy', 'What the AI service sees'],
 ])('%s renders with native components', async (url, expectedText) => {
   await renderScreen(url);

@@ -169,11 +169,17 @@ async function tourCookbookScreens(phone, visit) {
   await phone.getRow(t('settings.language')).click();
   await visit('language-sheet');
   await closeSheet(phone);
-  for (const screenName of ['voice', 'privacy', 'about']) {
+  for (const screenName of ['voice', 'privacy']) {
     await phone.getRow(t(`${screenName}.title`)).click();
     await visit(screenName);
     await phone.tap(t('common.back'));
   }
+  await phone.getRow(t('about.title')).click();
+  await visit('about');
+  await phone.getRow('Nunito').click();
+  await visit('license');
+  await closeSheet(phone);
+  await phone.tap(t('common.back'));
   await phone.getRow('Sample').click();
   await visit('account-form');
   await phone.tap(t('common.cancel'));

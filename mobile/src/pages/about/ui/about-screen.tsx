@@ -1,19 +1,11 @@
-import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Art } from '@/shared/art';
 import { APP_NAME, APP_VERSION } from '@/shared/config/app-info';
-import {
-  Column,
-  ListRow,
-  Screen,
-  ScreenBody,
-  ScreenHeader,
-  showErrorToast,
-  Text,
-} from '@/shared/kit';
+import { Column, Screen, ScreenBody, ScreenHeader, Text } from '@/shared/kit';
 
+import { CreditRow } from '../components/credit-row';
 import { CREDITS } from '../model/credits';
 
 export function AboutScreen(): ReactNode {
@@ -33,14 +25,8 @@ export function AboutScreen(): ReactNode {
           <Text role="heading" variant="subheading">
             {t('about.licenses')}
           </Text>
-          {CREDITS.map(({ name, license, url }) => (
-            <ListRow
-              key={name}
-              role="link"
-              label={name}
-              value={license}
-              onPress={() => openURL(url).catch(showErrorToast)}
-            />
+          {CREDITS.map((credit) => (
+            <CreditRow key={credit.name} credit={credit} />
           ))}
         </Column>
         <Text variant="caption" color="muted">
