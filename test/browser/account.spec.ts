@@ -24,7 +24,7 @@ async function openSignOutDialog(phone) {
   await phone.tap('Sign out');
 }
 
-test('a wrong code shows an error and Retry, and a resent code signs in', async ({
+test('a wrong code shows a toast, a field error and Retry, and a resent code signs in', async ({
   phone,
   stack,
 }) => {
@@ -33,7 +33,10 @@ test('a wrong code shows an error and Retry, and a resent code signs in', async 
   await phone
     .getField('6-digit code')
     .fill(findLatestCode(stack.inbox, email).replace(/\d/, (digit) => (Number(digit) + 1) % 10));
-  await expect(phone.app.getByRole('alert')).toContainText('That code is wrong');
+  await expect(phone.app.getByRole('alert')).toContainText([
+    'Check the digits',
+    'That code is wrong',
+  ]);
   await expect(phone.getButton('Retry')).toBeVisible();
 
   await phone.tap('Resend code');
@@ -165,6 +168,17 @@ test('theme and language follow the account to another phone', async ({
   await signInWithRecipes();
 
   await expect(phone.getHeading(/mis recetas/i)).toHaveCSS('color', 'rgb(22, 22, 22)');
+});
+
+test('About shows the text of a licence offline', async ({ phone }) => {
+  await phone.signIn();
+  await phone.setPhoneSetting('Airplane mode', true);
+  await phone.tap('Settings');
+  await phone.getRow('About').click();
+
+  await phone.getRow('Nunito').click();
+
+  await expect(phone.dialog).toContainText(/The Nunito Project Authors.+SIL OPEN FONT LICENSE/);
 });
 
 test('Export my recipes gives schema.org JSON', async ({ phone, signInWithRecipes }) => {

@@ -3,7 +3,7 @@ export { RecipeCover } from './components/recipe-cover';
 export { RecipeSkeleton } from './components/recipe-skeleton';
 export { ServingsStepper } from './components/servings-stepper';
 export { StepAmounts } from './components/step-amounts';
-export { StepNumber } from './components/step-number';
+export { StepLayout } from './components/step-layout';
 export { getRecipes, useIsPullComplete, useRecipe, useRecipes } from './hooks/use-recipes';
 export { useRequiredRecipe } from './hooks/use-required-recipe';
 export { findImportedRecipe } from './model/find-imported-recipe';

@@ -16,11 +16,13 @@ export interface ArtScene {
 
 interface ArtPlateProps {
   scene: ArtScene;
+  /** Puts both accents at the bottom, for a plate with buttons over its top corners. */
+  hasToolbar?: boolean;
   /** Must give the plate a height. */
   style: StyleProp<ViewStyle>;
 }
 
-export function ArtPlate({ scene, style }: ArtPlateProps): ReactNode {
+export function ArtPlate({ scene, hasToolbar, style }: ArtPlateProps): ReactNode {
   const { colors } = useTheme();
   const [firstAccent, secondAccent] = scene.accents;
   const backgroundColor = colors.covers[scene.colorIndex % colors.covers.length];
@@ -29,8 +31,14 @@ export function ArtPlate({ scene, style }: ArtPlateProps): ReactNode {
       <View style={[styles.plate, { backgroundColor: colors.page }]} />
       <Art name={scene.main} size="62%" />
       <View style={styles.accents}>
-        {firstAccent && <Art name={firstAccent} size="26%" style={styles.firstAccent} />}
-        {secondAccent && <Art name={secondAccent} size="24%" style={styles.secondAccent} />}
+        {firstAccent && (
+          <Art
+            name={firstAccent}
+            size="26%"
+            style={hasToolbar ? styles.bottomLeft : styles.topLeft}
+          />
+        )}
+        {secondAccent && <Art name={secondAccent} size="24%" style={styles.bottomRight} />}
       </View>
     </View>
   );
@@ -45,7 +53,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.full,
     opacity: 0.45,
   },
-  accents: { position: 'absolute', width: '100%', maxWidth: 290, height: '100%' },
-  firstAccent: { position: 'absolute', top: '11%', left: '6%' },
-  secondAccent: { position: 'absolute', bottom: '10%', right: '6%' },
+  accents: { position: 'absolute', width: '100%', maxWidth: 560, height: '100%' },
+  topLeft: { position: 'absolute', top: '11%', left: '6%' },
+  bottomLeft: { position: 'absolute', bottom: '24%', left: '4%' },
+  bottomRight: { position: 'absolute', bottom: '12%', right: '6%' },
 });

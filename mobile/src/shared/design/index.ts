@@ -8,5 +8,13 @@ export {
   SPACE,
   TOUCH_TARGET_SIZE,
 } from './tokens';
-export { FONT_SOURCES } from './typography';
-export { useIllustrationScale, useIsNarrowScreen, useIsShortScreen } from './screen-size';
+export { FONT_SOURCES, MAX_BAR_FONT_SCALE } from './typography';
+export {
+  useDeviceSize,
+  useFontScale,
+  useIllustrationScale,
+  useIsLargeText,
+  useIsNarrowScreen,
+  useIsShortScreen,
+  useNeedsFewerColumns,
+} from './screen-size';

@@ -6,12 +6,14 @@ import { Appearance, useColorScheme } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 
 import { type ColorScheme, type Palette, PALETTES } from './palettes';
-import { type FontFaces, getFontFaces } from './typography';
+import { useDeviceSize } from './screen-size';
+import { type FontFaces, getFontFaces, TYPE_SCALES, type TypeScale } from './typography';
 
 interface Theme {
   colors: Palette;
   colorScheme: ColorScheme;
   fontFaces: FontFaces;
+  typeScale: TypeScale;
 }
 
 interface ThemeProviderProps {
@@ -49,13 +51,15 @@ export function ThemeProvider({
 }: ThemeProviderProps): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = mode === 'system' ? systemScheme : mode;
+  const deviceSize = useDeviceSize();
   const theme = useMemo(
     (): Theme => ({
       colors: PALETTES[themeName][colorScheme],
       colorScheme,
       fontFaces: getFontFaces(language),
+      typeScale: TYPE_SCALES[deviceSize],
     }),
-    [themeName, colorScheme, language],
+    [themeName, colorScheme, language, deviceSize],
   );
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 

@@ -7,9 +7,10 @@ export const FONT_SOURCES = {
   'Pretendard-SemiBold': require('pretendard/dist/public/static/Pretendard-SemiBold.otf'),
 };
 
-export type FontFaces = Record<'heading' | 'regular' | 'bold', TextStyle>;
+export type FontFaces = Record<'brand' | 'heading' | 'regular' | 'bold', TextStyle>;
 
 const BUNDLED_FACES: FontFaces = {
+  brand: { fontFamily: 'Nunito-ExtraBold' },
   heading: { fontFamily: 'Nunito-ExtraBold' },
   regular: { fontFamily: 'Pretendard-Regular' },
   bold: { fontFamily: 'Pretendard-SemiBold' },
@@ -20,6 +21,7 @@ const KOREAN_FACES: FontFaces = { ...BUNDLED_FACES, heading: BUNDLED_FACES.bold 
 
 /** Neither bundled font has kanji or hanzi. */
 const SYSTEM_FACES: FontFaces = {
+  brand: BUNDLED_FACES.brand,
   heading: { fontWeight: '800' },
   regular: { fontWeight: '400' },
   bold: { fontWeight: '600' },
@@ -31,7 +33,7 @@ export function getFontFaces(language: Language): FontFaces {
 }
 
 export const TEXT_VARIANTS = {
-  brand: { face: 'heading', fontSize: 36, lineHeight: 44 },
+  brand: { face: 'brand', fontSize: 36, lineHeight: 44 },
   cookStep: { face: 'heading', fontSize: 28, lineHeight: 36 },
   display: { face: 'heading', fontSize: 26, lineHeight: 32 },
   title: { face: 'heading', fontSize: 24, lineHeight: 30 },
@@ -47,4 +49,42 @@ export const TEXT_VARIANTS = {
 } as const;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+interface VariantStyle {
+  face: keyof FontFaces;
+  fontSize: number;
+  lineHeight: number;
+  maxFontScale?: number;
+}
+export type TypeScale = Record<TextVariant, VariantStyle>;
+export type DeviceSize = 'smallPhone' | 'phone' | 'tablet';
+
+export const TYPE_SCALES: Record<DeviceSize, TypeScale> = {
+  smallPhone: {
+    ...TEXT_VARIANTS,
+    cookStep: { face: 'heading', fontSize: 24, lineHeight: 30 },
+    display: { face: 'heading', fontSize: 23, lineHeight: 29 },
+    title: { face: 'heading', fontSize: 21, lineHeight: 27 },
+    heading: { face: 'heading', fontSize: 18, lineHeight: 24 },
+    subheading: { face: 'heading', fontSize: 17, lineHeight: 22 },
+    button: { ...TEXT_VARIANTS.button, maxFontScale: 1.5 },
+    tile: { face: 'heading', fontSize: 13, lineHeight: 16 },
+  },
+  phone: TEXT_VARIANTS,
+  tablet: {
+    ...TEXT_VARIANTS,
+    cookStep: { face: 'heading', fontSize: 36, lineHeight: 46 },
+    tile: { face: 'heading', fontSize: 16, lineHeight: 21 },
+  },
+};
+
 export const MAX_FONT_SCALE = 2;
+/** For text in a bar or tag of fixed size, which shares its line with controls. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+const MIN_HEADING_SCALE_LIMIT = 1.4;
+const ENLARGED_HEADING_SIZE = 36;
+
+/** As in the system's own text styles, headings grow less than body text, so that words stay whole. */
+export function getMaxFontScale(fontSize: number): number {
+  const headingScale = Math.max(ENLARGED_HEADING_SIZE / fontSize, MIN_HEADING_SCALE_LIMIT);
+  return Math.min(headingScale, MAX_FONT_SCALE);
+}

@@ -1,8 +1,8 @@
 import i18next, { type TFunction } from 'i18next';
 import { DateTime, Duration } from 'luxon';
 
-/** Formats as "45 s", "8 min", "1 min 30 s" or "1 h 5 min". */
-export function formatDuration(totalSec: number, t: TFunction): string {
+/** Returns one text for each unit, as in ["1 h", "5 min"]. */
+export function formatDurationParts(totalSec: number, t: TFunction): string[] {
   const { hours, minutes, seconds } = Duration.fromObject({ seconds: totalSec }).shiftTo(
     'hours',
     'minutes',
@@ -13,7 +13,12 @@ export function formatDuration(totalSec: number, t: TFunction): string {
     (minutes > 0 || totalSec === 0) && t('time.minutes', { value: minutes }),
     seconds > 0 && t('time.seconds', { value: seconds }),
   ];
-  return parts.filter(Boolean).join(t('time.separator'));
+  return parts.filter((part) => part !== false);
+}
+
+/** Formats as "45 s", "8 min", "1 min 30 s" or "1 h 5 min". */
+export function formatDuration(totalSec: number, t: TFunction): string {
+  return formatDurationParts(totalSec, t).join(t('time.separator'));
 }
 
 /** Formats as "0:04", "12:40" or "1:30:00". */

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../design/screen-size';
 import { useTheme } from '../design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET_SIZE } from '../design/tokens';
 import { Icon, type IconName } from './icon';
+import { Row } from './layout';
 import { Spinner } from './spinner';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
@@ -22,7 +24,7 @@ interface ButtonProps extends TouchableProps {
   icon?: IconName;
   tone?: keyof typeof TONES;
   compact?: boolean;
-  /** Shares the width of a row with its siblings. */
+  /** Shares the width of a `ButtonRow` with its siblings. */
   fill?: boolean;
   isLoading?: boolean;
 }
@@ -39,6 +41,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  const fillStyle = useIsLargeText() ? styles.contentWidth : styles.equalWidth;
   return (
     <Touchable
       aria-label={label}
@@ -48,7 +51,7 @@ export function Button({
       style={[
         styles.button,
         compact && styles.compact,
-        fill && styles.fill,
+        fill && fillStyle,
         background && { backgroundColor: colors[background] },
         style,
       ]}
@@ -58,6 +61,15 @@ export function Button({
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+/** Buttons side by side. With large text, those that do not fit move to the next line. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row gap="sm" lineGap="sm" align="stretch" wrap={useIsLargeText()}>
+      {children}
+    </Row>
   );
 }
 
@@ -74,5 +86,6 @@ const styles = StyleSheet.create({
     borderCurve: 'continuous',
   },
   compact: { minHeight: TOUCH_TARGET_SIZE },
-  fill: { flex: 1, paddingHorizontal: SPACE.sm },
+  equalWidth: { flex: 1, paddingHorizontal: SPACE.sm },
+  contentWidth: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACE.md },
 });

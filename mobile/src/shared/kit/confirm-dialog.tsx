@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '../design/tokens';
 import { Button } from './button';
@@ -31,8 +32,11 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const { isOpen, close } = disclosure;
-  // In points, because on iOS Paper applies `width` and `maxWidth` to different views.
-  const width = Math.min(useWindowDimensions().width - 2 * SPACE.xl, MAX_WIDTH);
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  // In points, because on iOS Paper applies a size and its limit to different views.
+  const width = Math.min(windowSize.width - 2 * SPACE.xl, MAX_WIDTH);
+  const maxHeight = windowSize.height - insets.top - insets.bottom - 2 * SPACE.xl;
   useOverlay(disclosure);
   if (!isOpen) return null;
 
@@ -47,36 +51,41 @@ export function ConfirmDialog({
         visible
         onDismiss={close}
         overlayAccessibilityLabel={t('common.dismiss')}
-        style={styles.overlay}
         contentContainerStyle={[styles.container, { width }]}
       >
-        <ScrollView bounces={false}>
-          <Card
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            color="raised"
-            radius="sheet"
-            padding="xxl"
-            gap="sm"
+        <Card
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          color="raised"
+          radius="sheet"
+          padding="xxl"
+          style={{ maxHeight }}
+        >
+          <ScrollView
+            bounces={false}
+            persistentScrollbar
+            style={styles.scroller}
+            contentContainerStyle={styles.texts}
           >
             <Text role="heading" variant="heading">
               {title}
             </Text>
             <Text color="muted">{message}</Text>
-            <Column gap="sm" style={styles.actions}>
-              <Button tone="danger" label={confirmLabel} onPress={handleConfirm} />
-              <Button tone="secondary" label={t('common.cancel')} onPress={close} />
-            </Column>
-          </Card>
-        </ScrollView>
+          </ScrollView>
+          <Column gap="sm" style={styles.actions}>
+            <Button tone="danger" label={confirmLabel} onPress={handleConfirm} />
+            <Button tone="secondary" label={t('common.cancel')} onPress={close} />
+          </Column>
+        </Card>
       </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { paddingVertical: SPACE.xl },
-  container: { alignSelf: 'center', maxHeight: '100%', borderRadius: RADIUS.sheet },
-  actions: { marginTop: SPACE.md },
+  container: { alignSelf: 'center', borderRadius: RADIUS.sheet },
+  scroller: { flexGrow: 0 },
+  texts: { gap: SPACE.sm },
+  actions: { marginTop: SPACE.xl },
 });

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal } from 'react-native';
 
-import { Button } from './button';
-import { Row } from './layout';
+import { MAX_BAR_FONT_SCALE } from '../design/typography';
+import { Button, ButtonRow } from './button';
 import { Screen, ScreenBody, ScreenFooter } from './screen';
 import { HeaderPanel } from './screen-header';
 import { Text } from './text';
@@ -37,16 +37,22 @@ export function FormModal({
     >
       <Screen>
         <HeaderPanel>
-          <Text role="heading" variant="subheading" centered fill>
+          <Text
+            role="heading"
+            variant="subheading"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            centered
+            fill
+          >
             {title}
           </Text>
         </HeaderPanel>
         <ScreenBody>{children}</ScreenBody>
         <ScreenFooter>
-          <Row gap="sm" align="stretch">
+          <ButtonRow>
             <Button fill tone="secondary" label={t('common.cancel')} onPress={onCancel} />
             <Button fill label={t('common.done')} onPress={onSubmit} />
-          </Row>
+          </ButtonRow>
         </ScreenFooter>
       </Screen>
       {/* A native modal covers the app's own toast host. */}

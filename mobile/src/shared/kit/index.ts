@@ -1,5 +1,5 @@
 export { Banner } from './banner';
-export { Button } from './button';
+export { Button, ButtonRow } from './button';
 export { Card } from './card';
 export { ConfirmDialog } from './confirm-dialog';
 export { EmptyState } from './empty-state';
@@ -19,7 +19,7 @@ export { Spinner } from './spinner';
 export { SwipePager } from './swipe-pager';
 export { Text } from './text';
 export { TextField } from './text-field';
-export { showErrorToast, showToast, ToastHost } from './toast';
+export { hideToast, showErrorToast, showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
 export { useAnnouncement, useChangeAnnouncement } from './use-announcement';
 export { type Disclosure, useDisclosure } from './use-disclosure';

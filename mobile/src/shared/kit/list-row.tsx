@@ -5,6 +5,7 @@ import type { ColorName } from '../design/palettes';
 import { useTheme } from '../design/theme';
 import { SPACE } from '../design/tokens';
 import { Icon, type IconName } from './icon';
+import { Row } from './layout';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -29,14 +30,16 @@ export function ListRow({
   return (
     <Touchable {...props} style={[styles.row, { borderColor: colors.line }]}>
       {icon && <Icon name={icon} color={color} />}
-      <Text variant="body" color={color} fill>
-        {label}
-      </Text>
-      {value ? (
-        <Text variant="label" color="muted" numberOfLines={2} style={styles.value}>
-          {value}
+      <Row gap="md" justify="space-between" fill wrap>
+        <Text variant="body" color={color}>
+          {label}
         </Text>
-      ) : null}
+        {value ? (
+          <Text variant="label" color="muted" numberOfLines={2}>
+            {value}
+          </Text>
+        ) : null}
+      </Row>
       {trailing}
     </Touchable>
   );
@@ -51,5 +54,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderBottomWidth: 1,
   },
-  value: { maxWidth: '45%', textAlign: 'right' },
 });

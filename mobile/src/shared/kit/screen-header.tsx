@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET_SIZE } from '../design/tokens';
+import { MAX_BAR_FONT_SCALE } from '../design/typography';
 import { IconButton } from './icon-button';
 import { Row } from './layout';
 import { Text } from './text';
@@ -59,7 +60,13 @@ export function ScreenHeader({
         onPress={navigateBack}
         style={styles.backButton}
       />
-      <Text role="heading" variant="subheading" numberOfLines={2} fill>
+      <Text
+        role="heading"
+        variant="subheading"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        fill
+      >
         {title}
       </Text>
       {use(HeaderAccessoryContext)}

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import type { ColorName } from '../design/palettes';
 import { useTheme } from '../design/theme';
-import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../design/typography';
+import { getMaxFontScale, type TextVariant } from '../design/typography';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,11 +23,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors, fontFaces } = useTheme();
-  const { face, fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  const { colors, fontFaces, typeScale } = useTheme();
+  const { face, fontSize, lineHeight, maxFontScale } = typeScale[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale ?? getMaxFontScale(fontSize)}
       {...props}
       style={[
         fontFaces[bold ? 'bold' : face],

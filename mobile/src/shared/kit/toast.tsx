@@ -35,9 +35,13 @@ export function showToast(
 
 export function showErrorToast(error: unknown): void {
   showBanner(
-    { message: describeError(error, t), icon: 'alert-circle-outline', tone: 'danger' },
+    { message: describeError(error, t), icon: 'alert-circle-outline', tone: 'solidDanger' },
     ERROR_DURATION_MS,
   );
+}
+
+export function hideToast(): void {
+  Toast.hide();
 }
 
 export function ToastHost(): ReactNode {

@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { changeSettings, useSettings } from '@/entities/settings';
-import { PALETTES, RADIUS, SPACE, useTheme } from '@/shared/design';
+import { PALETTES, RADIUS, SPACE, useNeedsFewerColumns, useTheme } from '@/shared/design';
 import { Column, Pill, Row, Text, Touchable } from '@/shared/kit';
 
 function ThemeSwatch({ theme, isSelected }: { theme: ThemeName; isSelected: boolean }): ReactNode {
   const { t } = useTranslation();
   const { panel, accent, tiles } = PALETTES[theme][useTheme().colorScheme];
+  const flexBasis = useNeedsFewerColumns() ? '40%' : '20%';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={() => changeSettings({ theme })}
-      style={styles.option}
+      style={[styles.option, { flexBasis }]}
     >
       <Column
         gap="sm"
@@ -43,7 +44,14 @@ export function ThemePicker(): ReactNode {
   const settings = useSettings();
   return (
     <Column gap="md">
-      <Row role="radiogroup" aria-label={t('settings.theme')} gap="sm" align="flex-start">
+      <Row
+        role="radiogroup"
+        aria-label={t('settings.theme')}
+        gap="sm"
+        lineGap="sm"
+        align="flex-start"
+        wrap
+      >
         {THEMES.map((theme) => (
           <ThemeSwatch key={theme} theme={theme} isSelected={theme === settings.theme} />
         ))}
@@ -66,7 +74,7 @@ export function ThemePicker(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, gap: SPACE.xs },
+  option: { flexGrow: 1, gap: SPACE.xs },
   swatch: { padding: 10, borderWidth: 2, borderRadius: RADIUS.card, borderCurve: 'continuous' },
   tile: { flex: 1, height: 26, borderRadius: 6 },
   bar: { height: 14, borderRadius: RADIUS.full },

@@ -1,27 +1,29 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '@/shared/api';
 import { Art } from '@/shared/art';
-import { RADIUS, SPACE, useTheme } from '@/shared/design';
+import { RADIUS, SPACE, useIsNarrowScreen, useNeedsFewerColumns, useTheme } from '@/shared/design';
 import { Column, Row, Text, Touchable } from '@/shared/kit';
 
 import { CREATE_ACTIONS } from './create-actions';
 import { OfflineNote } from './offline-note';
 
-/** At the default text size. With larger text the tiles wrap onto more lines. */
-const MIN_TILE_WIDTH = 88;
-
 export function CreateTiles({ large }: { large?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const isStacked = useNeedsFewerColumns();
+  const columnSize = {
+    minHeight: large ? 132 : 104,
+    paddingHorizontal: useIsNarrowScreen() ? SPACE.sm : SPACE.md,
+  };
+  const List = isStacked ? Column : Row;
   return (
     <Column gap="sm">
-      <Row gap="sm" lineGap="sm" align="stretch" wrap>
+      <List gap="sm" align="stretch">
         {CREATE_ACTIONS.map(({ name, route, art, tileIndex }) => (
           <Touchable
             key={name}
@@ -29,7 +31,8 @@ export function CreateTiles({ large }: { large?: boolean }): ReactNode {
             onPress={() => router.navigate(route)}
             style={[
               styles.tile,
-              { flexBasis, minHeight: large ? 132 : 104, backgroundColor: colors.tiles[tileIndex] },
+              isStacked ? styles.stackedTile : [styles.columnTile, columnSize],
+              { backgroundColor: colors.tiles[tileIndex] },
             ]}
           >
             <Art name={art} size={large ? 54 : 44} />
@@ -38,21 +41,24 @@ export function CreateTiles({ large }: { large?: boolean }): ReactNode {
             </Text>
           </Touchable>
         ))}
-      </Row>
+      </List>
       <OfflineNote />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
+  tile: { paddingVertical: 10, borderRadius: RADIUS.card, borderCurve: 'continuous' },
+  columnTile: {
+    flex: 1,
     alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: SPACE.xs,
-    padding: 10,
-    paddingRight: SPACE.xs,
-    borderRadius: RADIUS.card,
-    borderCurve: 'continuous',
+  },
+  stackedTile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
   },
 });

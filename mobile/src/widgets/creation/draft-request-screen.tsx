@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { QuotaNote } from '@/entities/quota';
 import { openBlankEditor } from '@/features/draft-editing';
+import { useIsLargeText } from '@/shared/design';
 import { Button, Screen, ScreenBody, ScreenFooter, ScreenHeader } from '@/shared/kit';
 
 import { AssistantAvailability, useCanUseAssistant } from './assistant-availability';
@@ -25,12 +26,20 @@ export function DraftRequestScreen({
   children,
 }: DraftRequestScreenProps): ReactNode {
   const canSubmit = useCanUseAssistant();
+  // With large text, the notes scroll with the form, which a fixed footer would otherwise cover.
+  const isLargeText = useIsLargeText();
+  const availabilityNote = <AssistantAvailability onWriteByHand={openBlankEditor} />;
+  const quotaNote = canSubmit && <QuotaNote />;
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <ScreenBody>{children}</ScreenBody>
+      <ScreenBody>
+        {isLargeText && availabilityNote}
+        {children}
+        {isLargeText && quotaNote}
+      </ScreenBody>
       <ScreenFooter>
-        <AssistantAvailability onWriteByHand={openBlankEditor} />
+        {!isLargeText && availabilityNote}
         <Button
           icon="sparkles"
           label={submitLabel}
@@ -39,7 +48,7 @@ export function DraftRequestScreen({
           isLoading={isSubmitting}
           onPress={onSubmit}
         />
-        {canSubmit && <QuotaNote />}
+        {!isLargeText && quotaNote}
       </ScreenFooter>
     </Screen>
   );

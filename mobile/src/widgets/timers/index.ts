@@ -1,4 +1,5 @@
 export { AlertBanner } from './alert-banner';
+export { CountdownPill } from './countdown-pill';
 export { StepTimerPill, useTimerForStep } from './step-timer-pill';
 export { TimerCard } from './timer-card';
 export { TimerPill, TimersButton } from './timer-pill';

@@ -9,11 +9,14 @@ import {
   timerController,
   useRemainingSeconds,
 } from '@/entities/timer';
-import { RADIUS, useTheme } from '@/shared/design';
+import { RADIUS, useFontScale, useTheme } from '@/shared/design';
 import { formatClock, joinFacts } from '@/shared/i18n';
 import { Card, Column, IconButton, Pill, Row, showErrorToast, Text } from '@/shared/kit';
 
 const STATE_COLORS = { running: 'accent', paused: 'muted', done: 'success' } as const;
+
+/** Controls that would leave the title less than this move below it. */
+const MIN_TITLE_WIDTH = 90;
 
 const DOUBLE_TAP_INTERVAL_MS = 300;
 let lastRemovalTime = 0;
@@ -57,10 +60,11 @@ export function TimerCard({ timer, compact }: { timer: Timer; compact?: boolean 
   const { id, state } = timer;
   const title = formatTimerTitle(timer, t);
   const isDone = state === 'done';
+  const titleWidth = MIN_TITLE_WIDTH * useFontScale();
   return (
     <Card role="group" aria-label={title} color={isDone ? 'successTint' : 'panel'} gap="xs">
       <Row gap="sm" wrap lineGap="xs">
-        <Column style={styles.title}>
+        <Column style={[styles.title, { flexBasis: titleWidth }]}>
           <Text bold numberOfLines={2}>
             {title}
           </Text>
@@ -109,8 +113,9 @@ export function TimerCard({ timer, compact }: { timer: Timer; compact?: boolean 
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexBasis: 80 },
-  controls: { marginLeft: 'auto' },
-  clock: { fontVariant: ['tabular-nums'], flexShrink: 0 },
+  // The title takes the free space of a shared line. On their own line, the controls span it.
+  title: { flexGrow: 100 },
+  controls: { flexGrow: 1 },
+  clock: { fontVariant: ['tabular-nums'], flexGrow: 1, flexShrink: 0 },
   track: { flex: 1, height: 4, marginTop: 4, borderRadius: RADIUS.full, overflow: 'hidden' },
 });

@@ -9,12 +9,15 @@ import { Icon } from '@/shared/kit';
 
 import { buildPictureQuery } from '../model/picture-cache';
 
+const BACKDROP_BLUR_RADIUS = 24;
+
 interface PictureProps {
   imageUrl: string | null;
   /** Shown when there is no picture, or it cannot be loaded. */
   fallback?: ReactNode;
   /** Read by screen readers. A picture without one is decorative. */
   label?: string;
+  /** `contain` fills the rest of the frame with a blurred copy. */
   contentFit?: 'cover' | 'contain';
   style: StyleProp<ViewStyle>;
 }
@@ -32,15 +35,26 @@ function StoredPicture({
   const { data: uri, failureCount } = useQuery(buildPictureQuery(pictureId));
   if (!uri) return failureCount > 0 && fallback;
   return (
-    <Image
-      source={{ uri }}
-      recyclingKey={pictureId}
-      cachePolicy="memory"
-      contentFit={contentFit}
-      accessible={label !== ''}
-      accessibilityLabel={label}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      {contentFit === 'contain' && (
+        <Image
+          source={{ uri }}
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          cachePolicy="memory"
+          accessibilityLabel=""
+          style={styles.backdrop}
+        />
+      )}
+      <Image
+        source={{ uri }}
+        recyclingKey={pictureId}
+        cachePolicy="memory"
+        contentFit={contentFit}
+        accessible={label !== ''}
+        accessibilityLabel={label}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
   );
 }
 
@@ -64,6 +78,7 @@ export function Picture({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { position: 'absolute', inset: 0, opacity: 0.6 },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',

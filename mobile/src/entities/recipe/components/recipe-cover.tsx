@@ -7,6 +7,8 @@ import { ArtPlate, type ArtScene } from '@/shared/art';
 
 interface RecipeCoverProps {
   recipe: Pick<Recipe, 'imageUrl' | 'cover'>;
+  /** Whether buttons float over the top corners. */
+  hasToolbar?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
@@ -20,9 +22,13 @@ function buildScene({ dish, ingredients }: Cover): ArtScene {
 }
 
 /** The recipe's photo, or its illustrated cover. */
-export function RecipeCover({ recipe, style }: RecipeCoverProps): ReactNode {
+export function RecipeCover({ recipe, hasToolbar, style }: RecipeCoverProps): ReactNode {
   const illustration = (
-    <ArtPlate scene={buildScene(recipe.cover)} style={StyleSheet.absoluteFill} />
+    <ArtPlate
+      scene={buildScene(recipe.cover)}
+      hasToolbar={hasToolbar}
+      style={StyleSheet.absoluteFill}
+    />
   );
   return <Picture imageUrl={recipe.imageUrl} fallback={illustration} style={style} />;
 }

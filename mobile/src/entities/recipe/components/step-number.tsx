@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { useFontScale } from '@/shared/design';
 import { Card, Text } from '@/shared/kit';
 
+const BADGE_SIZE = 28;
+const MAX_BADGE_SCALE = 1.5;
+
 export function StepNumber({ value }: { value: number }): ReactNode {
+  const size = BADGE_SIZE * Math.min(useFontScale(), MAX_BADGE_SCALE);
   return (
     <Card
       color="accent"
@@ -11,13 +15,11 @@ export function StepNumber({ value }: { value: number }): ReactNode {
       padding="xs"
       align="center"
       justify="center"
-      style={styles.badge}
+      style={{ minWidth: size, minHeight: size }}
     >
-      <Text variant="caption" color="onAccent" bold>
+      <Text variant="caption" color="onAccent" bold maxFontSizeMultiplier={MAX_BADGE_SCALE}>
         {value}
       </Text>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ badge: { minWidth: 28, minHeight: 28 } });

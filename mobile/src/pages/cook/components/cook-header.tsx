@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CENTERED_CONTENT, RADIUS, SPACE, TOUCH_TARGET_SIZE, useTheme } from '@/shared/design';
+import {
+  CENTERED_CONTENT,
+  MAX_BAR_FONT_SCALE,
+  RADIUS,
+  SPACE,
+  TOUCH_TARGET_SIZE,
+  useTheme,
+} from '@/shared/design';
 import { Column, IconButton, Row, Text, Touchable } from '@/shared/kit';
 
 interface CookHeaderProps {
@@ -29,7 +36,14 @@ export function CookHeader({
     <Column style={[styles.header, { paddingTop: insets.top + SPACE.md }]}>
       <Row gap="sm">
         <IconButton icon="close" background="panel" label={t('cooking.close')} onPress={onClose} />
-        <Text role="heading" variant="body" bold centered fill>
+        <Text
+          role="heading"
+          variant="body"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          bold
+          centered
+          fill
+        >
           {stepIndex < stepCount
             ? t('cooking.progress', { number: stepIndex + 1, total: stepCount })
             : t('cooking.allDone')}

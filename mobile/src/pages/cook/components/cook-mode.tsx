@@ -10,10 +10,10 @@ import {
 } from '@/entities/cooking';
 import {
   Button,
+  ButtonRow,
   Column,
   EmptyState,
   navigateBack,
-  Row,
   Screen,
   ScreenBody,
   ScreenFooter,
@@ -82,7 +82,7 @@ export function CookMode({ recipe }: { recipe: Recipe }): ReactNode {
       </SwipePager>
       <ScreenFooter>
         <CookTimers recipeId={recipe.id} currentStep={step} />
-        <Row gap="sm" align="stretch">
+        <ButtonRow>
           <Button
             fill
             tone="secondary"
@@ -99,7 +99,7 @@ export function CookMode({ recipe }: { recipe: Recipe }): ReactNode {
           ) : (
             <Button fill haptic="success" label={t('common.done')} onPress={navigateBack} />
           )}
-        </Row>
+        </ButtonRow>
       </ScreenFooter>
       <IngredientChecklist recipe={recipe} servings={servings} disclosure={checklist} />
     </Screen>

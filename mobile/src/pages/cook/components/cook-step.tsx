@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { RecipeCover, StepAmounts } from '@/entities/recipe';
 import { startStepTimer, useTimers } from '@/entities/timer';
-import { RADIUS, useIsShortScreen } from '@/shared/design';
+import { RADIUS, useDeviceSize, useIsShortScreen } from '@/shared/design';
 import { formatDuration } from '@/shared/i18n';
 import { Button, Text, useAnnouncement, useDisclosure } from '@/shared/kit';
 import { useTimerForStep } from '@/widgets/timers';
@@ -49,21 +49,26 @@ export function CookStep({
   factor: number;
 }): ReactNode {
   useAnnouncement(step.text);
-  // Where there is room, a step without a frame shows the recipe's illustration.
   const timerCount = useTimers().length;
-  const hasRoom = !useIsShortScreen() && timerCount < 2;
-  const hasPicture = hasRoom || step.imageUrl !== null;
+  const isShort = useIsShortScreen();
+  const isTablet = useDeviceSize() === 'tablet';
+  // Where there is room, a step without a frame shows the recipe's illustration.
+  const hasRoom = !isShort && (isTablet || timerCount < 2);
+  const picture = (hasRoom || step.imageUrl !== null) && (
+    <RecipeCover
+      recipe={{ imageUrl: step.imageUrl, cover: recipe.cover }}
+      style={[styles.picture, isTablet && styles.tabletPicture]}
+    />
+  );
+  // Above a timer card, a short screen has room for the instruction or the picture, not both.
+  const isPictureLast = isShort && timerCount > 0;
   return (
     <>
-      {hasPicture && (
-        <RecipeCover
-          recipe={{ imageUrl: step.imageUrl, cover: recipe.cover }}
-          style={styles.picture}
-        />
-      )}
+      {!isPictureLast && picture}
       <Text variant="cookStep">{step.text}</Text>
       <StepAmounts large step={step} ingredients={recipe.ingredients} factor={factor} />
       <StepTimerControl recipe={recipe} step={step} />
+      {isPictureLast && picture}
     </>
   );
 }
@@ -71,4 +76,5 @@ export function CookStep({
 const styles = StyleSheet.create({
   // Takes the room that the text leaves, so that the timer button stays in view.
   picture: { flexGrow: 1, height: 110, maxHeight: 280, borderRadius: RADIUS.sheet },
+  tabletPicture: { maxHeight: 440 },
 });

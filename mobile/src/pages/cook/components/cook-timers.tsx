@@ -1,11 +1,15 @@
 import type { Step } from '@tamarindo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { sortByUrgency, useTimers } from '@/entities/timer';
-import { useIsShortScreen } from '@/shared/design';
+import { useFontScale, useIsShortScreen } from '@/shared/design';
 import { Pill } from '@/shared/kit';
-import { AlertBanner, openTimersSheet, TimerCard } from '@/widgets/timers';
+import { AlertBanner, CountdownPill, openTimersSheet, TimerCard } from '@/widgets/timers';
+
+/** The screen height that a step and a timer card need together at the default text size. */
+const MIN_HEIGHT_FOR_CARD = 400;
 
 /** The timer of `currentStep` and the most urgent others, fixed below the step. */
 export function CookTimers({
@@ -18,7 +22,7 @@ export function CookTimers({
   const { t } = useTranslation();
   const timers = useTimers();
   const maxCardCount = useIsShortScreen() ? 1 : 2;
-  if (timers.length === 0) return null;
+  const hasRoomForCard = useWindowDimensions().height >= MIN_HEIGHT_FOR_CARD * useFontScale();
 
   const stepTimers = timers.filter(
     (timer) => timer.recipeId === recipeId && timer.stepId === currentStep?.id,
@@ -27,6 +31,17 @@ export function CookTimers({
     0,
     maxCardCount,
   );
+  const [firstTimer] = visibleTimers;
+  if (!firstTimer) return null;
+
+  if (!hasRoomForCard) {
+    return (
+      <>
+        <AlertBanner />
+        <CountdownPill timer={firstTimer} otherCount={timers.length - 1} />
+      </>
+    );
+  }
   return (
     <>
       <AlertBanner />

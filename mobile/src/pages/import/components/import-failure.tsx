@@ -5,14 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getFailureAppearance, useDismissImport, useStartImport } from '@/entities/import';
 import { openBlankEditor } from '@/features/draft-editing';
-import {
-  Button,
-  Column,
-  EmptyState,
-  ScreenBody,
-  ScreenFooter,
-  useAnnouncement,
-} from '@/shared/kit';
+import { Button, Column, EmptyState, ScreenBody, useAnnouncement } from '@/shared/kit';
 
 interface ImportFailureProps {
   job: ImportJob;
@@ -33,13 +26,11 @@ export function ImportFailure({ job, onRestarted }: ImportFailureProps): ReactNo
   }
 
   return (
-    <>
-      <ScreenBody>
-        <Column fill justify="center">
-          <EmptyState {...appearance} />
-        </Column>
-      </ScreenBody>
-      <ScreenFooter>
+    <ScreenBody>
+      <Column fill justify="center">
+        <EmptyState {...appearance} />
+      </Column>
+      <Column gap="sm">
         <Button
           tone={isTemporary ? 'secondary' : 'primary'}
           label={t('importing.tryAnother')}
@@ -66,7 +57,7 @@ export function ImportFailure({ job, onRestarted }: ImportFailureProps): ReactNo
           isLoading={startImport.isPending}
           onPress={() => startImport.mutate(job.url, { onSuccess: onRestarted })}
         />
-      </ScreenFooter>
-    </>
+      </Column>
+    </ScreenBody>
   );
 }

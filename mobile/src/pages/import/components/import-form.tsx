@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useStartImport } from '@/entities/import';
 import { findImportedRecipe, useRecipes } from '@/entities/recipe';
-import { Pill, showToast, Text, TextField } from '@/shared/kit';
+import { useIsNarrowScreen } from '@/shared/design';
+import { IconButton, Pill, showToast, Text, TextField } from '@/shared/kit';
 import { DraftRequestScreen, useCanUseAssistant } from '@/widgets/creation';
 
 import { ExistingRecipeOffer } from './existing-recipe-offer';
@@ -20,6 +21,17 @@ interface ImportFormProps {
 function extractLink(text: string): string {
   const link = parseInstagramLink(text);
   return link.isValid ? link.url : text.trim();
+}
+
+/** On a narrow screen, a label would leave no room for the link. */
+function PasteButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const props = { icon: 'clipboard-outline', label: t('importing.paste'), onPress } as const;
+  return useIsNarrowScreen() ? (
+    <IconButton {...props} color="accent" />
+  ) : (
+    <Pill {...props} tone="tinted" />
+  );
 }
 
 export function ImportForm({ initialText, onStarted }: ImportFormProps): ReactNode {
@@ -71,14 +83,7 @@ export function ImportForm({ initialText, onStarted }: ImportFormProps): ReactNo
         enterKeyHint="go"
         onChangeText={(text) => setInput({ text, isComplete: false })}
         onSubmitEditing={submitLink}
-        trailing={
-          <Pill
-            tone="tinted"
-            icon="clipboard-outline"
-            label={t('importing.paste')}
-            onPress={pasteLink}
-          />
-        }
+        trailing={<PasteButton onPress={pasteLink} />}
       />
       {existingRecipe ? <ExistingRecipeOffer recipe={existingRecipe} /> : <ShareHint />}
     </DraftRequestScreen>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useIsShortScreen } from '@/shared/design';
 import { formatClock, joinFacts } from '@/shared/i18n';
 import { Card, Column, Icon, type IconName, Row, Text, useAnnouncement } from '@/shared/kit';
 
@@ -46,7 +47,7 @@ function StageRow({
   const { t } = useTranslation();
   const colors = STATE_COLORS[state];
   return (
-    <Row gap="lg">
+    <Row gap="md">
       <Card color={colors.background} radius="full" style={styles.badge}>
         <Icon name={state === 'done' ? 'checkmark' : STAGE_ICONS[stage]} color={colors.icon} />
       </Card>
@@ -64,6 +65,7 @@ function StageRow({
 
 export function ImportProgress({ job }: { job: ImportJob }): ReactNode {
   const { t } = useTranslation();
+  const spacing = useIsShortScreen() ? 'md' : 'lg';
   const isDone = job.status === 'done';
   const stage = isDone ? 'writing' : (job.stage ?? 'fetching');
   const activeIndex = isDone ? IMPORT_STAGES.length : IMPORT_STAGES.indexOf(stage);
@@ -88,7 +90,7 @@ export function ImportProgress({ job }: { job: ImportJob }): ReactNode {
           )}
         </Text>
       </Column>
-      <Card padding="lg" gap="lg">
+      <Card padding={spacing} gap={spacing}>
         {IMPORT_STAGES.map((name, index) => (
           <StageRow key={name} stage={name} state={getStageState(index, activeIndex)} job={job} />
         ))}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { ArtPlate } from '@/shared/art';
-import { RADIUS } from '@/shared/design';
+import { RADIUS, useIsNarrowScreen } from '@/shared/design';
 import { Card, Column, Row, Text } from '@/shared/kit';
 
 const HINT_STEPS = [
@@ -13,19 +14,27 @@ const HINT_STEPS = [
 
 export function ShareHint(): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
+  const List = isNarrow ? Column : Row;
+  const Item = isNarrow ? Row : Column;
   return (
     <Card padding="lg" gap="md">
       <Text bold>{t('importing.hint.title')}</Text>
-      <Row gap="sm" align="flex-start">
+      <List gap="sm" align="stretch">
         {HINT_STEPS.map(({ name, scene }, index) => (
-          <Column key={name} gap="sm" fill>
-            <ArtPlate scene={scene} style={{ height: 88, borderRadius: RADIUS.field }} />
-            <Text variant="caption" color="muted" centered>
+          <Item key={name} gap="sm" fill={!isNarrow}>
+            <ArtPlate scene={scene} style={isNarrow ? styles.smallPlate : styles.plate} />
+            <Text variant="caption" color="muted" centered={!isNarrow}>
               {`${index + 1}. ${t(`importing.hint.${name}`)}`}
             </Text>
-          </Column>
+          </Item>
         ))}
-      </Row>
+      </List>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  plate: { height: 88, borderRadius: RADIUS.field },
+  smallPlate: { width: 44, height: 44, borderRadius: RADIUS.field },
+});

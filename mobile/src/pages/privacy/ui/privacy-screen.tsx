@@ -4,7 +4,7 @@ import { Switch } from 'react-native-paper';
 
 import { changeSettings, useSettings } from '@/entities/settings';
 import { ArtPlate, type ArtScene } from '@/shared/art';
-import { RADIUS } from '@/shared/design';
+import { RADIUS, useNeedsFewerColumns } from '@/shared/design';
 import { Card, Column, Icon, Row, Screen, ScreenBody, ScreenHeader, Text } from '@/shared/kit';
 
 const SCENE: ArtScene = { main: 'shield', accents: ['lock', 'herb'], colorIndex: 5 };
@@ -19,14 +19,15 @@ const TOPICS = [
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   const { sharesUsage } = useSettings();
+  const isStacked = useNeedsFewerColumns();
   return (
     <Screen>
       <ScreenHeader title={t('privacy.title')} />
       <ScreenBody>
         <ArtPlate scene={SCENE} style={{ height: 130, borderRadius: RADIUS.card }} />
         <Card padding="lg">
-          <Row gap="md">
-            <Text variant="body" bold fill>
+          <Row gap="md" lineGap="md" justify="space-between" wrap={isStacked}>
+            <Text variant="body" bold>
               {t('privacy.switch')}
             </Text>
             <Switch

@@ -3,21 +3,29 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE, useTheme } from '@/shared/design';
-import { formatDuration, joinFacts } from '@/shared/i18n';
+import { SPACE, useNeedsFewerColumns, useTheme } from '@/shared/design';
+import { formatDurationParts, joinFacts } from '@/shared/i18n';
 import { Card, Column, Row, Text } from '@/shared/kit';
 
-function Fact({ label, value }: { label: string; value: string | number }): ReactNode {
+/** A value of several parts, such as hours and minutes, wraps between them. */
+function Fact({ label, value }: { label: string; value: string | number | string[] }): ReactNode {
+  const columnWidth = useNeedsFewerColumns() ? '50%' : '25%';
+  const parts = [value].flat();
   return (
     <Column
       accessible
       role="group"
-      aria-label={`${label}: ${value}`}
-      align="center"
-      style={styles.fact}
+      aria-label={`${label}: ${parts.join(' ')}`}
+      style={{ width: columnWidth }}
     >
-      <Text variant="button">{value}</Text>
-      <Text variant="footnote" color="muted">
+      <Row gap="xs" justify="center" wrap style={parts.length > 1 && styles.multipartValue}>
+        {parts.map((part) => (
+          <Text key={part} variant="button" centered>
+            {part}
+          </Text>
+        ))}
+      </Row>
+      <Text variant="footnote" color="muted" centered>
         {label}
       </Text>
     </Column>
@@ -34,13 +42,13 @@ export function NutritionStrip({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { nutrition } = recipe;
-  const formatMinutes = (minutes: number): string =>
-    minutes > 0 ? formatDuration(minutes * 60, t) : '–';
+  const formatMinutes = (minutes: number): string[] =>
+    minutes > 0 ? formatDurationParts(minutes * 60, t) : ['–'];
   const formatGrams = (grams: number): string => t('units.g', { amount: Math.round(grams) });
 
   return (
     <Card gap="sm" style={styles.strip}>
-      <Row wrap lineGap="sm" align="flex-start">
+      <Row wrap lineGap="sm" align="flex-end">
         <Fact label={t('recipe.facts.prep')} value={formatMinutes(recipe.prepMin)} />
         <Fact label={t('recipe.facts.cook')} value={formatMinutes(recipe.cookMin)} />
         <Fact label={t('recipe.facts.servings')} value={servings} />
@@ -52,7 +60,7 @@ export function NutritionStrip({
       {nutrition && (
         <>
           <View style={[styles.divider, { backgroundColor: colors.line }]} />
-          <Row wrap lineGap="sm" align="flex-start">
+          <Row wrap lineGap="sm" align="flex-end">
             <Fact label={t('recipe.facts.kcal')} value={Math.round(nutrition.kcal)} />
             <Fact label={t('recipe.facts.protein')} value={formatGrams(nutrition.proteinG)} />
             <Fact label={t('recipe.facts.carbs')} value={formatGrams(nutrition.carbsG)} />
@@ -68,7 +76,7 @@ export function NutritionStrip({
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: SPACE.xs },
-  fact: { flexGrow: 1, minWidth: '22%', paddingHorizontal: 2 },
+  strip: { paddingHorizontal: 0 },
+  multipartValue: { paddingHorizontal: SPACE.xs },
   divider: { height: 1, marginHorizontal: SPACE.sm },
 });

@@ -58,7 +58,7 @@ export function RecipeDetail({ recipe }: { recipe: Recipe }): ReactNode {
         }
         contentContainerStyle={{ paddingBottom: insets.bottom + FLOATING_BUTTON_CLEARANCE }}
       >
-        <RecipeCover recipe={recipe} style={{ height: insets.top + coverHeight }} />
+        <RecipeCover hasToolbar recipe={recipe} style={{ height: insets.top + coverHeight }} />
         <Card color="page" radius="sheet" padding="xl" style={styles.sheet}>
           <Column gap="lg" style={CENTERED_CONTENT}>
             <RecipeIntro recipe={recipe} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '@/shared/design';
 import { HeaderPanel, IconButton, navigateBack, Text, useDisclosure } from '@/shared/kit';
 import { RecipeActionsSheet, shareRecipe } from '@/widgets/recipe-actions';
 import { TimerPill } from '@/widgets/timers';
@@ -28,7 +29,7 @@ export function RecipeToolbar({ recipe, servings, isSolid }: RecipeToolbarProps)
         label={t('common.back')}
         onPress={navigateBack}
       />
-      <Text variant="subheading" numberOfLines={1} fill>
+      <Text variant="subheading" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} fill>
         {isSolid && recipe.title}
       </Text>
       <TimerPill />

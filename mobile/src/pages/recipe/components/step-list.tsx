@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Picture } from '@/entities/picture';
-import { StepAmounts, StepNumber } from '@/entities/recipe';
+import { StepAmounts, StepLayout } from '@/entities/recipe';
 import { useTimers } from '@/entities/timer';
-import { RADIUS, SPACE } from '@/shared/design';
+import { SPACE } from '@/shared/design';
 import { Column, Row, Text } from '@/shared/kit';
 import { AlertBanner, StepTimerPill } from '@/widgets/timers';
 
@@ -22,17 +21,13 @@ export function StepList({ recipe, factor }: { recipe: Recipe; factor: number })
       </Text>
       {recipe.steps.map((step, index) => (
         <Column key={step.id} gap="sm">
-          <Row gap="md" align="flex-start">
-            <StepNumber value={index + 1} />
-            <Column gap="sm" fill>
-              <Text>{step.text}</Text>
-              <StepAmounts step={step} ingredients={recipe.ingredients} factor={factor} />
-              <Row>
-                <StepTimerPill recipe={recipe} step={step} />
-              </Row>
-            </Column>
-            {step.imageUrl !== null && <Picture imageUrl={step.imageUrl} style={styles.picture} />}
-          </Row>
+          <StepLayout stepNumber={index + 1} imageUrl={step.imageUrl}>
+            <Text>{step.text}</Text>
+            <StepAmounts step={step} ingredients={recipe.ingredients} factor={factor} />
+            <Row>
+              <StepTimerPill recipe={recipe} step={step} />
+            </Row>
+          </StepLayout>
           {latestTimer?.stepId === step.id && <AlertBanner />}
         </Column>
       ))}
@@ -42,5 +37,4 @@ export function StepList({ recipe, factor }: { recipe: Recipe; factor: number })
 
 const styles = StyleSheet.create({
   section: { marginTop: SPACE.sm },
-  picture: { width: '24%', aspectRatio: 0.8, borderRadius: RADIUS.field },
 });

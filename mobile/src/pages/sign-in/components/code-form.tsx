@@ -5,7 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { signIn } from '@/features/session';
-import { Button, Column, Row, showErrorToast, showToast, Text, TextField } from '@/shared/kit';
+import { hasErrorCode } from '@/shared/api';
+import {
+  Button,
+  Column,
+  hideToast,
+  Row,
+  showErrorToast,
+  showToast,
+  Text,
+  TextField,
+} from '@/shared/kit';
 
 import { useCodeRequest } from '../hooks/use-code-request';
 
@@ -20,6 +30,8 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
   const [isIncomplete, setIsIncomplete] = useState(false);
   const session = useMutation({
     mutationFn: (code: string) => signIn(email, code),
+    // The previous attempt's error would otherwise stay on screen after signing in.
+    onMutate: hideToast,
     onError: showErrorToast,
   });
   const resendRequest = useCodeRequest(() => {
@@ -38,7 +50,13 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
   function handleTextChange(typedText: string): void {
     setText(typedText);
     setIsIncomplete(false);
+    if (session.isError) session.reset();
     submitCode(typedText);
+  }
+
+  function getFieldError(): string | null {
+    if (isIncomplete) return t('signIn.incompleteCode');
+    return hasErrorCode(session.error, 'invalid_code') ? t('signIn.wrongCode') : null;
   }
 
   return (
@@ -55,7 +73,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
         autoFocus
         label={t('signIn.code')}
         value={text}
-        error={isIncomplete ? t('signIn.incompleteCode') : null}
+        error={getFieldError()}
         inputMode="numeric"
         autoComplete="one-time-code"
         onChangeText={handleTextChange}

@@ -5,19 +5,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSettings } from '@/entities/settings';
 import { Art } from '@/shared/art';
-import { SPACE, useTheme } from '@/shared/design';
+import { SPACE, useIsShortScreen, useTheme } from '@/shared/design';
 import { LANGUAGE_NAMES } from '@/shared/i18n';
 import { Pill, Row, Sheet, useDisclosure } from '@/shared/kit';
 import { LanguageSheet, ThemePicker } from '@/widgets/appearance';
 
 const SCENE_HEIGHT_RATIO = 0.3;
+const SHORT_SCENE_HEIGHT_RATIO = 0.22;
 
 export function SignInHero(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { language, theme } = useSettings();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const heightRatio = useIsShortScreen() ? SHORT_SCENE_HEIGHT_RATIO : SCENE_HEIGHT_RATIO;
+  const sceneHeight = useWindowDimensions().height * heightRatio;
   const languageSheet = useDisclosure();
   const themeSheet = useDisclosure();
 
@@ -39,7 +41,7 @@ export function SignInHero(): ReactNode {
           onPress={themeSheet.open}
         />
       </Row>
-      <View style={[styles.scene, { height: height * SCENE_HEIGHT_RATIO }]}>
+      <View style={[styles.scene, { height: sceneHeight }]}>
         <Art name="pan" size="60%" />
         <Art name="clapper" size="26%" style={styles.topLeft} />
         <Art name="lemon" size="23%" style={styles.topRight} />

@@ -8,13 +8,15 @@ import { useSettings } from '@/entities/settings';
 import { openAppLink } from '@/features/link-inbox';
 import { ArtPlate, type ArtScene } from '@/shared/art';
 import { HAS_APP_ACTIONS } from '@/shared/config/app-info';
-import { RADIUS } from '@/shared/design';
+import { RADIUS, useFontScale } from '@/shared/design';
 import { Card, Column, Pill, Row, Screen, ScreenBody, ScreenHeader, Text } from '@/shared/kit';
 import { getVoiceActionLink } from '@/shared/links/voice-action-link';
 import { getVoiceGuide, type VoiceAction } from '@/shared/voice';
 
 const SCENE: ArtScene = { main: 'microphone', accents: ['speech', 'fried-egg'], colorIndex: 4 };
 const PLATFORM = Platform.OS === 'android' ? 'android' : 'ios';
+/** A button that would leave the phrase less than this moves below it. */
+const MIN_PHRASE_WIDTH = 150;
 
 interface PhraseCardProps {
   action: VoiceAction;
@@ -24,10 +26,11 @@ interface PhraseCardProps {
 
 function PhraseCard({ action, text, recipe }: PhraseCardProps): ReactNode {
   const { t } = useTranslation();
+  const flexBasis = MIN_PHRASE_WIDTH * useFontScale();
   return (
     <Card>
-      <Row gap="md">
-        <Column fill>
+      <Row gap="md" justify="flex-end" wrap>
+        <Column style={{ flexBasis, flexGrow: 1, maxWidth: '100%' }}>
           <Text bold>{t('common.quoted', { text })}</Text>
           <Text variant="caption" color="muted">
             {t(`voice.results.${action}`)}

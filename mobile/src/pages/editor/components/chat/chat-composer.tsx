@@ -9,7 +9,7 @@ import { trackEvent } from '@/entities/usage';
 import type { EditorSession } from '@/features/draft-editing';
 import { SPACE } from '@/shared/design';
 import { Column, IconButton, Row, TextField } from '@/shared/kit';
-import { AssistantAvailability, useCanUseAssistant } from '@/widgets/creation';
+import { useCanUseAssistant } from '@/widgets/creation';
 
 import { SuggestionPills } from './suggestion-pills';
 
@@ -52,7 +52,6 @@ export function ChatComposer({
 
   return (
     <Column gap="xs" style={styles.composer}>
-      <AssistantAvailability />
       {openDraft && canSend && <SuggestionPills openDraft={openDraft} onSelect={sendMessage} />}
       <Row gap="sm" align="flex-start">
         <TextField

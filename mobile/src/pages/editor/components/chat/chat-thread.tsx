@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import type { EditorSession, OpenDraft } from '@/features/draft-editing';
 import { SPACE } from '@/shared/design';
 import { Button, useAnnouncement } from '@/shared/kit';
+import { AssistantAvailability } from '@/widgets/creation';
 
 import { ChatBubble } from './chat-bubble';
 import { KeepOrDiscard } from './keep-or-discard';
@@ -91,6 +92,7 @@ export function ChatThread({ session }: { session: EditorSession }): ReactNode {
       )}
       {request && <RequestStatus session={session} request={request} />}
       {nextDraft && <KeepOrDiscard session={session} nextDraft={nextDraft} />}
+      {!nextDraft && <AssistantAvailability />}
     </ScrollView>
   );
 }

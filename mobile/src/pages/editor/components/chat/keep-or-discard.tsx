@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorSession } from '@/features/draft-editing';
-import { Button, Card, Column, Row, Text, useAnnouncement } from '@/shared/kit';
+import { Button, ButtonRow, Card, Column, Text, useAnnouncement } from '@/shared/kit';
 
 import { ChatBubble } from './chat-bubble';
 
@@ -29,7 +29,7 @@ export function KeepOrDiscard({
             {t('chat.nextEitherWay', { title: nextDraft.title })}
           </Text>
         </Column>
-        <Row gap="sm" align="stretch">
+        <ButtonRow>
           <Button
             compact
             fill
@@ -43,7 +43,7 @@ export function KeepOrDiscard({
             label={t('editor.discard')}
             onPress={() => session.openNextDraft('discard')}
           />
-        </Row>
+        </ButtonRow>
       </Card>
     </>
   );

@@ -10,10 +10,13 @@ import {
   openBlankEditor,
 } from '@/features/draft-editing';
 import { describeError, hasErrorCode } from '@/shared/api';
+import { useFontScale } from '@/shared/design';
 import { Banner, Pill, Row, Spinner, Text, useAnnouncement } from '@/shared/kit';
 import { useCanUseAssistant } from '@/widgets/creation';
 
 import { ChatBubble } from './chat-bubble';
+
+const MIN_STATUS_WIDTH = 140;
 
 function describeProgress({ status, partial }: AssistantRequest, t: TFunction): string {
   if (status === 'slow') return t('chat.slow');
@@ -29,6 +32,7 @@ export function RequestStatus({
   request: AssistantRequest;
 }): ReactNode {
   const { t } = useTranslation();
+  const flexBasis = MIN_STATUS_WIDTH * useFontScale();
   const canRetry = useCanUseAssistant();
   const { input, status, partial, error } = request;
   const statusText = status === 'failed' ? describeError(error, t) : describeProgress(request, t);
@@ -42,17 +46,22 @@ export function RequestStatus({
     if (input.route !== 'chat') router.replace(`/${input.route}`);
   }
 
+  function writeByHand(): void {
+    session.cancelRequest();
+    openBlankEditor();
+  }
+
   return (
     <>
       <ChatBubble author="user" text={getInputText(input)} />
       {partial?.reply ? <ChatBubble author="assistant" text={partial.reply} /> : null}
-      {/* At the daily limit, the composer shows the message. */}
+      {/* At the daily limit, the thread ends with the message. */}
       {status === 'failed' && !hasErrorCode(error, 'daily_limit') && (
         <Banner tone="danger" icon="alert-circle-outline" message={statusText} />
       )}
       <Row gap="sm" justify="flex-end" wrap>
         {status !== 'failed' && (
-          <Row gap="sm" style={{ flexGrow: 1, flexBasis: 140 }}>
+          <Row gap="sm" style={{ flexGrow: 1, flexBasis }}>
             <Spinner />
             <Text variant="label" color="muted" fill>
               {statusText}
@@ -61,7 +70,7 @@ export function RequestStatus({
         )}
         <Pill label={t('common.cancel')} onPress={cancelRequest} />
         {canWriteByHand && (
-          <Pill tone="tinted" label={t('create.writeMyself')} onPress={openBlankEditor} />
+          <Pill tone="tinted" label={t('create.writeMyself')} onPress={writeByHand} />
         )}
         {status !== 'running' && (
           <Pill

@@ -5,13 +5,16 @@ import { z } from 'zod';
 
 import { ServingsStepper } from '@/entities/recipe';
 import { changeServings } from '@/features/draft-editing';
-import { FormModal, PillGroup, Row, TextField, TogglePill } from '@/shared/kit';
+import { useNeedsFewerColumns } from '@/shared/design';
+import { Column, FormModal, PillGroup, Row, TextField, TogglePill } from '@/shared/kit';
 
 import { type HandEditProps, useTextForm } from '../../hooks/use-text-form';
 import { createMinutesField, createRequiredTextField } from '../../model/field-schemas';
 
 export function DetailsForm({ content, onCancel, onSubmit }: HandEditProps): ReactNode {
   const { t } = useTranslation();
+  const isStacked = useNeedsFewerColumns();
+  const TimeFields = isStacked ? Column : Row;
   const [servings, setServings] = useState(content.servings);
   const [difficulty, setDifficulty] = useState(content.difficulty);
   // Someone typing in their own recipe is usually stating the servings, not changing them.
@@ -43,20 +46,20 @@ export function DetailsForm({ content, onCancel, onSubmit }: HandEditProps): Rea
         selectTextOnFocus={content.title === t('editor.untitled')}
         {...form.getFieldProps('title')}
       />
-      <Row gap="md" align="flex-start">
+      <TimeFields gap="md" align="stretch">
         <TextField
-          fill
+          fill={!isStacked}
           label={t('forms.prepMinutes')}
           inputMode="numeric"
           {...form.getFieldProps('prepMin')}
         />
         <TextField
-          fill
+          fill={!isStacked}
           label={t('forms.cookMinutes')}
           inputMode="numeric"
           {...form.getFieldProps('cookMin')}
         />
-      </Row>
+      </TimeFields>
       <PillGroup label={t('recipe.facts.servings')}>
         <ServingsStepper servings={servings} onChange={setServings} />
         <TogglePill

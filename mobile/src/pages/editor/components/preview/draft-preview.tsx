@@ -57,7 +57,7 @@ export function DraftPreview({
       accessibilityHint={t('editor.editHint')}
       onPress={() => onEdit({ section: 'details' })}
     >
-      <Text variant="subheading" numberOfLines={2}>
+      <Text variant="subheading" numberOfLines={layout.size === 'full' ? undefined : 2}>
         {draft.title}{' '}
         {draft.origin === 'manual' && <Icon name="pencil-outline" size={15} color="muted" />}
       </Text>

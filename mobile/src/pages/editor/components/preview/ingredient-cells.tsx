@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatAmount } from '@/entities/recipe';
 import { useIsNarrowScreen } from '@/shared/design';
-import { Column, Row, Text } from '@/shared/kit';
+import { Row, Text } from '@/shared/kit';
 
 import { getChangeTextProps } from './preview-row';
 
@@ -17,20 +17,32 @@ interface IngredientCellsProps {
 export function IngredientCells({ ingredient, change = null }: IngredientCellsProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
-  const Container = isNarrow ? Column : Row;
   const { color, style } = getChangeTextProps(change);
+  const amount = formatAmount({ quantity: ingredient.quantity, unit: ingredient.unit }, 1, t);
+  const note = ingredient.note ? (
+    <Text variant="caption" color="muted">{` · ${ingredient.note}`}</Text>
+  ) : null;
+
+  // An amount column would leave a narrow screen no room for the name.
+  if (isNarrow) {
+    return (
+      <Text color={color} fill style={style}>
+        {amount !== '' && <Text color={color} bold>{`${amount} `}</Text>}
+        {ingredient.name}
+        {note}
+      </Text>
+    );
+  }
   return (
-    <Container gap={isNarrow ? undefined : 'sm'} fill>
+    <Row gap="sm" fill>
       <Text color={color} bold style={[style, styles.amount]}>
-        {formatAmount({ quantity: ingredient.quantity, unit: ingredient.unit }, 1, t)}
+        {amount}
       </Text>
       <Text color={color} style={[style, styles.name]}>
         {ingredient.name}
-        {ingredient.note ? (
-          <Text variant="caption" color="muted">{` · ${ingredient.note}`}</Text>
-        ) : null}
+        {note}
       </Text>
-    </Container>
+    </Row>
   );
 }
 

@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { RecipeCover } from '@/entities/recipe';
-import { RADIUS, SPACE, useIllustrationScale, useTheme } from '@/shared/design';
+import {
+  RADIUS,
+  SPACE,
+  useIllustrationScale,
+  useIsLargeText,
+  useIsNarrowScreen,
+  useIsShortScreen,
+  useTheme,
+} from '@/shared/design';
 import { Card, Column, IconButton, Pill, Row } from '@/shared/kit';
 
 const COVER_SIZE = 60;
@@ -47,47 +55,67 @@ export function PreviewFrame({
   const { colors } = useTheme();
   const coverSize = COVER_SIZE * useIllustrationScale();
   const isFull = layout.size === 'full';
-  return (
-    <Card
-      role="region"
-      aria-label={t('editor.preview')}
-      color="page"
-      gap="xs"
-      style={[styles.card, styles[layout.size], { borderColor: colors.line }]}
-    >
+  const isFolded = layout.size === 'folded';
+  const isNarrow = useIsNarrowScreen();
+  const isShort = useIsShortScreen();
+  // With large text, a fixed title and tabs would leave no room for the rows.
+  const isHeaderScrollable = useIsLargeText() && !isFolded;
+
+  const header = (
+    <Column gap="xs">
       <Row gap="md">
-        <RecipeCover recipe={recipe} style={[styles.cover, { width: coverSize }]} />
+        {!isNarrow && <RecipeCover recipe={recipe} style={[styles.cover, { width: coverSize }]} />}
         <Column fill>{heading}</Column>
         <IconButton
           icon={isFull ? 'chevron-collapse' : 'chevron-expand'}
           color="muted"
           label={t(isFull ? 'editor.collapse' : 'editor.expand')}
           onPress={layout.toggleSize}
-          style={styles.sizeButton}
+          style={!isHeaderScrollable && styles.sizeButton}
         />
       </Row>
-      {layout.size !== 'folded' && (
+      {!isFolded && (
+        <Row role="tablist" gap="sm" wrap>
+          {SECTIONS.map((name) => (
+            <Pill
+              key={name}
+              role="tab"
+              aria-selected={name === section}
+              tone={name === section ? 'tinted' : 'plain'}
+              label={`${t(`recipe.${name}`)} ${rowCounts[name]}`}
+              onPress={() => onSelectSection(name)}
+            />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+
+  return (
+    <Card
+      role="region"
+      aria-label={t('editor.preview')}
+      color="page"
+      gap="xs"
+      style={[
+        styles.card,
+        styles[layout.size],
+        isShort && styles.shortCard,
+        { borderColor: colors.line },
+      ]}
+    >
+      {!isHeaderScrollable && header}
+      {!isFolded && (
         <>
-          <Row role="tablist" gap="sm" wrap>
-            {SECTIONS.map((name) => (
-              <Pill
-                key={name}
-                role="tab"
-                aria-selected={name === section}
-                tone={name === section ? 'tinted' : 'plain'}
-                label={`${t(`recipe.${name}`)} ${rowCounts[name]}`}
-                onPress={() => onSelectSection(name)}
-              />
-            ))}
-          </Row>
           <ScrollView
-            key={section}
+            key={isHeaderScrollable ? undefined : section}
             ref={scrollRef}
             tabIndex={0}
             persistentScrollbar
             style={[styles.rows, { borderColor: colors.line }]}
             onContentSizeChange={onContentSizeChange}
           >
+            {isHeaderScrollable && header}
             {children}
           </ScrollView>
           {footer}
@@ -99,9 +127,10 @@ export function PreviewFrame({
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: SPACE.lg, borderWidth: 1 },
+  shortCard: { paddingVertical: SPACE.sm },
   rows: { borderBottomWidth: 1, marginBottom: SPACE.xs },
   folded: {},
-  normal: { height: '58%', minHeight: 240 },
+  normal: { height: '60%', minHeight: 240 },
   full: { flex: 1 },
   cover: { aspectRatio: 1, borderRadius: RADIUS.field },
   sizeButton: { marginHorizontal: -SPACE.sm },

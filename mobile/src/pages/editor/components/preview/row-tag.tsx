@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, SPACE } from '@/shared/design';
+import { type ColorName, MAX_BAR_FONT_SCALE, SPACE } from '@/shared/design';
 import { Card, Icon, type IconName, Text } from '@/shared/kit';
 
 interface RowTagProps {
@@ -20,7 +20,7 @@ export function RowTag({
   return (
     <Card color={background} radius="field" gap="xs" align="center" style={styles.tag}>
       <Icon name={icon} size={14} color={color} />
-      <Text variant="footnote" color={color} maxFontSizeMultiplier={1.3}>
+      <Text variant="footnote" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {label}
       </Text>
     </Card>

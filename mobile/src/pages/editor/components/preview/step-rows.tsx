@@ -1,13 +1,11 @@
 import { diffSteps, type RecipeContent, type Step } from '@tamarindo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type LayoutChangeEvent, StyleSheet } from 'react-native';
+import type { LayoutChangeEvent } from 'react-native';
 
-import { Picture } from '@/entities/picture';
-import { StepAmounts, StepNumber } from '@/entities/recipe';
-import { RADIUS } from '@/shared/design';
+import { StepAmounts, StepLayout } from '@/entities/recipe';
 import { formatDuration } from '@/shared/i18n';
-import { Column, Row, Text } from '@/shared/kit';
+import { Row, Text } from '@/shared/kit';
 
 import { ChangeTag, getChangeTextProps, PreviewRow } from './preview-row';
 import { RowTag } from './row-tag';
@@ -35,29 +33,24 @@ export function StepRows({
       onEdit={() => onEdit(step)}
       onLayout={index === firstChangeIndex ? onFirstChangeLayout : undefined}
     >
-      <Row gap="sm" align="flex-start" fill>
-        {change !== 'removed' && <StepNumber value={content.steps.indexOf(step) + 1} />}
-        <Column gap="xs" fill>
-          <Text {...getChangeTextProps(change)}>{step.text}</Text>
-          {change !== 'removed' && <StepAmounts step={step} ingredients={content.ingredients} />}
-          <Row gap="xs" wrap>
-            {step.durationSec !== null && (
-              <RowTag
-                icon="timer-outline"
-                color="accent"
-                background="tint"
-                label={formatDuration(step.durationSec, t)}
-              />
-            )}
-            {change && <ChangeTag change={change} />}
-          </Row>
-        </Column>
-        {step.imageUrl !== null && <Picture imageUrl={step.imageUrl} style={styles.picture} />}
-      </Row>
+      <StepLayout
+        stepNumber={change === 'removed' ? null : content.steps.indexOf(step) + 1}
+        imageUrl={step.imageUrl}
+      >
+        <Text {...getChangeTextProps(change)}>{step.text}</Text>
+        {change !== 'removed' && <StepAmounts step={step} ingredients={content.ingredients} />}
+        <Row gap="xs" wrap>
+          {step.durationSec !== null && (
+            <RowTag
+              icon="timer-outline"
+              color="accent"
+              background="tint"
+              label={formatDuration(step.durationSec, t)}
+            />
+          )}
+          {change && <ChangeTag change={change} />}
+        </Row>
+      </StepLayout>
     </PreviewRow>
   ));
 }
-
-const styles = StyleSheet.create({
-  picture: { width: 64, height: 80, borderRadius: RADIUS.field },
-});

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { StepNumber } from '@/entities/recipe';
+import { StepLayout } from '@/entities/recipe';
 import { Column, Skeleton, Text } from '@/shared/kit';
 
 import { IngredientCells } from './ingredient-cells';
@@ -67,8 +67,9 @@ export function StreamingPreview({ partial, draft, layout }: StreamingPreviewPro
           ))
         : steps.map((step, index) => (
             <Animated.View key={index} entering={FadeIn} style={ROW_STYLE}>
-              <StepNumber value={index + 1} />
-              <Text fill>{step.text}</Text>
+              <StepLayout stepNumber={index + 1}>
+                <Text>{step.text}</Text>
+              </StepLayout>
             </Animated.View>
           ))}
       {SKELETON_WIDTHS.slice(0, ingredients.length > 0 ? 1 : undefined).map((width) => (

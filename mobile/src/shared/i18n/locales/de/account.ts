@@ -10,6 +10,7 @@ export const signIn = {
   codeSent: 'Wir haben einen Code an {{email}} geschickt. Er gilt 10 Minuten lang.',
   code: '6-stelliger Code',
   incompleteCode: 'Gib die 6 Ziffern aus der E-Mail ein.',
+  wrongCode: 'Prüfe die Ziffern und nimm den Code aus der neuesten E-Mail.',
   verify: 'Weiter',
   resend: 'Code erneut senden',
   codeResent: 'Ein neuer Code ist unterwegs.',
@@ -42,7 +43,7 @@ export const settings = {
   mode: 'Hell oder dunkel',
   modes: { light: 'Hell', dark: 'Dunkel', system: 'System' },
   language: 'Sprache',
-  notifications: 'Benachrichtigungen',
+  notifications: 'Benachrichti\u00ADgungen',
   notificationStates: {
     granted: 'Erlaubt',
     denied: 'Aus',

@@ -32,7 +32,7 @@ export const timers = {
   emptyTitle: 'Kein Timer läuft',
   emptyMessage: 'Du kannst bei jedem Rezeptschritt einen starten.',
   channelName: 'Küchentimer',
-  notificationsOff: 'Benachrichtigungen sind aus, daher klingeln Timer nur in der App.',
+  notificationsOff: 'Benachrichti\u00ADgungen sind aus, daher klingeln Timer nur in der App.',
   exactAlarmsOff:
     'Erlaube „Wecker und Erinnerungen“, sonst klingeln Timer bei geschlossener App eventuell zu spät.',
   openSettings: 'Einstellungen',

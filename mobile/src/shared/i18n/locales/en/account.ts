@@ -10,6 +10,7 @@ export const signIn = {
   codeSent: 'We sent a code to {{email}}. It works for 10 minutes.',
   code: '6-digit code',
   incompleteCode: 'Enter the 6 digits from the email.',
+  wrongCode: 'Check the digits, and use the code from the latest email.',
   verify: 'Continue',
   resend: 'Resend code',
   codeResent: 'A new code is on its way.',

@@ -77,6 +77,8 @@ export const chat = {
   greeting: 'Tell me what to change, or tap any line to edit it yourself.',
   thinking: 'Thinking…',
   writing: 'Writing the recipe…',
+  stillWriting: 'Still writing. Your recipe will be waiting in Drafts.',
+  notWritten: 'The recipe was not written',
   slow: 'This is taking longer than usual.',
   undone: 'The last change was undone.',
   showEarlier: 'Show earlier messages',

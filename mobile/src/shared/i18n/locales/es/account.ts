@@ -11,6 +11,7 @@ export const signIn = {
   codeSent: 'Hemos enviado un código a {{email}}. Caduca en 10 minutos.',
   code: 'Código de 6 dígitos',
   incompleteCode: 'Escribe los 6 dígitos del correo.',
+  wrongCode: 'Revisa los dígitos y usa el código del último correo.',
   verify: 'Continuar',
   resend: 'Reenviar código',
   codeResent: 'Te hemos enviado un código nuevo.',

@@ -77,6 +77,8 @@ export const chat = {
   greeting: 'Dime qué cambio o toca cualquier línea para editarla tú.',
   thinking: 'Pensando…',
   writing: 'Escribiendo la receta…',
+  stillWriting: 'Seguimos escribiendo. La receta te esperará en Borradores.',
+  notWritten: 'No se pudo escribir la receta',
   slow: 'Está tardando más de lo normal.',
   undone: 'Se ha deshecho el último cambio.',
   showEarlier: 'Ver mensajes anteriores',

@@ -11,6 +11,7 @@ export const signIn = {
   codeSent: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
   code: 'Code à 6 chiffres',
   incompleteCode: 'Saisissez les 6 chiffres reçus par e-mail.',
+  wrongCode: 'Vérifiez les chiffres et utilisez le code du dernier e-mail.',
   verify: 'Continuer',
   resend: 'Renvoyer le code',
   codeResent: 'Un nouveau code est en route.',

@@ -78,6 +78,8 @@ export const chat = {
   greeting: 'Dites-moi quoi changer, ou touchez une ligne pour la modifier vous-même.',
   thinking: 'Je réfléchis…',
   writing: 'J’écris la recette…',
+  stillWriting: 'La rédaction continue. La recette vous attendra dans Brouillons.',
+  notWritten: 'La recette n’a pas pu être écrite',
   slow: 'C’est plus long que d’habitude.',
   undone: 'La dernière modification a été annulée.',
   showEarlier: 'Voir les messages précédents',

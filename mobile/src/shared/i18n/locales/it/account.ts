@@ -10,6 +10,7 @@ export const signIn = {
   codeSent: 'Abbiamo inviato un codice a {{email}}. Vale per 10 minuti.',
   code: 'Codice di 6 cifre',
   incompleteCode: 'Inserisci le 6 cifre che trovi nell’email.',
+  wrongCode: 'Controlla le cifre e usa il codice dell’ultima email.',
   verify: 'Continua',
   resend: 'Invia di nuovo',
   codeResent: 'Un nuovo codice è in arrivo.',

@@ -77,6 +77,8 @@ export const chat = {
   greeting: 'Dimmi cosa cambiare, oppure tocca una riga per modificarla tu.',
   thinking: 'Ci sto pensando…',
   writing: 'Sto scrivendo la ricetta…',
+  stillWriting: 'Stiamo ancora scrivendo. Troverai la ricetta in Bozze.',
+  notWritten: 'La ricetta non è stata scritta',
   slow: 'Ci sta mettendo più del solito.',
   undone: 'L’ultima modifica è stata annullata.',
   showEarlier: 'Mostra messaggi precedenti',

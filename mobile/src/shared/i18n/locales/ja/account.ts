@@ -1,3 +1,5 @@
+import { joinPhrases } from '../../join-phrases';
+
 export const signIn = {
   tagline: '見つけて、シェアして、作るだけ。料理のリールが、そのまま作れるレシピになります。',
   email: 'メールアドレス',
@@ -6,10 +8,11 @@ export const signIn = {
   submit: 'ログイン',
   codeHint: '6桁のコードをメールでお送りします。パスワードは不要です。',
   openIntro: '使い方を見る',
-  checkEmail: 'メールをご確認ください',
+  checkEmail: joinPhrases('メールを', 'ご確認ください'),
   codeSent: '{{email}}にコードを送信しました。有効期限は10分です。',
   code: '6桁のコード',
   incompleteCode: 'メールに記載された6桁の数字を入力してください。',
+  wrongCode: '最新のメールに記載されたコードをご確認ください。',
   verify: '続ける',
   resend: 'コードを再送信',
   codeResent: '新しいコードを送信しました。',
@@ -64,7 +67,7 @@ export const account = {
   unsyncedChanges_other:
     '{{count}}件の変更がまだアカウントに同期されていません。今ログアウトすると失われます。',
   delete: 'アカウントを削除',
-  deleteTitle: 'アカウントを削除しますか？',
+  deleteTitle: joinPhrases('アカウントを', '削除しますか？'),
   deleteMessage:
     'レシピ、下書き、チャット、画像、利用データがすべて削除され、すべての端末からログアウトします。この操作は取り消せません。',
   deleteConfirm: 'すべて削除',
@@ -96,7 +99,7 @@ export const voice = {
 
 export const privacy = {
   title: '使用状況と診断情報',
-  switch: '使用状況とクラッシュレポートを共有',
+  switch: joinPhrases('使用状況と', 'クラッシュ', 'レポートを', '共有'),
   topics: {
     usage: {
       title: 'オンにすると共有される情報',

@@ -1,3 +1,5 @@
+import { joinPhrases } from '../../join-phrases';
+
 export const cookbook = {
   title: 'マイレシピ',
   search: '料理名や材料で検索',
@@ -8,21 +10,21 @@ export const cookbook = {
     '「{{title}}」は別の端末で変更されました。この端末で編集した内容は「下書き」にあります。',
   empty: {
     all: {
-      title: 'レシピはまだありません',
+      title: joinPhrases('レシピは', 'まだありません'),
       message:
         '料理のリールをTamarindoにシェアするか、食べたいものや冷蔵庫の食材から作ってみましょう。',
     },
     saved: {
-      title: '保存したレシピはまだありません',
+      title: joinPhrases('保存したレシピは', 'まだありません'),
       message: '下書きを開いて「レシピ帳に保存」をタップすると、ここに表示されます。',
     },
     created: {
-      title: '自作のレシピはまだありません',
+      title: joinPhrases('自作のレシピは', 'まだありません'),
       message: 'リクエストしたレシピや自分で書いたレシピは、保存するとここに表示されます。',
     },
     drafts: { title: '下書きはありません', message: '作成途中のレシピがここに表示されます。' },
     search: {
-      title: 'ここには見つかりませんでした',
+      title: joinPhrases('ここには', '見つかりません', 'でした'),
       message: '別のキーワードや材料名で検索してみてください。',
     },
   },
@@ -56,7 +58,7 @@ export const recipe = {
   openSource: '元の動画を開く',
   share: 'テキストで共有',
   moreActions: 'その他の操作',
-  deleteTitle: 'このレシピを削除しますか？',
+  deleteTitle: joinPhrases('このレシピを', '削除しますか？'),
   deleteMessage: '「{{title}}」とそのチャットが、すべての端末から削除されます。',
   deleteConfirm: 'レシピを削除',
   wasDeleted: 'レシピは削除されました',

@@ -1,3 +1,5 @@
+import { joinPhrases } from '../../join-phrases';
+
 export const cooking = {
   start: '調理を始める',
   resume: '調理を続ける',
@@ -29,7 +31,7 @@ export const timers = {
   finished: '時間になりました：{{title}}',
   limitReached:
     '同時に使えるタイマーは{{limit}}個までです。どれかをキャンセルしてから開始してください。',
-  emptyTitle: '作動中のタイマーはありません',
+  emptyTitle: joinPhrases('作動中の', 'タイマーは', 'ありません'),
   emptyMessage: 'レシピのどの手順からでも開始できます。',
   channelName: 'キッチンタイマー',
   notificationsOff: '通知がオフのため、タイマーはアプリ内でのみ鳴ります。',

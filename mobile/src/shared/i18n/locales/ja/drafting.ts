@@ -1,9 +1,11 @@
+import { joinPhrases } from '../../join-phrases';
+
 export const create = {
   newRecipe: '新しいレシピ',
   actions: {
-    import: { title: 'リンクから作る', hint: 'Instagramの動画を取り込む' },
-    describe: { title: 'リクエストから作る', hint: '食べたい料理を伝える' },
-    ingredients: { title: 'ある食材で作る', hint: '手持ちの食材を使う' },
+    import: { title: joinPhrases('リンクから', '作る'), hint: 'Instagramの動画を取り込む' },
+    describe: { title: joinPhrases('リクエスト', 'から作る'), hint: '食べたい料理を伝える' },
+    ingredients: { title: joinPhrases('ある食材で', '作る'), hint: '手持ちの食材を使う' },
   },
   submit: 'レシピを作成',
   writeMyself: '自分で書く',
@@ -52,14 +54,14 @@ export const editor = {
   saving: '保存中…',
   autosaved: '自動保存済み',
   save: 'レシピ帳に保存',
-  replaceTitle: '新しい内容を上書きしますか？',
+  replaceTitle: joinPhrases('新しい内容を', '上書きしますか？'),
   replaceMessage:
     'この下書きを作ったあとに、保存済みのレシピが変更されました。保存するとその変更は上書きされます。',
   replaceConfirm: '上書きする',
   unsavedChanges: '未保存の変更',
   undo: '直前の変更を取り消す',
   discard: '破棄',
-  discardTitle: 'この下書きを破棄しますか？',
+  discardTitle: joinPhrases('この下書きを', '破棄しますか？'),
   discardMessage: '下書きとそのチャットが削除されます。',
   discardEditMessage: '変更内容は破棄されます。保存済みのレシピはそのまま残ります。',
   discardConfirm: '下書きを破棄',
@@ -77,6 +79,8 @@ export const chat = {
   greeting: '変えたいところを教えてください。行をタップして直接編集することもできます。',
   thinking: '考え中…',
   writing: 'レシピを作成中…',
+  stillWriting: '作成を続けています。できたレシピは「下書き」に入ります。',
+  notWritten: 'レシピを作成できませんでした',
   slow: 'いつもより時間がかかっています。',
   undone: '直前の変更を取り消しました。',
   showEarlier: '以前のメッセージを表示',

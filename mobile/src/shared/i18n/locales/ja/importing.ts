@@ -1,6 +1,8 @@
+import { joinPhrases } from '../../join-phrases';
+
 export const importing = {
   title: '動画を取り込む',
-  heading: '気になる料理はありましたか？',
+  heading: joinPhrases('気になる料理は', 'ありましたか？'),
   link: 'Instagramのリンク',
   linkPlaceholder: 'instagram.com/reel/…',
   paste: 'ペースト',
@@ -16,7 +18,7 @@ export const importing = {
   shareWaiting: '接続を待っています',
   shareReady: '取り込みできます',
   hint: {
-    title: 'Instagramから直接シェアもできます',
+    title: 'Instagramから直接シェアするには',
     open: 'リールを開く',
     share: 'シェア',
     choose: 'Tamarindoを選ぶ',
@@ -72,7 +74,7 @@ export const importing = {
         '削除されたか、非公開になった可能性があります。Instagramでリンクが開けるか確認してください。',
     },
     restricted: {
-      reason: 'この投稿には閲覧制限があります',
+      reason: joinPhrases('この投稿には', '閲覧制限が', 'あります'),
       advice: 'Instagramにログインした一部の人にしか表示されないため、取り込めません。',
     },
     not_a_post: {
@@ -92,20 +94,20 @@ export const importing = {
       advice: 'ファイルサイズが上限を超えています。もっと短い動画でお試しください。',
     },
     no_recipe: {
-      reason: 'レシピが見つかりませんでした',
+      reason: joinPhrases('レシピが', '見つかりません', 'でした'),
       advice:
         'この投稿には作れる料理が見つかりませんでした。別の動画を試すか、自分でレシピを書いてみてください。',
     },
     instagram_blocked: {
-      reason: 'Instagramにアクセスできません',
+      reason: joinPhrases('Instagramに', 'アクセス', 'できません'),
       advice: '現在Instagram側でアクセスが制限されています。数分後にもう一度お試しください。',
     },
     download_failed: {
-      reason: '動画をダウンロードできませんでした',
+      reason: joinPhrases('動画を', 'ダウンロード', 'できませんでした'),
       advice: 'Instagramへの接続に失敗しました。もう一度お試しください。',
     },
     ai_unavailable: {
-      reason: 'アシスタントを利用できません',
+      reason: joinPhrases('アシスタントを', '利用できません'),
       advice:
         '投稿は取得できましたが、レシピを作成できませんでした。しばらくしてからお試しください。',
     },

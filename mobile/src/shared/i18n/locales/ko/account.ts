@@ -10,6 +10,7 @@ export const signIn = {
   codeSent: '{{email}} 주소로 코드를 보냈어요. 10분 동안 쓸 수 있어요.',
   code: '6자리 코드',
   incompleteCode: '이메일로 받은 숫자 6자리를 입력해 주세요.',
+  wrongCode: '가장 최근에 받은 이메일의 코드가 맞는지 확인해 주세요.',
   verify: '계속',
   resend: '코드 다시 받기',
   codeResent: '새 코드를 보냈어요.',

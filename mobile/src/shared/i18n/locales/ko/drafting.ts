@@ -77,6 +77,8 @@ export const chat = {
   greeting: '바꾸고 싶은 점을 알려 주세요. 원하는 줄을 눌러 직접 수정할 수도 있어요.',
   thinking: '생각하는 중…',
   writing: '레시피 쓰는 중…',
+  stillWriting: '계속 작성하고 있어요. 완성되면 초안에 넣어 둘게요.',
+  notWritten: '레시피를 작성하지 못했어요',
   slow: '평소보다 오래 걸리고 있어요.',
   undone: '마지막 변경을 되돌렸어요.',
   showEarlier: '이전 메시지 보기',

@@ -11,6 +11,7 @@ export const signIn = {
   codeSent: 'Enviamos um código para {{email}}. Ele vale por 10 minutos.',
   code: 'Código de 6 dígitos',
   incompleteCode: 'Digite os 6 dígitos que estão no e-mail.',
+  wrongCode: 'Confira os dígitos e use o código do e-mail mais recente.',
   verify: 'Continuar',
   resend: 'Reenviar código',
   codeResent: 'Um novo código está a caminho.',

@@ -77,6 +77,8 @@ export const chat = {
   greeting: 'Diga o que devo mudar ou toque em qualquer linha para editar.',
   thinking: 'Pensando…',
   writing: 'Escrevendo a receita…',
+  stillWriting: 'Ainda estamos escrevendo. A receita vai ficar em Rascunhos.',
+  notWritten: 'Não foi possível escrever a receita',
   slow: 'Está demorando mais que o normal.',
   undone: 'A última alteração foi desfeita.',
   showEarlier: 'Ver mensagens anteriores',

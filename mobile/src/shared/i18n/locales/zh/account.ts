@@ -10,6 +10,7 @@ export const signIn = {
   codeSent: '验证码已发送至 {{email}}，10 分钟内有效。',
   code: '6 位验证码',
   incompleteCode: '请输入邮件中的 6 位数字。',
+  wrongCode: '请核对数字，并使用最新邮件中的验证码。',
   verify: '继续',
   resend: '重发验证码',
   codeResent: '新的验证码已发送。',

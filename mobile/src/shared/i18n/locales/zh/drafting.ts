@@ -76,6 +76,8 @@ export const chat = {
   greeting: '告诉我想改哪里，也可以点按任意一行自己编辑。',
   thinking: '思考中…',
   writing: '正在写食谱…',
+  stillWriting: '还在编写中，写好的食谱会放在“草稿”里。',
+  notWritten: '食谱未能生成',
   slow: '这次比平时慢一些。',
   undone: '已撤销上一次修改。',
   showEarlier: '查看更早的消息',
