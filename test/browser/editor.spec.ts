@@ -114,6 +114,33 @@ test('an Editor that is reopened during a request gets its reply', async ({
   await expect(phone.getRow('400 g rice')).toBeVisible();
 });
 
+test('a Describe request that the cook leaves reopens from its card in Drafts', async ({
+  phone,
+}) => {
+  await phone.signIn();
+  const heldRoute = new Promise((resolve) => phone.page.route('**/assistant/describe', resolve));
+  await phone.describeDish('beef chilli');
+  await phone.getText('Thinking').waitFor();
+  await phone.tap('Back');
+  await phone.getTab('Drafts 1').click();
+
+  await phone.getRow('Writing the recipe').click();
+  await phone.getText('Thinking').waitFor();
+  await (await heldRoute).continue();
+
+  await expect(phone.getRow('Beef chilli', phone.preview)).toBeVisible();
+});
+
+test('a 320 × 640 screen shows three ingredient rows', async ({ phone }) => {
+  await phone.page.setViewportSize({ width: 320, height: 640 });
+  await phone.signIn();
+
+  await phone.describeDish('beef chilli');
+  await phone.waitForDraft();
+
+  await expect(phone.getRow('3 cloves garlic')).toBeInViewport({ ratio: 1 });
+});
+
 test('the food table settles nutrition after a hand edit', async ({ phone, signInWithRecipes }) => {
   await signInWithRecipes(buildRecipe());
 

@@ -32,6 +32,7 @@ class EditorHarness {
     await Promise.all([this.repository.open(this.storage), this.history.open(this.storage)]);
   }
 
+  /** A null `recipeId` opens the Editor without a draft. */
   async openEditor(recipeId) {
     const dependencies = {
       repository: this.repository,
@@ -43,10 +44,10 @@ class EditorHarness {
       askAssistant: (request) =>
         new Promise((resolve, reject) => this.requests.push({ ...request, resolve, reject })),
     };
-    const draft = resolveDraft(this.repository, recipeId, randomUUID);
+    const draft = recipeId && resolveDraft(this.repository, recipeId, randomUUID);
     this.session = new EditorSession(
       dependencies,
-      new OpenDraft(dependencies, draft, await this.history.readVersions(draft.id)),
+      draft && new OpenDraft(dependencies, draft, await this.history.readVersions(draft.id)),
     );
   }
 
@@ -95,6 +96,13 @@ class EditorHarness {
       .map(({ status, title }) => `${status} ${title}`)
       .sort();
   }
+}
+
+export async function openEmptyEditor() {
+  const editor = new EditorHarness();
+  await editor.restartApp();
+  await editor.openEditor(null);
+  return editor;
 }
 
 export async function openEditorOn(recipe) {

@@ -1,3 +1,5 @@
+export { backgroundRequests, usePendingDrafts } from './app-background-requests';
+export type { BackgroundRequest } from './background-requests';
 export type { EditorSession } from './editor-session';
 export { type AssistantRequest, getInputText } from './editor-state';
 export {

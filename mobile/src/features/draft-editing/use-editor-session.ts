@@ -10,6 +10,7 @@ import { recipeRepository } from '@/entities/recipe';
 import { getSettings } from '@/entities/settings';
 import { showErrorToast } from '@/shared/kit';
 
+import { backgroundRequests } from './app-background-requests';
 import { createBlankDraft, resolveDraft } from './drafts';
 import { EditorSession } from './editor-session';
 import { OpenDraft } from './open-draft';
@@ -28,22 +29,10 @@ const dependencies = {
   askAssistant,
 };
 
-/** Sessions that were left with a request running. Reopening their recipe shows them again. */
-const busySessions = new Set<EditorSession>();
-
-function isEditing(session: EditorSession, recipeId: string | undefined): boolean {
-  const { openDraft } = session.store.getState();
-  return openDraft !== null && (openDraft.recipeId === recipeId || openDraft.draft.id === recipeId);
-}
-
-async function leaveSession(session: EditorSession): Promise<void> {
-  const status = session.store.getState().request?.status;
-  if (status === 'running' || status === 'slow') busySessions.add(session);
-  await session.leave();
-
-  const wasBusy = busySessions.delete(session);
-  const error = session.store.getState().request?.error;
-  if (wasBusy && error && accountStore.getState().user) showErrorToast(error);
+function leaveSession(session: EditorSession): Promise<void> {
+  // The Editor also closes when the account is signed out, and its request must not outlive that.
+  if (!accountStore.getState().user) session.cancelRequest();
+  return backgroundRequests.leaveSession(session);
 }
 
 function getInitialDraft({ id, start }: EditorParams): Recipe | null {
@@ -59,12 +48,8 @@ function getInitialDraft({ id, start }: EditorParams): Recipe | null {
 }
 
 async function startSession(params: EditorParams): Promise<EditorSession> {
-  const busySession = [...busySessions].find((session) => isEditing(session, params.id));
-  if (busySession) {
-    busySessions.delete(busySession);
-    busySession.resume();
-    return busySession;
-  }
+  const resumedSession = params.id && backgroundRequests.resumeSession(params.id);
+  if (resumedSession) return resumedSession;
 
   const input = takeQueuedInput();
   const draft = getInitialDraft(params);

@@ -10,6 +10,7 @@ import { usageStore } from '@/entities/usage';
 import { queryClient } from '@/shared/api';
 import { clearStorage, getUserStorage, type StorageClient } from '@/shared/storage';
 
+import { backgroundRequests } from '../draft-editing';
 import { updateSystemSearch } from '../system-search';
 
 const USER_STORES: StorageClient[] = [
@@ -31,6 +32,7 @@ export async function openUserData(userId: string): Promise<void> {
 
 /** Takes the account's data off the screen and out of system search. It stays on disk. */
 export async function closeUserData(): Promise<void> {
+  backgroundRequests.cancelAllRequests();
   USER_STORES.forEach((store) => store.close());
   queryClient.clear();
   await updateSystemSearch();

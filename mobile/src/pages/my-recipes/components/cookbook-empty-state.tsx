@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsPullComplete } from '@/entities/recipe';
 import { syncRecipesNow, useRecipeSyncFailure } from '@/features/sync';
-import { describeError, useIsOnline } from '@/shared/api';
+import { describeError } from '@/shared/api';
 import type { ArtScene } from '@/shared/art';
 import { CENTERED_CONTENT } from '@/shared/design';
 import { Banner, Button, Column, EmptyState, Row, showErrorToast, Skeleton } from '@/shared/kit';
@@ -77,17 +76,11 @@ function EmptyMessage({ view }: { view: CookbookView }): ReactNode {
 }
 
 export function CookbookEmptyState({ view }: { view: CookbookView }): ReactNode {
-  const isOnline = useIsOnline();
-  const hasPulled = useIsPullComplete();
-  // The Drafts tab can hold import cards without any recipe.
+  // The Drafts tab can hold pending cards without any recipe.
   if (view.counts[view.tab] > 0) return null;
   return (
     <Column gap="md" style={[CENTERED_CONTENT, { paddingHorizontal: CARD_MARGIN }]}>
-      {view.isCookbookEmpty && isOnline && !hasPulled ? (
-        <FirstPullStatus />
-      ) : (
-        <EmptyMessage view={view} />
-      )}
+      {view.isLoading ? <FirstPullStatus /> : <EmptyMessage view={view} />}
     </Column>
   );
 }

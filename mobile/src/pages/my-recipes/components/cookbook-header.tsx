@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useTheme } from '@/shared/design';
+import { MAX_BAR_FONT_SCALE, useTheme } from '@/shared/design';
 import { Column, HeaderPanel, IconButton, Row, Text, TextField } from '@/shared/kit';
 import { TimersButton } from '@/widgets/timers';
 
@@ -23,7 +23,7 @@ export function CookbookHeader({ view, isJoinedToTiles }: CookbookHeaderProps): 
     <HeaderPanel style={isJoinedToTiles && styles.joined}>
       <Column gap="md" fill>
         <Row gap="sm">
-          <Text role="heading" variant="display" maxFontSizeMultiplier={1.3} fill>
+          <Text role="heading" variant="display" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} fill>
             {t('cookbook.title')}
           </Text>
           <TimersButton />

@@ -2,11 +2,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { Recipe } from '@tamarindo/core';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { syncEverything } from '@/features/sync';
-import { FLOATING_BUTTON_CLEARANCE, RADIUS, SPACE, useTheme } from '@/shared/design';
+import { FLOATING_BUTTON_CLEARANCE, RADIUS, SPACE, useFontScale, useTheme } from '@/shared/design';
 import { Column, showErrorToast, useLayoutSize } from '@/shared/kit';
 import { CreateTiles } from '@/widgets/creation';
 
@@ -14,13 +14,14 @@ import { useCookbookView } from '../hooks/use-cookbook-view';
 import { CookbookEmptyState } from './cookbook-empty-state';
 import { CookbookHeader } from './cookbook-header';
 import { CookbookTabs } from './cookbook-tabs';
-import { GridCell } from './grid-cell';
+import { GridCell, GridRefContext } from './grid-cell';
 import { ImportCards } from './import-cards';
 import { CARD_MARGIN, RecipeCard } from './recipe-card';
+import { RequestCards } from './request-cards';
 
 const MIN_COLUMN_WIDTH = 190;
-/** Above this text size, two columns are too narrow for a title. */
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
+/** Above this text size, a title needs a column of twice the width. */
+const WIDE_COLUMN_FONT_SCALE = 1.5;
 const LIST_PADDING = SPACE.lg - CARD_MARGIN;
 
 interface CookbookListProps {
@@ -28,13 +29,17 @@ interface CookbookListProps {
   onShowActions: (recipe: Recipe) => void;
 }
 
+function getColumnCount(width: number, fontScale: number): number {
+  const columnCount = Math.max(2, Math.floor(width / MIN_COLUMN_WIDTH));
+  return fontScale > WIDE_COLUMN_FONT_SCALE ? Math.floor(columnCount / 2) : columnCount;
+}
+
 export function CookbookList({ width, onShowActions }: CookbookListProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const view = useCookbookView();
   const refresh = useMutation({ mutationFn: syncEverything, onError: showErrorToast });
-  const minColumnCount = useWindowDimensions().fontScale > SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
-  const columnCount = Math.max(minColumnCount, Math.floor(width / MIN_COLUMN_WIDTH));
+  const columnCount = getColumnCount(width, useFontScale());
 
   // The tabs scroll with the tiles until they reach the header. From there a fixed copy shows.
   const tiles = useLayoutSize();
@@ -64,14 +69,19 @@ export function CookbookList({ width, onShowActions }: CookbookListProps): React
           <View aria-hidden={isScrolledPastTiles}>
             <CookbookTabs view={view} />
           </View>
-          {view.tab === 'drafts' && <ImportCards />}
+          {view.tab === 'drafts' && (
+            <>
+              <RequestCards />
+              <ImportCards />
+            </>
+          )}
         </>
       )}
     </View>
   );
 
   return (
-    <>
+    <GridRefContext value={listRef}>
       <CookbookHeader view={view} isJoinedToTiles={hasTiles && !isScrolledPastTiles} />
       {!hasTiles && <CookbookTabs view={view} />}
       <Column fill>
@@ -103,7 +113,7 @@ export function CookbookList({ width, onShowActions }: CookbookListProps): React
           </View>
         )}
       </Column>
-    </>
+    </GridRefContext>
   );
 }
 

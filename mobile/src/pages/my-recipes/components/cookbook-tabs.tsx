@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -6,15 +6,30 @@ import { SPACE } from '@/shared/design';
 import { Pill, Row } from '@/shared/kit';
 
 import type { CookbookView } from '../hooks/use-cookbook-view';
-import { TABS } from '../model/tabs';
+import { type Tab, TABS } from '../model/tabs';
 
 export function CookbookTabs({ view }: { view: CookbookView }): ReactNode {
   const { t } = useTranslation();
+  const scrollRef = useRef<ScrollView>(null);
+
+  // Long labels overflow the screen, which would hide the first or the last tab.
+  function scrollToTab(tab: Tab): void {
+    if (tab === TABS[0]) scrollRef.current?.scrollTo({ x: 0 });
+    if (tab === TABS.at(-1)) scrollRef.current?.scrollToEnd();
+  }
+
+  function selectTab(tab: Tab): void {
+    view.setTab(tab);
+    scrollToTab(tab);
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      onContentSizeChange={() => scrollToTab(view.tab)}
       style={styles.scroller}
     >
       <Row role="tablist" gap="sm" style={styles.tabs}>
@@ -25,7 +40,7 @@ export function CookbookTabs({ view }: { view: CookbookView }): ReactNode {
             aria-selected={tab === view.tab}
             tone={tab === view.tab ? 'solid' : 'outline'}
             label={[t(`cookbook.tabs.${tab}`), view.counts[tab]].filter(Boolean).join(' ')}
-            onPress={() => view.setTab(tab)}
+            onPress={() => selectTab(tab)}
           />
         ))}
       </Row>

@@ -15,7 +15,7 @@ import {
 import { useIsOnline } from '@/shared/api';
 import { Pill } from '@/shared/kit';
 
-import { ImportCard } from './import-card';
+import { PendingCard } from './pending-card';
 
 function shortenUrl(url: string): string {
   return url.replace(/^https:\/\/(www\.)?/, '');
@@ -37,14 +37,14 @@ function StartImportPill({ url, label }: { url: string; label: string }): ReactN
 function WaitingShareCard({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ImportCard
+    <PendingCard
       title={t(useIsOnline() ? 'importing.shareReady' : 'importing.shareWaiting')}
       message={shortenUrl(url)}
       onPress={() => router.navigate({ pathname: '/import', params: { text: url } })}
     >
       <Pill label={t('common.dismiss')} onPress={() => removeWaitingShare(url)} />
       <StartImportPill url={url} label={t('importing.submit')} />
-    </ImportCard>
+    </PendingCard>
   );
 }
 
@@ -54,7 +54,7 @@ function ImportJobCard({ job }: { job: ImportJob }): ReactNode {
   const dismissal = useDismissImport();
   const failure = isImportRunning(job) ? null : getFailureAppearance(job, t);
   return (
-    <ImportCard
+    <PendingCard
       title={failure?.title ?? t(`importing.stages.${job.stage ?? 'fetching'}.heading`)}
       message={job.creatorHandle ? `@${job.creatorHandle}` : shortenUrl(job.url)}
       scene={failure?.scene}
@@ -68,7 +68,7 @@ function ImportJobCard({ job }: { job: ImportJob }): ReactNode {
         onPress={() => dismissal.mutate(job.id)}
       />
       {failure && <StartImportPill url={job.url} label={t('common.retry')} />}
-    </ImportCard>
+    </PendingCard>
   );
 }
 

@@ -2,20 +2,19 @@ import type { Recipe } from '@tamarindo/core';
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import { useImportJobs, useWaitingShares } from '@/entities/import';
 import { searchRecipes, useRecipes } from '@/entities/recipe';
 
 import { groupByTab, type Tab, TABS } from '../model/tabs';
+import { type CookbookStatus, useCookbookStatus } from './use-cookbook-status';
 
-export interface CookbookView {
+export interface CookbookView extends CookbookStatus {
   tab: Tab;
   query: string;
   /** The recipes of the tab that match the query. */
   recipes: Recipe[];
-  /** Matches for each tab. Import cards count as drafts, except in a search. */
+  /** Matches for each tab. Pending cards count as drafts, except in a search. */
   counts: Record<Tab, number>;
   isSearching: boolean;
-  isCookbookEmpty: boolean;
   setTab: (tab: Tab) => void;
   setQuery: (query: string) => void;
 }
@@ -27,7 +26,7 @@ export function useCookbookView(): CookbookView {
   const deferredQuery = useDeferredValue(query.trim());
 
   const allRecipes = useRecipes();
-  const importCount = useImportJobs().length + useWaitingShares().length;
+  const status = useCookbookStatus();
   const matches = useMemo(
     () => groupByTab(searchRecipes(allRecipes, deferredQuery)),
     [allRecipes, deferredQuery],
@@ -35,16 +34,16 @@ export function useCookbookView(): CookbookView {
   const isSearching = deferredQuery !== '';
 
   return {
+    ...status,
     tab,
     query,
     recipes: matches[tab],
     counts: {
       saved: matches.saved.length,
       created: matches.created.length,
-      drafts: matches.drafts.length + (isSearching ? 0 : importCount),
+      drafts: matches.drafts.length + (isSearching ? 0 : status.pendingCount),
     },
     isSearching,
-    isCookbookEmpty: allRecipes.length + importCount === 0,
     setTab,
     setQuery,
   };

@@ -1,16 +1,15 @@
 import type { Recipe } from '@tamarindo/core';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Column, FloatingButton, useDisclosure, useLayoutSize } from '@/shared/kit';
+import { Column, useDisclosure, useLayoutSize } from '@/shared/kit';
 import { CreateSheet } from '@/widgets/creation';
 import { RecipeActionsSheet } from '@/widgets/recipe-actions';
 
 import { CookbookList } from '../components/cookbook-list';
+import { CreateButton } from '../components/create-button';
 
 export function MyRecipesScreen(): ReactNode {
-  const { t } = useTranslation();
   const { visitId } = useLocalSearchParams<{ visitId?: string }>();
   const { width, onLayout } = useLayoutSize();
   const createSheet = useDisclosure();
@@ -29,12 +28,7 @@ export function MyRecipesScreen(): ReactNode {
   return (
     <Column fill onLayout={onLayout}>
       {width > 0 && <CookbookList key={visitId} width={width} onShowActions={showActions} />}
-      <FloatingButton
-        iconOnly
-        icon="add"
-        label={t('create.newRecipe')}
-        onPress={createSheet.open}
-      />
+      <CreateButton onPress={createSheet.open} />
       <CreateSheet disclosure={createSheet} />
       {selectedRecipe && <RecipeActionsSheet recipe={selectedRecipe} disclosure={actionsSheet} />}
     </Column>

@@ -8,7 +8,7 @@ import { Card, Column, Icon, Row, Spinner, Text, Touchable } from '@/shared/kit'
 
 const REEL_SCENE: ArtScene = { main: 'clapper', accents: [], colorIndex: 4 };
 
-interface ImportCardProps {
+interface PendingCardProps {
   title: string;
   message: string;
   scene?: ArtScene;
@@ -19,7 +19,8 @@ interface ImportCardProps {
   children: ReactNode;
 }
 
-export function ImportCard({
+/** Stands in Drafts for a recipe that is not written yet. */
+export function PendingCard({
   title,
   message,
   scene = REEL_SCENE,
@@ -27,7 +28,7 @@ export function ImportCard({
   isRunning,
   onPress,
   children,
-}: ImportCardProps): ReactNode {
+}: PendingCardProps): ReactNode {
   return (
     <Card role="group" aria-label={title} gap="xs" style={styles.card}>
       <Touchable onPress={onPress}>
