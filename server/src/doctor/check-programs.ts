@@ -1,7 +1,6 @@
-import { format, parse } from 'node:path';
-
 import { execa } from 'execa';
 
+import { getFfprobePath } from '../imports/media/index.ts';
 import { runYtDlp } from '../imports/source/run-yt-dlp.ts';
 import type { Settings } from '../settings.ts';
 import type { Finding } from './finding.ts';
@@ -13,9 +12,8 @@ const PROCESS_OPTIONS = { timeoutMs: 30_000 };
 export const YT_DLP_ADVICE = `Install yt-dlp ${MIN_YT_DLP_VERSION} or newer, in a build with curl_cffi, or set YT_DLP_PATH.`;
 
 export async function checkFfmpeg({ FFMPEG_PATH }: Settings): Promise<Finding> {
-  const ffprobePath = format({ dir: parse(FFMPEG_PATH).dir, base: 'ffprobe' });
   const versions: string[] = [];
-  for (const path of [FFMPEG_PATH, ffprobePath]) {
+  for (const path of [FFMPEG_PATH, getFfprobePath(FFMPEG_PATH)]) {
     const result = await execa(path, ['-version'], {
       reject: false,
       timeout: PROCESS_OPTIONS.timeoutMs,

@@ -81,7 +81,7 @@ export async function probeVideo(videoPath: string, options: MediaOptions): Prom
 }
 
 /** ffprobe is installed beside ffmpeg. A bare "ffmpeg" gives a bare "ffprobe", found on PATH. */
-function getFfprobePath(ffmpegPath: string): string {
+export function getFfprobePath(ffmpegPath: string): string {
   return format({ dir: parse(ffmpegPath).dir, base: 'ffprobe' });
 }
 
