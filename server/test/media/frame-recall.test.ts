@@ -1,7 +1,9 @@
 import { join } from 'node:path';
 
+import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 
+import { drawScene } from '../../../test/bench/frames/artwork.ts';
 import { findMissedSpans } from '../../../test/bench/frames/measure-recall.ts';
 import { WHITE_TEXT } from '../../../test/bench/frames/plan-reel.ts';
 import type { Overlay, ReelPlan, Shot } from '../../../test/bench/frames/reel-plan.ts';
@@ -20,10 +22,14 @@ function createOverlays(texts: string[], look: Partial<Overlay> = {}) {
   });
 }
 
-async function selectFromReel(content: Partial<ReelPlan>, options: MediaOptions) {
+async function selectFromReel(
+  content: Partial<ReelPlan>,
+  options: MediaOptions,
+  drawArt = drawScene,
+) {
   const path = join(options.workDirectory, 'reel.mp4');
   const emptyReel = { seconds: 3, width: 540, height: 960, overlays: [], distractors: [] };
-  await renderReel({ ...emptyReel, shots: [createShot({})], ...content }, path);
+  await renderReel({ ...emptyReel, shots: [createShot({})], ...content }, path, drawArt);
   const frames = await selectFrames(await probeVideo(path, options), options);
   return { frames, times: frames.map((frame) => frame.timeSec) };
 }
@@ -40,8 +46,28 @@ describe.skipIf(isFfmpegMissing)('frame selection', () => {
     expect(times.length).toBeLessThanOrEqual(overlays.length + 1);
   });
 
-  test('tells apart texts that differ in one digit', async ({ options }) => {
-    const overlays = createOverlays(['4 cups milk', '5 cups milk', '6 cups milk']);
+  test('finds text that differs from its background only in colour', async ({ options }) => {
+    // Both colours have a luma of about 180.
+    const drawGreenScene = (_seed: string, width: number, height: number) =>
+      sharp({ create: { width, height, channels: 3, background: '#a8d870' } })
+        .png()
+        .toBuffer();
+    const overlays = createOverlays(['3 g rice', '4 tsp feta', '5 oz oats'], {
+      color: '#ff9ecb',
+      decoration: 'none',
+    });
+    const { times } = await selectFromReel({ overlays }, options, drawGreenScene);
+    expect(findMissedSpans(overlays, times)).toEqual([]);
+  });
+
+  test.for([
+    ['outlined', {}],
+    [
+      'small red',
+      { fontSize: 26, color: '#d81e1e', decoration: 'box', decorationColor: '#ffffff' },
+    ],
+  ] as const)('tells apart %s texts that differ in one digit', async ([, look], { options }) => {
+    const overlays = createOverlays(['4 cups milk', '5 cups milk', '6 cups milk'], look);
     const { times } = await selectFromReel({ overlays }, options);
     expect(findMissedSpans(overlays, times)).toEqual([]);
   });

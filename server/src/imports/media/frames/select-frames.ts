@@ -11,12 +11,11 @@ import { getFrameBudget } from './frame-budget.ts';
 import { rankTargets } from './rank-targets.ts';
 import { SAMPLES_PER_SNAPSHOT } from './sampling.ts';
 import { listSnapshots, readSnapshot } from './snapshots.ts';
-import { isClearText } from './text/text-span.ts';
 
 export interface Frame {
   timeSec: number;
   jpeg: Buffer;
-  /** True when text was detected. A watermark, or text that lasts a whole still shot, may not be. */
+  /** True when text was detected, even faintly. A watermark, or text that lasts a whole still shot, may not be. */
   hasText: boolean;
 }
 
@@ -33,7 +32,6 @@ export async function selectFrames(video: VideoInfo, options: MediaOptions): Pro
     content.sharpnessBySnapshot,
     budget,
   );
-  const clearTexts = content.textSpans.filter(isClearText);
   return Promise.all(
     snapshotIndexes.map(async (snapshotIndex) => {
       const snapshot = snapshots[snapshotIndex];
@@ -42,7 +40,9 @@ export async function selectFrames(video: VideoInfo, options: MediaOptions): Pro
       return {
         timeSec: snapshot.timeSec,
         jpeg: await readSnapshot(snapshot, video),
-        hasText: clearTexts.some(({ first, last }) => sampleIndex >= first && sampleIndex <= last),
+        hasText: content.textSpans.some(
+          ({ first, last }) => sampleIndex >= first && sampleIndex <= last,
+        ),
       };
     }),
   );

@@ -16,14 +16,12 @@ export function createThumbnail(sample: GrayImage): GrayImage {
   const blockSize = Math.ceil(Math.sqrt(sample.pixels.length / THUMBNAIL_PIXELS));
   const width = Math.max(1, Math.floor(sample.width / blockSize));
   const height = Math.max(1, Math.floor(sample.height / blockSize));
-  const pixels = new Uint8Array(width * height).map((_, index) =>
-    averageBlock(
-      sample,
-      (index % width) * blockSize,
-      Math.floor(index / width) * blockSize,
-      blockSize,
-    ),
-  );
+  const pixels = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      pixels[y * width + x] = averageBlock(sample, x * blockSize, y * blockSize, blockSize);
+    }
+  }
   return { width, height, pixels };
 }
 
@@ -34,10 +32,14 @@ function averageBlock(
   size: number,
 ): number {
   let sum = 0;
+  let count = 0;
   for (let y = top; y < top + size; y += READ_STRIDE) {
-    for (let x = left; x < left + size; x += READ_STRIDE) sum += pixels[y * width + x] ?? 0;
+    for (let x = left; x < left + size; x += READ_STRIDE) {
+      sum += pixels[y * width + x] ?? 0;
+      count++;
+    }
   }
-  return sum / Math.ceil(size / READ_STRIDE) ** 2;
+  return sum / count;
 }
 
 /**

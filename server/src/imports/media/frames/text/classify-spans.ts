@@ -1,5 +1,6 @@
 import { countSamples, doRangesOverlap, SAMPLES_PER_SECOND } from '../sampling.ts';
-import { isClearText, isOnLine, type TextSpan } from './text-span.ts';
+import { isOnLine } from './bounds.ts';
+import { isClearText, type TextSpan } from './text-span.ts';
 
 /**
  * - `clearText`: a title, an amount or a note.
@@ -10,16 +11,18 @@ import { isClearText, isOnLine, type TextSpan } from './text-span.ts';
 export type TextKind = 'clearText' | 'faintText' | 'rapidText' | 'subtitleWord';
 
 /** The texts on a span's line are counted this far before and after it. */
-const CONTEXT_SAMPLES = 15 * SAMPLES_PER_SECOND;
+const CONTEXT_SAMPLES = 30 * SAMPLES_PER_SECOND;
 const MAX_WORD_SAMPLES = 5;
-const MIN_RAPID_WORD_COUNT = 10;
-const MIN_SUBTITLE_COUNT = 24;
+const MIN_RAPID_WORD_COUNT = 14;
+const MIN_SUBTITLE_COUNT = 40;
 
 export function classifySpans(spans: TextSpan[]): (TextSpan & { kind: TextKind })[] {
   const clearSpans = spans.filter(isClearText).sort((left, right) => left.last - right.last);
   return spans.map((span) => {
     const lineSpans = clearSpans.filter(
-      (other) => Math.abs(other.first - span.first) <= CONTEXT_SAMPLES && isOnLine(span, other),
+      (other) =>
+        Math.abs(other.first - span.first) <= CONTEXT_SAMPLES &&
+        isOnLine(span.bounds, other.bounds),
     );
     return { ...span, kind: classifySpan(span, lineSpans) };
   });
@@ -27,11 +30,12 @@ export function classifySpans(spans: TextSpan[]): (TextSpan & { kind: TextKind }
 
 function classifySpan(span: TextSpan, lineSpans: TextSpan[]): TextKind {
   const words = lineSpans.filter(isWordLength);
-  // Strokes that successive words have in common make spans longer than a word.
+  // A slow word, or strokes that successive words have in common, make a longer span beside a word.
+  const widenedSpan = { first: span.first - 1, last: span.last + 1 };
   const isWord =
     isWordLength(span) ||
     (countSamples(span) <= 2 * MAX_WORD_SAMPLES &&
-      words.some((word) => doRangesOverlap(word, span)));
+      words.some((word) => doRangesOverlap(word, widenedSpan)));
   const wordCount = isWord ? countSuccessiveTexts(words) : 0;
   if (wordCount >= MIN_SUBTITLE_COUNT) return 'subtitleWord';
   if (!isClearText(span)) return 'faintText';

@@ -14,6 +14,9 @@ export const NEIGHBOR_DISTANCE = 2;
 
 const PIXELS_PER_WORD = 4;
 const HALF_WORD_BITS = 16;
+/** The thresholds in every byte of a word, divided by four as `subtract` results are. */
+const MOTION_THRESHOLDS = (MIN_MOTION / 4) * 0x01010101;
+const CONTRAST_THRESHOLDS = (MIN_CONTRAST / 4) * 0x01010101;
 
 /**
  * Returns the edge pixels in `rows` that jump and then hold still twice, or hold still twice and
@@ -30,12 +33,17 @@ export function findCandidatePixels(samples: FourSamples, rows: number[]): numbe
   for (const row of rows) {
     const endIndex = (row + 1) * wordsPerRow - 1;
     for (let index = row * wordsPerRow + 1; index < endIndex; index++) {
+      // Under a fixed camera, most of the picture is copied exactly from frame to frame.
+      if (first[index] === second[index] && third[index] === fourth[index]) continue;
       const firstChange = subtract(first[index] ?? 0, second[index] ?? 0);
       const lastChange = subtract(third[index] ?? 0, fourth[index] ?? 0);
-      let flags = isAtLeast(firstChange, MIN_CONTRAST) | isAtLeast(lastChange, MIN_CONTRAST);
+      let flags =
+        isAtLeast(firstChange, CONTRAST_THRESHOLDS) | isAtLeast(lastChange, CONTRAST_THRESHOLDS);
       if (flags === 0) continue;
-      flags &= ~(isAtLeast(firstChange, MIN_MOTION) & isAtLeast(lastChange, MIN_MOTION));
-      flags &= ~isAtLeast(subtract(second[index] ?? 0, third[index] ?? 0), MIN_MOTION);
+      flags &= ~(
+        isAtLeast(firstChange, MOTION_THRESHOLDS) & isAtLeast(lastChange, MOTION_THRESHOLDS)
+      );
+      flags &= ~isAtLeast(subtract(second[index] ?? 0, third[index] ?? 0), MOTION_THRESHOLDS);
       if (flags === 0) continue;
       flags &= isOnEdge(second, index, wordsPerRow);
       if (flags === 0) continue;
@@ -57,10 +65,9 @@ function subtract(left: number, right: number): number {
   return ((((left >> 2) & 0x3f3f3f3f) | 0x80808080) - ((right >> 2) & 0x3f3f3f3f)) | 0;
 }
 
-/** Flags the bytes of a `subtract` result whose magnitude is at least `levels`, a multiple of four. */
-function isAtLeast(difference: number, levels: number): number {
-  const threshold = Math.imul(levels >> 2, 0x01010101);
-  return ((difference - threshold) | ~(difference + threshold - 0x01010101)) & 0x80808080;
+/** Flags the bytes of a `subtract` result whose magnitude reaches `thresholds`. */
+function isAtLeast(difference: number, thresholds: number): number {
+  return ((difference - thresholds) | ~(difference + thresholds - 0x01010101)) & 0x80808080;
 }
 
 /** Flags the pixels that contrast with their left, right, upper or lower neighbour. */
@@ -71,9 +78,9 @@ function isOnEdge(words: Int32Array, index: number, wordsPerRow: number): number
   const upper = words[index - NEIGHBOR_DISTANCE * wordsPerRow] ?? 0;
   const lower = words[index + NEIGHBOR_DISTANCE * wordsPerRow] ?? 0;
   return (
-    isAtLeast(subtract(word, left), MIN_CONTRAST) |
-    isAtLeast(subtract(word, right), MIN_CONTRAST) |
-    isAtLeast(subtract(word, upper), MIN_CONTRAST) |
-    isAtLeast(subtract(word, lower), MIN_CONTRAST)
+    isAtLeast(subtract(word, left), CONTRAST_THRESHOLDS) |
+    isAtLeast(subtract(word, right), CONTRAST_THRESHOLDS) |
+    isAtLeast(subtract(word, upper), CONTRAST_THRESHOLDS) |
+    isAtLeast(subtract(word, lower), CONTRAST_THRESHOLDS)
   );
 }

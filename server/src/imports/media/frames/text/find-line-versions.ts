@@ -1,5 +1,6 @@
 import { countSamples, doRangesOverlap, SAMPLES_PER_SNAPSHOT } from '../sampling.ts';
-import { isClearText, isOnLine, type TextSpan } from './text-span.ts';
+import { isWithinLine } from './bounds.ts';
+import { isClearText, type TextSpan } from './text-span.ts';
 
 /** One or two characters are at most this many times as wide as they are high. */
 const MAX_CHARACTER_ASPECT = 2;
@@ -27,10 +28,5 @@ function isCharacter({ bounds }: TextSpan): boolean {
 }
 
 function isPartOfLine(character: TextSpan, line: TextSpan): boolean {
-  return (
-    doRangesOverlap(character, line) &&
-    isOnLine(character, line) &&
-    character.bounds.left <= line.bounds.right &&
-    character.bounds.right >= line.bounds.left
-  );
+  return doRangesOverlap(character, line) && isWithinLine(character.bounds, line.bounds);
 }

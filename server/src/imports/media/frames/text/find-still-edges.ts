@@ -8,13 +8,13 @@ import {
 
 /** A pixel that contrasts with a neighbour. */
 export interface Edge {
+  x: number;
+  y: number;
   pixelIndex: number;
   neighborIndex: number;
   level: number;
   /** The pixel's level minus the neighbour's. */
   contrast: number;
-  /** The largest level change between two of the three still samples. */
-  flicker: number;
 }
 
 /**
@@ -62,14 +62,12 @@ function findNewEdge(samples: FourSamples, pixelIndex: number): Edge | undefined
   }
   if (bestNeighborIndex === -1) return undefined;
   return {
+    x: pixelIndex % width,
+    y: Math.floor(pixelIndex / width),
     pixelIndex,
     neighborIndex: bestNeighborIndex,
     level: pixels[pixelIndex] ?? 0,
     contrast: getContrast(samples[2], pixelIndex, bestNeighborIndex),
-    flicker: Math.max(
-      getChange(samples[1], samples[2], pixelIndex),
-      getChange(samples[2], samples[3], pixelIndex),
-    ),
   };
 }
 

@@ -1,130 +1,122 @@
 import type { Size } from '../gray-image.ts';
+import { type Bounds, getBounds } from './bounds.ts';
+import { type Cell, EdgeGrid } from './edge-grid.ts';
 import type { Edge } from './find-still-edges.ts';
-
-/** Sample pixels. All four sides are inclusive. */
-export interface Bounds {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
 
 /** Neighbouring edges of one gray level that changed together: a line of text, a digit, or noise. */
 export interface Region {
   edges: Edge[];
   bounds: Bounds;
-  cellCount: number;
+  /** The mean level of the edges. */
+  level: number;
   /** The share of the edges in the region's cells that have its level. */
   purity: number;
+  /** The share of the edges in and around the region that lie on its rows. */
+  isolation: number;
 }
 
-interface Cell {
-  /** The level of the cell's strongest edge. */
-  level: number;
-  /** The edges of that level. */
-  edges: Edge[];
-  totalEdgeCount: number;
-}
-
-const CELL_SIZE = 8;
-const LEVEL_TOLERANCE = 14;
 const MIN_EDGES_PER_CELL = 2;
 const MIN_EDGES_PER_REGION = 4;
 /** Cells join sideways across the space between words, and vertically only when they touch. */
 const COLUMN_REACH = 4;
+/** In sample pixels. `line` leaves room for an outline or a box. */
+const ISOLATION_MARGINS = { horizontal: 16, line: 3, surroundings: 19 };
 
 /**
- * Groups edges into regions. Light and dark edges are grouped apart, and only edges of one gray level
- * join, which separates a text from the scene that a hand uncovers beside it.
+ * Groups edges into regions. Light and dark edges are grouped apart, and only edges within
+ * `levelTolerance` join, which separates a text from the scene that a hand uncovers beside it.
  */
-export function groupEdges(edges: Edge[], { width }: Size): Region[] {
-  const lightEdges = edges.filter((edge) => edge.contrast > 0);
-  const darkEdges = edges.filter((edge) => edge.contrast < 0);
-  return [...findRegions(lightEdges, width), ...findRegions(darkEdges, width)];
-}
+export function groupEdges(edges: Edge[], size: Size, levelTolerance: number): Region[] {
+  if (edges.length < MIN_EDGES_PER_REGION) return [];
+  const lightGrid = new EdgeGrid(size);
+  const darkGrid = new EdgeGrid(size);
+  for (const edge of edges) (edge.contrast > 0 ? lightGrid : darkGrid).addEdge(edge);
 
-function findRegions(edges: Edge[], width: number): Region[] {
-  // The spare columns keep one row's last cell from reaching the next row's first.
-  const gridWidth = Math.ceil(width / CELL_SIZE) + COLUMN_REACH;
-  const unvisitedCells = createCells(edges, width, gridWidth);
+  const grids = [lightGrid, darkGrid];
   const regions: Region[] = [];
-  for (const seed of unvisitedCells) {
-    const cells = takeConnectedCells(unvisitedCells, seed, gridWidth);
-    const regionEdges: Edge[] = [];
-    let totalEdgeCount = 0;
-    for (const cell of cells) {
-      regionEdges.push(...cell.edges);
-      totalEdgeCount += cell.totalEdgeCount;
+  for (const grid of grids) {
+    for (const cell of grid.cells) cell.isAvailable = hasEnoughMatchingEdges(cell, levelTolerance);
+    for (const seed of grid.cells) {
+      if (!seed.isAvailable) continue;
+      const region = createRegion(
+        takeConnectedCells(grid, seed, levelTolerance),
+        grids,
+        levelTolerance,
+      );
+      if (region) regions.push(region);
     }
-    if (regionEdges.length < MIN_EDGES_PER_REGION) continue;
-    regions.push({
-      edges: regionEdges,
-      bounds: getBounds(regionEdges, width),
-      cellCount: cells.length,
-      purity: regionEdges.length / totalEdgeCount,
-    });
   }
   return regions;
 }
 
-/** Returns the grid cells that have enough edges, by cell index. */
-function createCells(edges: Edge[], width: number, gridWidth: number): Map<number, Cell> {
-  const edgesByCell = new Map<number, Edge[]>();
-  for (const edge of edges) {
-    const row = Math.floor(edge.pixelIndex / width / CELL_SIZE);
-    const cellIndex = row * gridWidth + Math.floor((edge.pixelIndex % width) / CELL_SIZE);
-    const cellEdges = edgesByCell.get(cellIndex);
-    if (cellEdges) cellEdges.push(edge);
-    else edgesByCell.set(cellIndex, [edge]);
-  }
+function matchesLevel(edge: Edge, cell: Cell, levelTolerance: number): boolean {
+  return Math.abs(edge.level - cell.strongestEdge.level) <= levelTolerance;
+}
 
-  const cells = new Map<number, Cell>();
-  for (const [cellIndex, cellEdges] of edgesByCell) {
-    if (cellEdges.length < MIN_EDGES_PER_CELL) continue;
-    const { level } = cellEdges.reduce((strongest, edge) =>
-      Math.abs(edge.contrast) > Math.abs(strongest.contrast) ? edge : strongest,
-    );
-    const matchingEdges = cellEdges.filter(
-      (edge) => Math.abs(edge.level - level) <= LEVEL_TOLERANCE,
-    );
-    if (matchingEdges.length >= MIN_EDGES_PER_CELL) {
-      cells.set(cellIndex, { level, edges: matchingEdges, totalEdgeCount: cellEdges.length });
+function hasEnoughMatchingEdges(cell: Cell, levelTolerance: number): boolean {
+  let matchCount = 0;
+  for (const edge of cell.edges) if (matchesLevel(edge, cell, levelTolerance)) matchCount++;
+  return matchCount >= MIN_EDGES_PER_CELL;
+}
+
+/** Returns the available cells that are connected to `seed`, and makes them unavailable. */
+function takeConnectedCells(grid: EdgeGrid, seed: Cell, levelTolerance: number): Cell[] {
+  seed.isAvailable = false;
+  const cells = [seed];
+  for (const cell of cells) {
+    for (let row = cell.row - 1; row <= cell.row + 1; row++) {
+      for (
+        let column = cell.column - COLUMN_REACH;
+        column <= cell.column + COLUMN_REACH;
+        column++
+      ) {
+        const neighbor = grid.getCell(row, column);
+        if (!neighbor?.isAvailable || !matchesLevel(neighbor.strongestEdge, cell, levelTolerance)) {
+          continue;
+        }
+        neighbor.isAvailable = false;
+        cells.push(neighbor);
+      }
     }
   }
   return cells;
 }
 
-/** Removes the cells connected to `seed` from `unvisitedCells`, and returns them. */
-function takeConnectedCells(
-  unvisitedCells: Map<number, Cell>,
-  seed: [number, Cell],
-  gridWidth: number,
-): Cell[] {
-  unvisitedCells.delete(seed[0]);
-  const queue = [seed];
-  for (const [cellIndex, cell] of queue) {
-    for (let rowOffset = -1; rowOffset <= 1; rowOffset++) {
-      for (let columnOffset = -COLUMN_REACH; columnOffset <= COLUMN_REACH; columnOffset++) {
-        const neighborIndex = cellIndex + rowOffset * gridWidth + columnOffset;
-        const neighbor = unvisitedCells.get(neighborIndex);
-        if (!neighbor || Math.abs(neighbor.level - cell.level) > LEVEL_TOLERANCE) continue;
-        unvisitedCells.delete(neighborIndex);
-        queue.push([neighborIndex, neighbor]);
-      }
+function createRegion(
+  cells: Cell[],
+  grids: EdgeGrid[],
+  levelTolerance: number,
+): Region | undefined {
+  const edges: Edge[] = [];
+  let totalEdgeCount = 0;
+  let levelSum = 0;
+  for (const cell of cells) {
+    totalEdgeCount += cell.edges.length;
+    for (const edge of cell.edges) {
+      if (!matchesLevel(edge, cell, levelTolerance)) continue;
+      edges.push(edge);
+      levelSum += edge.level;
     }
   }
-  return queue.map(([, cell]) => cell);
+  if (edges.length < MIN_EDGES_PER_REGION) return undefined;
+  const bounds = getBounds(edges);
+  return {
+    edges,
+    bounds,
+    level: levelSum / edges.length,
+    purity: edges.length / totalEdgeCount,
+    isolation:
+      countEdgesAround(bounds, ISOLATION_MARGINS.line, grids) /
+      countEdgesAround(bounds, ISOLATION_MARGINS.surroundings, grids),
+  };
 }
 
-function getBounds(edges: Edge[], width: number): Bounds {
-  const bounds = { left: Infinity, top: Infinity, right: 0, bottom: 0 };
-  for (const { pixelIndex } of edges) {
-    const x = pixelIndex % width;
-    const y = Math.floor(pixelIndex / width);
-    bounds.left = Math.min(bounds.left, x);
-    bounds.right = Math.max(bounds.right, x);
-    bounds.top = Math.min(bounds.top, y);
-    bounds.bottom = Math.max(bounds.bottom, y);
-  }
-  return bounds;
+function countEdgesAround(bounds: Bounds, verticalMargin: number, grids: EdgeGrid[]): number {
+  const area = {
+    left: bounds.left - ISOLATION_MARGINS.horizontal,
+    top: bounds.top - verticalMargin,
+    right: bounds.right + ISOLATION_MARGINS.horizontal,
+    bottom: bounds.bottom + verticalMargin,
+  };
+  return grids.reduce((edgeCount, grid) => edgeCount + grid.countEdges(area), 0);
 }

@@ -1,30 +1,36 @@
 import type { GrayImage } from '../gray-image.ts';
 import { measureChangedShare } from '../measure-changed-share.ts';
 import { type Sample, SAMPLES_PER_SECOND } from '../sampling.ts';
+import { isWithinLine } from './bounds.ts';
 import { chooseRows } from './choose-rows.ts';
 import type { FourSamples } from './find-candidate-pixels.ts';
 import { type Edge, findStillEdges } from './find-still-edges.ts';
-import { type Bounds, groupEdges } from './group-edges.ts';
+import { groupEdges, type Region } from './group-edges.ts';
 import { hasShiftedEdges } from './match-edges.ts';
-import { scoreRegion } from './score-region.ts';
-import { SCORE_WEIGHTS } from './score-weights.ts';
+import { measureRegion } from './measure-region.ts';
+import { BASE_SCORE, scoreFeatures } from './score-features.ts';
 import { isClearText, MIN_TEXT_SCORE, type TextSpan } from './text-span.ts';
 import { TextTrack } from './text-track.ts';
 
 /** How far a track looks before and after its span. This bounds memory for any video length. */
 const HISTORY_SAMPLES = 5 * SAMPLES_PER_SECOND;
 
+/** How far the levels of one text vary. Compression blurs chroma more than luma. */
+const LEVEL_TOLERANCES = { luma: 18, chroma: 44 };
+
 /** Finds on-screen text in one channel of a stream of samples, without reading it. */
 export class TextDetector {
+  private readonly channel: keyof Sample;
   /** Newest first. */
   private readonly history: GrayImage[] = [];
   private sampleIndex = -1;
   private activeTracks: TextTrack[] = [];
+  /** The regions of the clear texts in the newest sample. */
+  private visibleTexts: Region[] = [];
   private readonly finishedSpans: TextSpan[] = [];
-  private readonly channelScore: number;
 
   constructor(channel: keyof Sample) {
-    this.channelScore = channel === 'chroma' ? SCORE_WEIGHTS.isChroma : 0;
+    this.channel = channel;
   }
 
   addSample(sample: GrayImage): void {
@@ -32,10 +38,16 @@ export class TextDetector {
     this.copyToHistory(sample);
     this.finishOldTracks();
     for (const track of this.activeTracks) track.observeSample(sample, this.sampleIndex);
+    this.visibleTexts = this.activeTracks
+      .filter((track) => track.range.last === this.sampleIndex && isClearText(track.getSpan()))
+      .map((track) => track.region);
 
     const [, third, second, first] = this.history;
     if (!first || !second || !third) return;
-    const rows = chooseRows(sample.height, this.getVisibleTexts());
+    const rows = chooseRows(
+      sample.height,
+      this.visibleTexts.map((text) => text.bounds),
+    );
     const { appeared, vanished } = findStillEdges([first, second, third, sample], rows);
     this.startTracks(appeared, this.sampleIndex - 1, [first, second, third, sample]);
     this.startTracks(vanished, this.sampleIndex - 2, [sample, third, second, first]);
@@ -46,13 +58,6 @@ export class TextDetector {
     return [...this.finishedSpans, ...getLikelySpans(this.activeTracks)];
   }
 
-  private getVisibleTexts(): Bounds[] {
-    const visibleTracks = this.activeTracks.filter(({ range }) => range.last === this.sampleIndex);
-    return getLikelySpans(visibleTracks)
-      .filter(isClearText)
-      .map((span) => span.bounds);
-  }
-
   private copyToHistory(sample: GrayImage): void {
     const expiredSample = this.history.length > HISTORY_SAMPLES ? this.history.pop() : undefined;
     const pixels = expiredSample?.pixels ?? new Uint8Array(sample.pixels.length);
@@ -61,26 +66,42 @@ export class TextDetector {
   }
 
   private finishOldTracks(): void {
-    const isOld = (track: TextTrack): boolean =>
-      this.sampleIndex - track.range.last > HISTORY_SAMPLES;
-    this.finishedSpans.push(...getLikelySpans(this.activeTracks.filter(isOld)));
-    this.activeTracks = this.activeTracks.filter((track) => !isOld(track));
+    const oldestIndex = this.sampleIndex - HISTORY_SAMPLES;
+    const oldTracks = this.activeTracks.filter(({ range }) => range.last < oldestIndex);
+    this.finishedSpans.push(...getLikelySpans(oldTracks));
+    this.activeTracks = this.activeTracks.filter(({ range }) => range.last >= oldestIndex);
   }
 
   /** The first of `samples` lacks the edges. The middle one of the other three is at `middleIndex`. */
   private startTracks(edges: Edge[], middleIndex: number, samples: FourSamples): void {
     const [sampleWithoutEdges, adjacentSample, middleSample] = samples;
+    const regions = groupEdges(edges, middleSample, LEVEL_TOLERANCES[this.channel]);
+    if (regions.length === 0) return;
     const cutShare =
       measureChangedShare(sampleWithoutEdges.pixels, adjacentSample.pixels) -
       measureChangedShare(adjacentSample.pixels, middleSample.pixels);
-    const contextScore = this.channelScore + SCORE_WEIGHTS.cutShare * Math.max(0, cutShare);
-    for (const region of groupEdges(edges, middleSample)) {
-      const score = contextScore + scoreRegion(region, middleSample);
+
+    for (const region of regions) {
+      const context = {
+        cutShare: Math.max(0, cutShare),
+        isChroma: Number(this.channel === 'chroma'),
+        isWithinText: Number(this.isWithinVisibleText(region)),
+      };
+      const score =
+        BASE_SCORE + scoreFeatures(context) + scoreFeatures(measureRegion(region, middleSample));
       if (score < MIN_TEXT_SCORE || hasShiftedEdges(sampleWithoutEdges, region.edges)) continue;
       const track = new TextTrack(region, { first: middleIndex - 1, last: middleIndex + 1 }, score);
       this.history.forEach((sample, age) => track.observeSample(sample, this.sampleIndex - age));
       this.activeTracks.push(track);
     }
+  }
+
+  private isWithinVisibleText({ bounds, level }: Region): boolean {
+    return this.visibleTexts.some(
+      (text) =>
+        isWithinLine(bounds, text.bounds) &&
+        Math.abs(level - text.level) <= LEVEL_TOLERANCES[this.channel],
+    );
   }
 }
 

@@ -4,7 +4,7 @@ import type { SampleRange } from '../sampling.ts';
 import type { Edge } from './find-still-edges.ts';
 import type { Region } from './group-edges.ts';
 import { hasContrast, hasEdge, measureMatch, MIN_MATCH, pickProbes } from './match-edges.ts';
-import { SCORE_WEIGHTS } from './score-weights.ts';
+import { scoreFeatures } from './score-features.ts';
 import type { TextSpan } from './text-span.ts';
 
 /** Fewer edges than one changed digit makes. */
@@ -16,7 +16,7 @@ const PERSISTENCE_SAMPLE_STRIDE = 4;
 /** Follows one region through the samples before and after those it was found in. */
 export class TextTrack {
   readonly range: SampleRange;
-  private readonly region: Region;
+  readonly region: Region;
   private readonly initialScore: number;
   private readonly probes: Edge[];
   /** The share of the edges that remain in the sample just before or after the range. */
@@ -45,13 +45,18 @@ export class TextTrack {
   }
 
   getSpan(): TextSpan {
-    const persistence = Math.max(0, getMean(this.persistences) - MAX_CHANCE_PERSISTENCE);
-    const score =
-      this.initialScore +
-      SCORE_WEIGHTS.matchPastSpan * this.matchPastSpan +
-      SCORE_WEIGHTS.repeats * Number(this.hasRepeated) +
-      SCORE_WEIGHTS.persistence * persistence;
-    return { ...this.range, bounds: this.region.bounds, score };
+    const features = {
+      matchPastSpan: this.matchPastSpan,
+      repeats: Number(this.hasRepeated),
+      persistence: Math.max(0, getMean(this.persistences) - MAX_CHANCE_PERSISTENCE),
+    };
+    const { first, last } = this.range;
+    return {
+      first,
+      last,
+      bounds: this.region.bounds,
+      score: this.initialScore + scoreFeatures(features),
+    };
   }
 
   private extendRange(sample: GrayImage, sampleIndex: number): void {

@@ -1,0 +1,46 @@
+/**
+ * A span's score is `BASE_SCORE` plus the weighted sum of its features: roughly the log-odds that it
+ * is text. The weights are rounded from a logistic regression; see docs/frame-selection.md.
+ */
+export const BASE_SCORE = -34.9;
+
+const WEIGHTS = {
+  // Text is large, and wider than it is high.
+  log2EdgeCount: 0.96,
+  log2EdgesPerRow: 1.9,
+
+  // Text is drawn in strong, thin strokes that run both ways. A rim or a knife runs one way.
+  log2Contrast: 2.66,
+  log2StrokeWidth: -7.4,
+  minorOrientationShare: 42,
+
+  // Text has one colour. The spread is relative to the contrast.
+  purity: 5.6,
+  levelSpread: -13,
+
+  // Text comes and goes alone, at once, and once. A scene changes over a wide area or at a cut,
+  // drifts away, or comes back after a hand has passed.
+  isolation: 7.3,
+  cutShare: -5.9,
+  matchPastSpan: -1.6,
+  repeats: -3.7,
+
+  // A translucent watermark changes level with the scene behind it, but its outline stays.
+  persistence: -54,
+
+  // A few edges of a visible text's own colour, within its line, are a changed character.
+  isWithinText: 5.7,
+
+  // Chroma is smooth, so that scenes resemble text more often than they do in luma.
+  isChroma: -1.9,
+} as const;
+
+type FeatureName = keyof typeof WEIGHTS;
+
+/** A region, its context and its track each supply some of the features. */
+export type Features = Partial<Record<FeatureName, number>>;
+
+export function scoreFeatures(features: Features): number {
+  const names = Object.keys(features) as FeatureName[];
+  return names.reduce((score, name) => score + WEIGHTS[name] * (features[name] ?? 0), 0);
+}
