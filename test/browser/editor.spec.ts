@@ -1,6 +1,8 @@
 import { buildRecipe } from '../support/recipe-builder.ts';
 import { expect, test } from './support/fixtures.ts';
 
+const SMALL_SCREEN = { width: 320, height: 640 };
+
 async function changeRiceAmount(phone, amount) {
   await phone.getRow('Steamed rice').click();
   await phone.tap('Edit with assistant');
@@ -132,13 +134,24 @@ test('a Describe request that the cook leaves reopens from its card in Drafts', 
 });
 
 test('a 320 × 640 screen shows three ingredient rows', async ({ phone }) => {
-  await phone.page.setViewportSize({ width: 320, height: 640 });
+  await phone.page.setViewportSize(SMALL_SCREEN);
   await phone.signIn();
 
   await phone.describeDish('beef chilli');
   await phone.waitForDraft();
 
   await expect(phone.getRow('3 cloves garlic')).toBeInViewport({ ratio: 1 });
+});
+
+test('submitting an empty prompt scrolls to its error', async ({ phone }) => {
+  await phone.page.setViewportSize(SMALL_SCREEN);
+  await phone.signIn();
+  await phone.tap('Describe a dish');
+  await phone.getButton('Crunchy salad').scrollIntoViewIfNeeded();
+
+  await phone.tap('Write my recipe');
+
+  await expect(phone.getText('Say what you would like to cook.')).toBeInViewport();
 });
 
 test('the food table settles nutrition after a hand edit', async ({ phone, signInWithRecipes }) => {

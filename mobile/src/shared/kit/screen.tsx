@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,10 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function ScreenBody({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function ScreenBody({
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
   return (
     <ScrollView
       tabIndex={0}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { QuotaNote } from '@/entities/quota';
 import { openBlankEditor } from '@/features/draft-editing';
@@ -26,14 +27,22 @@ export function DraftRequestScreen({
   children,
 }: DraftRequestScreenProps): ReactNode {
   const canSubmit = useCanUseAssistant();
+  const bodyRef = useRef<ScrollView>(null);
   // With large text, the notes scroll with the form, which a fixed footer would otherwise cover.
   const isLargeText = useIsLargeText();
   const availabilityNote = <AssistantAvailability onWriteByHand={openBlankEditor} />;
   const quotaNote = canSubmit && <QuotaNote />;
+
+  function submitForm(): void {
+    // The field is at the top, and its error may be out of view.
+    bodyRef.current?.scrollTo({ y: 0 });
+    onSubmit();
+  }
+
   return (
     <Screen>
       <ScreenHeader title={title} />
-      <ScreenBody>
+      <ScreenBody ref={bodyRef}>
         {isLargeText && availabilityNote}
         {children}
         {isLargeText && quotaNote}
@@ -46,7 +55,7 @@ export function DraftRequestScreen({
           tone={submitTone}
           disabled={!canSubmit}
           isLoading={isSubmitting}
-          onPress={onSubmit}
+          onPress={submitForm}
         />
         {!isLargeText && quotaNote}
       </ScreenFooter>
