@@ -119,12 +119,12 @@ const INTERFACE_SOURCES = {
   parcel: require('@lobehub/fluent-emoji-3d/assets/1f4e6.webp'),
   party: require('@lobehub/fluent-emoji-3d/assets/1f389.webp'),
   phone: require('@lobehub/fluent-emoji-3d/assets/1f4f1.webp'),
-  plug: require('@lobehub/fluent-emoji-3d/assets/1f50c.webp'),
   shield: require('@lobehub/fluent-emoji-3d/assets/1f6e1-fe0f.webp'),
   sleep: require('@lobehub/fluent-emoji-3d/assets/1f4a4.webp'),
   sparkles: require('@lobehub/fluent-emoji-3d/assets/2728.webp'),
   speech: require('@lobehub/fluent-emoji-3d/assets/1f5e8-fe0f.webp'),
   timer: require('@lobehub/fluent-emoji-3d/assets/23f2-fe0f.webp'),
+  toolbox: require('@lobehub/fluent-emoji-3d/assets/1f9f0.webp'),
 };
 
 export const ART_SOURCES = { ...DISH_SOURCES, ...INGREDIENT_SOURCES, ...INTERFACE_SOURCES };

@@ -11,6 +11,8 @@ import { Column, Row, Text, Touchable } from '@/shared/kit';
 import { CREATE_ACTIONS } from './create-actions';
 import { OfflineNote } from './offline-note';
 
+const TILE_PADDING = 10;
+
 export function CreateTiles({ large }: { large?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -18,7 +20,7 @@ export function CreateTiles({ large }: { large?: boolean }): ReactNode {
   const isStacked = useNeedsFewerColumns();
   const columnSize = {
     minHeight: large ? 132 : 104,
-    paddingHorizontal: useIsNarrowScreen() ? SPACE.sm : SPACE.md,
+    paddingHorizontal: useIsNarrowScreen() ? SPACE.sm : TILE_PADDING,
   };
   const List = isStacked ? Column : Row;
   return (
@@ -48,7 +50,7 @@ export function CreateTiles({ large }: { large?: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingVertical: 10, borderRadius: RADIUS.card, borderCurve: 'continuous' },
+  tile: { paddingVertical: TILE_PADDING, borderRadius: RADIUS.card, borderCurve: 'continuous' },
   columnTile: {
     flex: 1,
     alignItems: 'flex-start',

@@ -16,7 +16,7 @@ const FAILURE_SCENES: Record<ImportCause, ArtScene> = {
   download_failed: { main: 'antenna', accents: ['clapper', 'herb'], colorIndex: 0 },
   ai_unavailable: { main: 'sleep', accents: ['sparkles', 'memo'], colorIndex: 4 },
   timeout: { main: 'alarm', accents: ['clapper', 'herb'], colorIndex: 1 },
-  server_error: { main: 'plug', accents: ['clapper', 'herb'], colorIndex: 3 },
+  server_error: { main: 'toolbox', accents: ['clapper', 'herb'], colorIndex: 5 },
 };
 
 export function getFailureAppearance(

@@ -1,10 +1,12 @@
 import type { ImportJob } from '@tamarindo/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useImportJob } from '@/entities/import';
 import { openMyRecipes } from '@/features/link-inbox';
 import { describeError, useIsOnline } from '@/shared/api';
+import { SPACE, useIsShortScreen } from '@/shared/design';
 import { Banner, Button, Column, Screen, ScreenBody, ScreenHeader, Text } from '@/shared/kit';
 
 import { useOpenImportedDraft } from '../hooks/use-open-imported-draft';
@@ -19,6 +21,7 @@ interface ImportStatusProps {
 export function ImportStatus({ jobId, onRestarted }: ImportStatusProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isShort = useIsShortScreen();
   const { data: job, error } = useImportJob(jobId);
   useOpenImportedDraft(job?.recipeId ?? null);
 
@@ -28,7 +31,7 @@ export function ImportStatus({ jobId, onRestarted }: ImportStatusProps): ReactNo
       {job?.status === 'failed' ? (
         <ImportFailure job={job} onRestarted={onRestarted} />
       ) : (
-        <ScreenBody>
+        <ScreenBody contentContainerStyle={isShort && styles.shortBody}>
           {job && <ImportProgress job={job} />}
           <Column gap="sm" style={{ marginTop: 'auto' }}>
             {!isOnline && <Banner icon="cloud-offline-outline" message={t('importing.offline')} />}
@@ -39,6 +42,7 @@ export function ImportStatus({ jobId, onRestarted }: ImportStatusProps): ReactNo
               {t('importing.canLeave')}
             </Text>
             <Button
+              compact={isShort}
               tone="secondary"
               label={t('common.backToRecipes')}
               onPress={() => openMyRecipes({ tab: 'drafts' })}
@@ -49,3 +53,7 @@ export function ImportStatus({ jobId, onRestarted }: ImportStatusProps): ReactNo
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  shortBody: { gap: SPACE.sm, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+});

@@ -3,22 +3,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE, useNeedsFewerColumns, useTheme } from '@/shared/design';
+import { SPACE, useIsNarrowScreen, useNeedsFewerColumns, useTheme } from '@/shared/design';
 import { formatDurationParts, joinFacts } from '@/shared/i18n';
 import { Card, Column, Row, Text } from '@/shared/kit';
 
 /** A value of several parts, such as hours and minutes, wraps between them. */
 function Fact({ label, value }: { label: string; value: string | number | string[] }): ReactNode {
-  const columnWidth = useNeedsFewerColumns() ? '50%' : '25%';
+  const hasTwoColumns = useNeedsFewerColumns();
+  const paddingHorizontal = useIsNarrowScreen() ? SPACE.xs : SPACE.sm;
   const parts = [value].flat();
   return (
     <Column
       accessible
       role="group"
       aria-label={`${label}: ${parts.join(' ')}`}
-      style={{ width: columnWidth }}
+      style={{ width: hasTwoColumns ? '50%' : '25%' }}
     >
-      <Row gap="xs" justify="center" wrap style={parts.length > 1 && styles.multipartValue}>
+      <Row
+        gap={hasTwoColumns ? 'sm' : 'xs'}
+        justify="center"
+        wrap
+        style={parts.length > 1 && { paddingHorizontal }}
+      >
         {parts.map((part) => (
           <Text key={part} variant="button" centered>
             {part}
@@ -77,6 +83,5 @@ export function NutritionStrip({
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: 0 },
-  multipartValue: { paddingHorizontal: SPACE.xs },
   divider: { height: 1, marginHorizontal: SPACE.sm },
 });

@@ -100,7 +100,7 @@ export function PreviewFrame({
       style={[
         styles.card,
         styles[layout.size],
-        isShort && styles.shortCard,
+        isShort && layout.size === 'normal' && styles.normalOnShortScreen,
         { borderColor: colors.line },
       ]}
     >
@@ -127,10 +127,10 @@ export function PreviewFrame({
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: SPACE.lg, borderWidth: 1 },
-  shortCard: { paddingVertical: SPACE.sm },
   rows: { borderBottomWidth: 1, marginBottom: SPACE.xs },
   folded: {},
-  normal: { height: '60%', minHeight: 240 },
+  normal: { height: '58%', minHeight: 240 },
+  normalOnShortScreen: { height: '60%', paddingVertical: SPACE.sm },
   full: { flex: 1 },
   cover: { aspectRatio: 1, borderRadius: RADIUS.field },
   sizeButton: { marginHorizontal: -SPACE.sm },

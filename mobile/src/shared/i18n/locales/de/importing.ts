@@ -37,7 +37,7 @@ export const importing = {
     fetching: {
       name: 'Laden',
       heading: 'Wir laden das Video',
-      task: 'Video und Beschreibung werden abgerufen',
+      task: 'Video und Beschreibung',
       result: 'Beitrag gefunden',
     },
     listening: {

@@ -41,7 +41,7 @@ export const recipe = {
   moreServings: 'Más raciones',
   calories: '{{value}} kcal',
   facts: {
-    prep: 'Preparación',
+    prep: 'Prep.',
     cook: 'Cocción',
     servings: 'Raciones',
     difficulty: 'Dificultad',

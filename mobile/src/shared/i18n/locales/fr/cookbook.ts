@@ -39,7 +39,7 @@ export const recipe = {
   moreServings: 'Plus de portions',
   calories: '{{value}} kcal',
   facts: {
-    prep: 'Préparation',
+    prep: 'Prép.',
     cook: 'Cuisson',
     servings: 'Portions',
     difficulty: 'Difficulté',
