@@ -17,8 +17,8 @@ const matchColor = (color: number[]) => color.map((level) => expect.closeTo(leve
 
 describe.skipIf(isFfmpegMissing)('selectFrames', () => {
   test.for([
-    ['portrait', 'size=1080x1920', { width: 576, height: 1024 }],
-    ['landscape', 'size=1280x720', { width: 1024, height: 576 }],
+    ['portrait', 'size=1080x1920', { width: 540, height: 960 }],
+    ['landscape', 'size=1280x720', { width: 960, height: 540 }],
     ['small', 'size=180x320', { width: 180, height: 320 }],
     ['tiny', 'size=2x2', { width: 2, height: 2 }],
     ['anamorphic', 'size=320x360:sar=2', { width: 640, height: 360 }],

@@ -11,7 +11,7 @@ import { buildSnapshotArguments } from './snapshots.ts';
 
 /** The strokes of the smallest legible text are still one pixel wide at this size. */
 const SAMPLE_PIXELS = 288 * 512;
-const SNAPSHOT_PIXELS = 576 * 1024;
+const SNAPSHOT_PIXELS = 540 * 960;
 /** Rows are read four pixels at a time, also in the half-width chroma planes. */
 const SAMPLE_SIZE_STEP = 8;
 const SNAPSHOT_SIZE_STEP = 2;

@@ -7,8 +7,8 @@ export interface Sample {
   chroma: GrayImage;
 }
 
-/** At this rate, half a second holds three samples or more. */
-export const SAMPLES_PER_SECOND = 8;
+/** The lowest rate at which half a second holds three samples, also when a sample is two frames late. */
+export const SAMPLES_PER_SECOND = 7;
 
 /** Every third sample is also saved as a JPEG, so any three consecutive samples include one. */
 export const SAMPLES_PER_SNAPSHOT = 3;

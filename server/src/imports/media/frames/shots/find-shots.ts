@@ -11,7 +11,7 @@ import { correlateThumbnails, type Shift } from './thumbnail.ts';
 /** Below this correlation with the start of its shot, a sample shows something else. */
 const MIN_SHOT_CORRELATION = 0.55;
 /** Samples this close to a gradual transition may show both shots. */
-const TRANSITION_SAMPLES = SAMPLES_PER_SECOND / 2;
+const TRANSITION_SAMPLES = Math.round(SAMPLES_PER_SECOND / 2);
 const NO_SHIFT: Shift = { x: 0, y: 0 };
 
 /** Splits the video at cuts, and where a dissolve, a fade or a pan has replaced the picture. */
