@@ -5,11 +5,17 @@ import { describe, expect, vi } from 'vitest';
 
 import { tagClockwiseRotation } from '../../../test/bench/frames/render-reel.ts';
 import { isFfmpegMissing } from '../../../test/support/ffmpeg.ts';
-import { probeVideo, selectFrames, UnreadableVideoError } from '../../src/imports/media/index.ts';
+import {
+  correctColors,
+  type Frame,
+  probeVideo,
+  selectFrames,
+  UnreadableVideoError,
+} from '../../src/imports/media/index.ts';
 import { createVideo, test, writeClip } from './media-fixture.ts';
 
-async function readTopLeftColor(jpeg: Buffer) {
-  return [...(await sharp(jpeg).raw().toBuffer()).subarray(0, 3)];
+async function readTopLeftColor(frame: Frame) {
+  return [...(await correctColors(frame).raw().toBuffer()).subarray(0, 3)];
 }
 
 /** Matches each channel within five levels. */
@@ -34,14 +40,21 @@ describe.skipIf(isFfmpegMissing)('selectFrames', () => {
     await tagClockwiseRotation(path);
     const [frame] = await selectFrames(await probeVideo(path, options), options);
     expect(await sharp(frame.jpeg).metadata()).toMatchObject({ width: 180, height: 320 });
-    expect(await readTopLeftColor(frame.jpeg)).toEqual(matchColor([255, 255, 255]));
+    expect(await readTopLeftColor(frame)).toEqual(matchColor([255, 255, 255]));
   });
 
-  test.for(['bt709', 'smpte170m'])('keeps the colours of %s video', async (matrix, { options }) => {
-    const video = `color=0x30b040:duration=1,format=rgb24,scale=out_color_matrix=${matrix},format=yuv420p`;
-    const info = await createVideo({ video, outputArguments: ['-colorspace', matrix] }, options);
+  test.for([
+    ['bt709', 'yuv420p'],
+    ['smpte170m', 'yuv420p'],
+    ['smpte170m', 'yuvj420p'],
+  ])('keeps the colours of %s %s video', async ([matrix, pixelFormat], { options }) => {
+    const video = `color=0x30b040:duration=1,format=rgb24,scale=out_color_matrix=${matrix},format=${pixelFormat}`;
+    const info = await createVideo(
+      { video, outputArguments: ['-colorspace', matrix, '-pix_fmt', pixelFormat] },
+      options,
+    );
     const [frame] = await selectFrames(info, options);
-    expect(await readTopLeftColor(frame.jpeg)).toEqual(matchColor([0x30, 0xb0, 0x40]));
+    expect(await readTopLeftColor(frame)).toEqual(matchColor([0x30, 0xb0, 0x40]));
   });
 
   test.for([2, 15, 25, 30, 60])(

@@ -2,7 +2,7 @@ import { buildPictureUrl, DEFAULT_LANGUAGE, findLanguage, type Recipe } from '@t
 
 import type { Picture } from '../../pictures/pictures.ts';
 import { appendMessages, buildDraft } from '../../writer/index.ts';
-import { createPicture, encodePicture } from '../encode-picture.ts';
+import { createPicture, encodeFramePicture } from '../encode-picture.ts';
 import type { ImportResult } from '../import-runner.ts';
 import type { Frame } from '../media/index.ts';
 import { REPLY_TEXTS } from './reply-texts.ts';
@@ -31,7 +31,7 @@ function buildReplyText({ reply, content }: ImportResult, language: string): str
 async function createFramePictures(frames: (Frame | undefined)[]): Promise<Map<Frame, Picture>> {
   const distinctFrames = [...new Set(frames)].filter((frame) => frame !== undefined);
   const entries = distinctFrames.map(
-    async (frame) => [frame, createPicture(await encodePicture(frame.jpeg))] as const,
+    async (frame) => [frame, createPicture(await encodeFramePicture(frame))] as const,
   );
   return new Map(await Promise.all(entries));
 }

@@ -40,6 +40,8 @@ export async function* decodeSamples(
       // The declared duration may be false, so the limit applies to the decoded timestamps.
       ['-t', String(LIMITS.videoDurationSec)],
       buildInputArguments(video.path),
+      // Splitting such small frames among threads costs more than it saves.
+      ['-filter_complex_threads', '1'],
       ['-filter_complex', buildFilterGraph(video, { width, height })],
       ['-map', '[samples]', '-fps_mode', 'passthrough'],
       // The fifo muxer writes from a bounded queue, so decoding continues during a slow analysis.
@@ -80,8 +82,8 @@ function buildFilterGraph(video: VideoInfo, sampleSize: Size): string {
   ];
   const snapshotFilters = [
     `select='not(mod(n,${SAMPLES_PER_SNAPSHOT}))'`,
-    `scale=${snapshotSize.width}:${snapshotSize.height}:flags=bilinear`,
-    'format=yuvj420p',
+    `scale=${snapshotSize.width}:${snapshotSize.height}:flags=bilinear:out_range=limited`,
+    'format=yuv420p',
     'setsar=1',
   ];
   return [

@@ -1,4 +1,4 @@
-import { mkdtemp } from 'node:fs/promises';
+import { mkdtemp, readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import type { MediaOptions } from '../ffmpeg.ts';
@@ -10,11 +10,13 @@ import { decodeSamples } from './decode-samples.ts';
 import { getFrameBudget } from './frame-budget.ts';
 import { rankTargets } from './rank-targets.ts';
 import { SAMPLES_PER_SNAPSHOT } from './sampling.ts';
-import { listSnapshots, readSnapshot } from './snapshots.ts';
+import { listSnapshots } from './snapshots.ts';
 
 export interface Frame {
   timeSec: number;
+  /** Keeps the video's limited range and matrix, which a model does not mind. See `correctColors`. */
   jpeg: Buffer;
+  colorSpace: VideoInfo['colorSpace'];
   /** True when text was detected, even faintly. A watermark, or text that lasts a whole still shot, may not be. */
   hasText: boolean;
 }
@@ -39,7 +41,8 @@ export async function selectFrames(video: VideoInfo, options: MediaOptions): Pro
       const sampleIndex = snapshotIndex * SAMPLES_PER_SNAPSHOT;
       return {
         timeSec: snapshot.timeSec,
-        jpeg: await readSnapshot(snapshot, video),
+        jpeg: await readFile(snapshot.path),
+        colorSpace: video.colorSpace,
         hasText: content.textSpans.some(
           ({ first, last }) => sampleIndex >= first && sampleIndex <= last,
         ),
