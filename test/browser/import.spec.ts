@@ -59,6 +59,19 @@ test('a post that was imported before offers its recipe', async ({ phone, signIn
   await expect(phone.getHeading('Steamed rice')).toBeVisible();
 });
 
+test('a share link to a post that was imported before offers its recipe', async ({
+  phone,
+  signInWithRecipes,
+}) => {
+  await signInWithRecipes(buildRecipe({ origin: 'imported', sourceUrl: REEL_URL }));
+  await phone.submitInPanel('Text to share', 'https://www.instagram.com/share/reel/Narrated/');
+  await phone.tap('Get the recipe');
+
+  await phone.tap('Open the recipe');
+
+  await expect(phone.getHeading('Steamed rice')).toBeVisible();
+});
+
 test('a tap on an amount that was heard shows the words', async ({ phone }) => {
   test.skip(isFfmpegMissing, 'ffmpeg is missing');
   await phone.signIn();

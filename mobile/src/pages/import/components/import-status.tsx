@@ -23,7 +23,7 @@ export function ImportStatus({ jobId, onRestarted }: ImportStatusProps): ReactNo
   const isOnline = useIsOnline();
   const isShort = useIsShortScreen();
   const { data: job, error } = useImportJob(jobId);
-  useOpenImportedDraft(job?.recipeId ?? null);
+  useOpenImportedDraft(job);
 
   return (
     <Screen>
