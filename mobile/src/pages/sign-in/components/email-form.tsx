@@ -66,6 +66,9 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
         label={t('signIn.openIntro')}
         onPress={() => router.navigate('/intro')}
       />
+      <Text variant="caption" color="muted" centered>
+        {t('signIn.aiConsent')}
+      </Text>
     </>
   );
 }

@@ -5,6 +5,8 @@ export const signIn = {
   invalidEmail: 'Gib eine E-Mail-Adresse ein, z. B. name@example.com.',
   submit: 'Anmelden',
   codeHint: 'Du bekommst einen 6-stelligen Code per E-Mail. Ganz ohne Passwort.',
+  aiConsent:
+    'Mit der Anmeldung stimmst du zu, dass deine Anfragen und importierten Videos an einen externen KI-Dienst gehen.',
   openIntro: 'So funktioniert’s',
   checkEmail: 'Schau in dein Postfach',
   codeSent: 'Wir haben einen Code an {{email}} geschickt. Er gilt 10 Minuten lang.',
@@ -95,7 +97,7 @@ export const voice = {
   notes: {
     ios: 'Siri versteht die Sprache, die für Siri eingestellt ist, unabhängig von der Sprache der App.',
     android:
-      'Für alles außer dem Öffnen der App brauchst du Google Assistant. Mit Gemini klappt es eventuell nicht. Du kannst auch das App-Symbol gedrückt halten, um ein Rezept zu starten.',
+      'Für alles außer dem Öffnen der App brauchst du Google Assistant. Mit Gemini klappt es eventuell nicht. Du kannst auch das App-Symbol gedrückt halten, um ein Rezept zu erstellen.',
   },
 };
 

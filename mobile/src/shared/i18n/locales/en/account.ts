@@ -5,6 +5,8 @@ export const signIn = {
   invalidEmail: 'Enter an email address, like you@example.com.',
   submit: 'Sign in',
   codeHint: 'We will email you a 6-digit code. No password.',
+  aiConsent:
+    'By signing in, you agree that your requests and imported videos go to an outside AI service.',
   openIntro: 'See how it works',
   checkEmail: 'Check your email',
   codeSent: 'We sent a code to {{email}}. It works for 10 minutes.',

@@ -6,6 +6,8 @@ export const signIn = {
   invalidEmail: 'Escribe una dirección de correo, como nombre@example.com.',
   submit: 'Iniciar sesión',
   codeHint: 'Te enviaremos un código de 6 dígitos por correo. Sin contraseña.',
+  aiConsent:
+    'Al iniciar sesión, aceptas que tus peticiones y los vídeos que importes se envíen a un servicio de IA externo.',
   openIntro: 'Ver cómo funciona',
   checkEmail: 'Revisa tu correo',
   codeSent: 'Hemos enviado un código a {{email}}. Caduca en 10 minutos.',

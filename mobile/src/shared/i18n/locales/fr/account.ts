@@ -6,6 +6,8 @@ export const signIn = {
   invalidEmail: 'Saisissez une adresse e-mail, comme vous@example.com.',
   submit: 'Se connecter',
   codeHint: 'Vous recevrez un code à 6 chiffres par e-mail. Pas de mot de passe.',
+  aiConsent:
+    'En vous connectant, vous acceptez que vos demandes et les vidéos importées soient envoyées à un service d’IA externe.',
   openIntro: 'Voir comment ça marche',
   checkEmail: 'Consultez vos e-mails',
   codeSent: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',

@@ -5,6 +5,8 @@ export const signIn = {
   invalidEmail: 'Inserisci un indirizzo email, come nome@example.com.',
   submit: 'Accedi',
   codeHint: 'Ti invieremo un codice di 6 cifre via email. Niente password.',
+  aiConsent:
+    'Accedendo, accetti che le tue richieste e i video importati siano inviati a un servizio di IA esterno.',
   openIntro: 'Scopri come funziona',
   checkEmail: 'Controlla la tua email',
   codeSent: 'Abbiamo inviato un codice a {{email}}. Vale per 10 minuti.',

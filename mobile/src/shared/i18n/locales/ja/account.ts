@@ -7,6 +7,8 @@ export const signIn = {
   invalidEmail: 'you@example.comのような形式で入力してください。',
   submit: 'ログイン',
   codeHint: '6桁のコードをメールでお送りします。パスワードは不要です。',
+  aiConsent:
+    'ログインすると、リクエストと取り込んだ動画が外部のAIサービスに送られることに同意したものとみなされます。',
   openIntro: '使い方を見る',
   checkEmail: joinPhrases('メールを', 'ご確認ください'),
   codeSent: '{{email}}にコードを送信しました。有効期限は10分です。',
@@ -93,7 +95,7 @@ export const voice = {
   notes: {
     ios: 'Siriはアプリの言語にかかわらず、Siriに設定された言語で聞き取ります。',
     android:
-      'アプリを開く以外の操作にはGoogle アシスタントが必要で、Geminiでは動作しない場合があります。アプリのアイコンを長押ししてレシピを始めることもできます。',
+      'アプリを開く以外の操作にはGoogle アシスタントが必要で、Geminiでは動作しない場合があります。アプリのアイコンを長押ししてレシピを作成することもできます。',
   },
 };
 

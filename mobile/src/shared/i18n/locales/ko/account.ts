@@ -5,6 +5,7 @@ export const signIn = {
   invalidEmail: 'you@example.com 형식으로 이메일 주소를 입력해 주세요.',
   submit: '로그인',
   codeHint: '이메일로 6자리 코드를 보내 드려요. 비밀번호는 필요 없어요.',
+  aiConsent: '로그인하면 요청 내용과 가져온 영상을 외부 AI 서비스에 전달하는 데 동의하게 돼요.',
   openIntro: '사용 방법 보기',
   checkEmail: '이메일을 확인해 주세요',
   codeSent: '{{email}} 주소로 코드를 보냈어요. 10분 동안 쓸 수 있어요.',

@@ -6,6 +6,8 @@ export const signIn = {
   invalidEmail: 'Digite um endereço de e-mail, como voce@example.com.',
   submit: 'Entrar',
   codeHint: 'Vamos enviar um código de 6 dígitos por e-mail. Sem senha.',
+  aiConsent:
+    'Ao entrar, você concorda que seus pedidos e os vídeos importados sejam enviados a um serviço de IA externo.',
   openIntro: 'Veja como funciona',
   checkEmail: 'Confira seu e-mail',
   codeSent: 'Enviamos um código para {{email}}. Ele vale por 10 minutos.',

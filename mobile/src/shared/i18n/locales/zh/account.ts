@@ -5,6 +5,7 @@ export const signIn = {
   invalidEmail: '请输入邮箱地址，例如 you@example.com。',
   submit: '登录',
   codeHint: '我们会通过邮件发送 6 位验证码，无需密码。',
+  aiConsent: '登录即表示你同意将请求内容和导入的视频发送给第三方 AI 服务。',
   openIntro: '看看怎么用',
   checkEmail: '请查收邮件',
   codeSent: '验证码已发送至 {{email}}，10 分钟内有效。',
