@@ -93,7 +93,7 @@ export function CookbookList({ width, onShowActions }: CookbookListProps): React
           renderItem={renderCard}
           CellRendererComponent={GridCell}
           ListHeaderComponent={listHeader}
-          ListEmptyComponent={<CookbookEmptyState view={view} />}
+          ListEmptyComponent={<CookbookEmptyState view={view} columnCount={columnCount} />}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
