@@ -7,6 +7,7 @@ import type { Post } from './source/video-source.ts';
 
 export interface SpeechSegment {
   startSec: number;
+  endSec: number;
   text: string;
 }
 

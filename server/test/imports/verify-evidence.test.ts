@@ -8,9 +8,9 @@ const content = buildPostContent({
   caption: 'Crêpes 🥞\n• 200G Flour\n• 12 strawberries',
   comments: ['Forgot to say: 2 eggs'],
   segments: [
-    { startSec: 0, text: 'Add a splash of cream.' },
-    { startSec: 4, text: 'Now pour in 500' },
-    { startSec: 9, text: 'ml of milk.' },
+    { startSec: 0, endSec: 2.5, text: 'Add a splash of cream.' },
+    { startSec: 4, endSec: 8, text: 'Now pour in 500' },
+    { startSec: 9, endSec: 12, text: 'ml of milk.' },
   ],
   frames,
 });
@@ -29,9 +29,9 @@ it("counts the creator's comment as caption", () => {
   expect(verifyClaim({ source: 'caption', quote: '2 eggs', quantity: 2 }).source).toBe('caption');
 });
 
-it('times a spoken quote by the segment in which it starts', () => {
+it('times a spoken quote by the position of its first word in a segment', () => {
   const claim = { source: 'heard', quote: '500 ml of milk', quantity: 500, unit: 'ml' };
-  expect(verifyClaim(claim)).toMatchObject({ source: 'heard', timeSec: 4 });
+  expect(verifyClaim(claim)).toMatchObject({ source: 'heard', timeSec: 7 });
 });
 
 it('corrects the source of a quote that occurs elsewhere', () => {
@@ -61,7 +61,7 @@ it('marks an amount as estimated when its real quote states none, and keeps the 
   expect(verifyClaim(claim)).toEqual({
     source: 'estimated',
     quote: 'a splash of cream',
-    timeSec: 0,
+    timeSec: 0.5,
   });
 });
 

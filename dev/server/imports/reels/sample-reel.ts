@@ -32,6 +32,14 @@ export function getReelPath(reel: SampleReel, extension: 'mp4' | 'jpg'): string 
 
 export function listNarration({ scenes }: SampleReel): SpeechSegment[] {
   return scenes.flatMap(({ narration }, index) =>
-    narration ? [{ startSec: index * SCENE_DURATION_SEC, text: narration }] : [],
+    narration
+      ? [
+          {
+            startSec: index * SCENE_DURATION_SEC,
+            endSec: (index + 1) * SCENE_DURATION_SEC,
+            text: narration,
+          },
+        ]
+      : [],
   );
 }

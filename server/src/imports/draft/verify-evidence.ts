@@ -20,14 +20,23 @@ function findInTexts(quote: string, texts: string[]): VerifiedEvidence | undefin
   return isFound ? { source: 'caption', quote, timeSec: null } : undefined;
 }
 
+/** The recogniser gives no word times, so a segment's tokens are spread evenly over it. */
+function listTimedTokens({
+  text,
+  startSec,
+  endSec,
+}: SpeechSegment): { token: string; timeSec: number }[] {
+  const tokens = tokenizeText(text);
+  const secondsPerToken = (endSec - startSec) / tokens.length;
+  return tokens.map((token, index) => ({ token, timeSec: startSec + index * secondsPerToken }));
+}
+
 /** Searches all segments as one text, because a cut can fall inside the quote. */
 function findInSpeech(quote: string, segments: SpeechSegment[]): VerifiedEvidence | undefined {
-  const timedTokens = segments.flatMap(({ text, startSec }) =>
-    tokenizeText(text).map((token) => ({ token, startSec })),
-  );
+  const timedTokens = segments.flatMap(listTimedTokens);
   const tokens = timedTokens.map(({ token }) => token);
   const firstToken = timedTokens[findSequence(tokens, tokenizeText(quote))];
-  return firstToken && { source: 'heard', quote, timeSec: firstToken.startSec };
+  return firstToken && { source: 'heard', quote, timeSec: firstToken.timeSec };
 }
 
 /** Finds the quote in the source that the model named, else in the other one. */

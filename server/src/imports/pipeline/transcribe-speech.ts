@@ -18,11 +18,15 @@ export async function transcribeSpeech(
 ): Promise<Speech> {
   const errors: ImportError[] = [];
 
-  async function transcribeSegment({ startSec, file }: AudioSegment): Promise<SpeechSegment[]> {
+  async function transcribeSegment({
+    startSec,
+    endSec,
+    file,
+  }: AudioSegment): Promise<SpeechSegment[]> {
     if (signal.aborted || errors.length >= MAX_FAILURE_COUNT) return [];
     try {
       const text = cleanTranscript(await trackPaidCall(() => transcriber.transcribe(file, signal)));
-      return text ? [{ startSec, text }] : [];
+      return text ? [{ startSec, endSec, text }] : [];
     } catch (error) {
       if (!(error instanceof AiError)) throw error;
       errors.push(new ImportError('ai_unavailable', error.message));
