@@ -57,18 +57,20 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactNo
         isLoading={codeRequest.isPending}
         onPress={submitEmail}
       />
-      <Text variant="caption" color="muted" centered>
-        {t('signIn.codeHint')}
-      </Text>
+      <Column gap="xs">
+        <Text variant="caption" color="muted" centered>
+          {t('signIn.codeHint')}
+        </Text>
+        <Text variant="caption" color="muted" centered>
+          {t('signIn.aiConsent')}
+        </Text>
+      </Column>
       <Button
         compact
         tone="plain"
         label={t('signIn.openIntro')}
         onPress={() => router.navigate('/intro')}
       />
-      <Text variant="caption" color="muted" centered>
-        {t('signIn.aiConsent')}
-      </Text>
     </>
   );
 }
