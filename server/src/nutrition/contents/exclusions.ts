@@ -16,8 +16,8 @@ import { COLOR_WORDS } from '../names/descriptors.ts';
 import { getKeywords } from '../names/qualifiers.ts';
 import { splitIntoClauses } from '../names/split-into-clauses.ts';
 import { splitIntoWords } from '../names/split-into-words.ts';
+import { analyzeName } from './analyze-name.ts';
 import { getContents } from './get-contents.ts';
-import { listClauses } from './list-clauses.ts';
 
 interface TaggedIngredient {
   food: string;
@@ -71,7 +71,7 @@ function containsAnyTag(ingredient: TaggedIngredient, excludedTags: readonly Foo
 
 /** Returns the table's rows in `name`, and those that its vocabulary foods are kinds of. */
 function listRows(name: string): Food[] {
-  const parts = listClauses(name).flatMap((clause) => clause.parts);
+  const parts = analyzeName(name).clauses.flatMap((clause) => clause.parts);
   return [
     // A vocabulary name may contain a row's name: "fig paste".
     ...findTableFoods(splitIntoWords(name)).foods,

@@ -1,9 +1,9 @@
 import { type Contents, FOOD_TAGS, type FoodTag } from '../food-tags.ts';
 import { memoizeByName } from '../names/memoize-by-name.ts';
 import type { Clause } from '../names/parse-name.ts';
+import { analyzeName } from './analyze-name.ts';
 import { type FoodPart, isPartKindOf } from './food-part.ts';
-import { isUnknownDish } from './is-unknown-dish.ts';
-import { listClauses, listLiteralTags } from './list-clauses.ts';
+import { isUnderstood } from './is-understood.ts';
 
 /** Unknown words that make the tags of the known foods beside them uncertain: "mock chicken". */
 const UNCERTAIN_TAGS_BY_WORD = new Map<string, readonly FoodTag[]>([
@@ -32,15 +32,11 @@ function listPossibleTags({ parts }: Clause<FoodPart>): FoodTag[] {
 
 /** Returns the tags of all foods in `name`. With an unknown word or dish, any tag is possible. */
 export const getContents = memoizeByName((name: string): Contents => {
-  const clauses = listClauses(name);
-  const isKnown =
-    !EMOJI_PATTERN.test(name) &&
-    clauses.some(({ parts }) => parts.length > 0) &&
-    clauses.every((clause) => clause.unknownWords.length === 0 && !isUnknownDish(clause));
+  const analysis = analyzeName(name);
+  const { clauses, literalTags } = analysis;
+  const isKnown = !EMOJI_PATTERN.test(name) && isUnderstood(analysis);
   return {
     tags: clauses.flatMap(listCertainTags),
-    possibleTags: isKnown
-      ? [...clauses.flatMap(listPossibleTags), ...listLiteralTags(name)]
-      : FOOD_TAGS,
+    possibleTags: isKnown ? [...clauses.flatMap(listPossibleTags), ...literalTags] : FOOD_TAGS,
   };
 });

@@ -1,37 +1,46 @@
-import { hasAnyTag, MEAT_AND_SEAFOOD_TAGS } from '../food-tags.ts';
 import { CONNECTORS, DESCRIPTORS } from '../names/descriptors.ts';
 import { isQualifier } from '../names/qualifiers.ts';
 import type { WordContext } from '../names/word-context.ts';
+import { LEADING_WORDS } from '../vocabulary/words/leading-words.ts';
+import { NEUTRAL_WORDS } from '../vocabulary/words/neutral-words.ts';
+import { ATTACHED_PART_WORDS, FORM_WORDS } from '../vocabulary/words/part-words.ts';
+import { STYLE_WORDS } from '../vocabulary/words/style-words.ts';
 import type { FoodPart } from './food-part.ts';
-import { FORM_WORDS, MEASURE_WORDS, NEUTRAL_WORDS, PLACE_WORDS } from './neutral-words.ts';
 
-const ANIMAL_PART_WORDS = new Set(['fat', 'fillet', 'shell', 'tender']);
-
-/** What a food may come with or in: "corn with husks", "potatoes in the skin". */
-const ATTACHED_PART_WORDS = new Set(['frond', 'husk', 'pulp', 'skin']);
+const NEGATIONS = new Set(['no', 'non', 'not', 'without']);
 
 /** Ignored words that name a food when they end a phrase: "apple danish", "tomato and swiss". */
 // prettier-ignore
 const FOOD_NOUNS = new Set([
-  'american', 'bavarian', 'bite', 'bitter', 'blue', 'danish', 'fancy', 'fillet', 'roast', 'single',
-  'swiss', 'tender', 'thin',
+  'american', 'bavarian', 'bite', 'bitter', 'blue', 'crinkle', 'danish', 'fancy', 'fillet', 'roast',
+  'single', 'special', 'swiss', 'tender', 'thin',
 ]);
 
-/** A prefix does not change whether a word adds an ingredient: "prechopped", "unrinsed". */
+/** An affix does not change whether a word adds an ingredient: "prechopped", "mildly". */
 function isNeutral(word: string): boolean {
-  const forms = [word, word.replace(/^(pre|un)(?=.+ed$)/, '')];
+  const forms = [
+    word,
+    word.replace(/^((pre|un)(?=.+ed$)|non|semi|over|under|ultra|super)/, ''),
+    word.replace(/(?<=.{4})(ly|ish|est)$/, ''),
+  ];
   return forms.some((form) => DESCRIPTORS.has(form) || NEUTRAL_WORDS.has(form));
+}
+
+/** True if a word that may be a food follows in the same phrase. */
+function isBeforeFood(nextWords: readonly string[]): boolean {
+  return !CONNECTORS.has(nextWords.find((word) => !isNeutral(word) && !isQualifier(word)) ?? ',');
 }
 
 /** True if a word outside every food's name adds no ingredient. */
 export function isIgnorable(context: WordContext<FoodPart>): boolean {
   const { word, nextWords, previousKeyword, previousPart } = context;
-  const followsAnimal = hasAnyTag(previousPart?.tags ?? [], MEAT_AND_SEAFOOD_TAGS);
-  if (ANIMAL_PART_WORDS.has(word) && followsAnimal) return true;
-  if (ATTACHED_PART_WORDS.has(word) && ['with', 'in'].includes(previousKeyword)) return true;
-  const endsPhrase = CONNECTORS.has(nextWords[0] ?? ',');
-  if (endsPhrase && (FOOD_NOUNS.has(word) || PLACE_WORDS.has(word))) return false;
+  const [nextWord = ','] = nextWords;
+  if (NEGATIONS.has(word)) return isNeutral(nextWord) || ATTACHED_PART_WORDS.has(nextWord);
+  if (ATTACHED_PART_WORDS.has(word) && ['with', 'without', 'in'].includes(previousKeyword))
+    return true;
+  if (word === 'shell' && previousPart?.tags.includes('shellfish')) return true;
+  if (FOOD_NOUNS.has(word) && CONNECTORS.has(nextWord)) return false;
   if (FORM_WORDS.has(word) && previousPart) return true;
-  if (MEASURE_WORDS.has(word) && !previousPart && !endsPhrase) return true;
-  return isNeutral(word) || isQualifier(word) || CONNECTORS.has(word) || PLACE_WORDS.has(word);
+  if ((LEADING_WORDS.has(word) || STYLE_WORDS.has(word)) && isBeforeFood(nextWords)) return true;
+  return isNeutral(word) || isQualifier(word) || CONNECTORS.has(word);
 }

@@ -1,8 +1,9 @@
 import { hasAnyTag, NON_VEGETARIAN_TAGS } from '../food-tags.ts';
 import { findFood } from '../lookup/find-food.ts';
+import { getRow } from '../lookup/food-index.ts';
 import type { Clause } from '../names/parse-name.ts';
+import { STYLE_WORDS } from '../vocabulary/words/style-words.ts';
 import { type FoodPart, isPartKindOf } from './food-part.ts';
-import { PLACE_WORDS } from './neutral-words.ts';
 
 /** Foods that dishes are named after, as are all meat and fish: "garlic noodles", "orange tofu". */
 // prettier-ignore
@@ -18,7 +19,8 @@ const DISH_BASES = [
 function areRelated(first: FoodPart, second: FoodPart): boolean {
   return (
     isPartKindOf(first, second.row ?? second.generalRow) ||
-    isPartKindOf(second, first.row) ||
+    isPartKindOf(second, first.row ?? first.generalRow) ||
+    [first, second].every((part) => isPartKindOf(part, getRow('legume'))) ||
     hasAnyTag(first.tags, second.tags) ||
     [first, second].every(({ tags }) => hasAnyTag(tags, NON_VEGETARIAN_TAGS))
   );
@@ -26,14 +28,14 @@ function areRelated(first: FoodPart, second: FoodPart): boolean {
 
 /** A dish has more in it than its name lists: "sesame chicken" is battered. */
 export function isUnknownDish({ parts, ignoredWords }: Clause<FoodPart>): boolean {
-  const hasPlaceWord = ignoredWords.some((word) => PLACE_WORDS.has(word));
+  const hasStyleWord = ignoredWords.some((word) => STYLE_WORDS.has(word));
   const lastPart = parts.at(-1);
-  if (!lastPart) return hasPlaceWord;
+  if (!lastPart) return hasStyleWord;
   if (lastPart.row?.hasFlavors) return false;
 
   const isDishBase =
     hasAnyTag(lastPart.tags, NON_VEGETARIAN_TAGS) ||
     DISH_BASES.some((row) => isPartKindOf(lastPart, row));
   const hasOtherFood = parts.slice(0, -1).some((part) => !areRelated(part, lastPart));
-  return isDishBase && (hasPlaceWord || hasOtherFood);
+  return isDishBase && (hasStyleWord || hasOtherFood);
 }

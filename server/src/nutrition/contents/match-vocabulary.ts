@@ -9,12 +9,10 @@ import {
 } from '../food-tags.ts';
 import { getRow } from '../lookup/food-index.ts';
 import { isQualifier } from '../names/qualifiers.ts';
-import { splitIntoWords } from '../names/split-into-words.ts';
 import { VOCABULARY } from '../vocabulary/index.ts';
-import { listNames, type NameGroup } from '../vocabulary/name-group.ts';
+import type { NameGroup } from '../vocabulary/name-group.ts';
 import type { FoodPart, PartMatch } from './food-part.ts';
-
-const MAX_WORDS_PER_NAME = 6;
+import { createNameMatcher } from './name-matcher.ts';
 
 const DIET_TAGS: readonly FoodTag[] = [...NON_VEGAN_TAGS, ...NUT_TAGS, 'gluten'];
 const NON_DIET_TAGS = FOOD_TAGS.filter((tag) => !DIET_TAGS.includes(tag));
@@ -31,20 +29,14 @@ function createPart({ tags = [], possibleTags = [], kindOf }: NameGroup): FoodPa
   };
 }
 
-/** Keys have no spaces, so "sea bream" and "seabream" are one name. */
-const PARTS_BY_KEY = new Map(
-  VOCABULARY.flatMap((group) => {
-    const part = createPart(group);
-    return listNames(group).map((name) => [splitIntoWords(name).join(''), part] as const);
-  }),
+const matchName = createNameMatcher(
+  VOCABULARY.map((group) => ({ ...group, part: createPart(group) })),
 );
 
 /** Finds the longest name of the vocabulary that `words` start with. */
 export function matchVocabulary(words: readonly string[]): PartMatch | null {
-  for (let wordCount = Math.min(words.length, MAX_WORDS_PER_NAME); wordCount > 0; wordCount--) {
-    const nameWords = words.slice(0, wordCount);
-    const part = PARTS_BY_KEY.get(nameWords.join(''));
-    if (part) return { part, wordCount, qualifiers: nameWords.filter(isQualifier) };
-  }
-  return null;
+  const match = matchName(words);
+  if (!match) return null;
+  const { group, wordCount } = match;
+  return { part: group.part, wordCount, qualifiers: words.slice(0, wordCount).filter(isQualifier) };
 }

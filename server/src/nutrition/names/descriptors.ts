@@ -1,7 +1,8 @@
 import { splitIntoWords } from './split-into-words.ts';
 
-function createWordSet(text: string): ReadonlySet<string> {
-  return new Set(splitIntoWords(text));
+/** Splits each word of `text` alone, so that no two neighbours are taken for a phrase. */
+export function createWordSet(text: string): ReadonlySet<string> {
+  return new Set(text.split(/\s+/).flatMap(splitIntoWords));
 }
 
 /** Descriptors that select another row for every alias of a food: "cooked penne" is cooked pasta. */

@@ -54,7 +54,8 @@ const SYNONYMS = new Map(Object.entries({
 // prettier-ignore
 const IRREGULAR_PLURALS = new Map(Object.entries({
   leaves: 'leaf', halves: 'half', loaves: 'loaf', cookies: 'cookie', brownies: 'brownie',
-  veggies: 'veggie', pies: 'pie', quiches: 'quiche', brioches: 'brioche',
+  veggies: 'veggie', pies: 'pie', quiches: 'quiche', brioches: 'brioche', smoothies: 'smoothie',
+  hoagies: 'hoagie', blondies: 'blondie', pierogies: 'pierogi', sloes: 'sloe', aloes: 'aloe',
   // The singular of these means something else.
   greens: 'greens', bitters: 'bitters', crisps: 'crisps', mints: 'mints', sweets: 'sweets',
 }));

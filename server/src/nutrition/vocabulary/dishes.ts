@@ -123,4 +123,14 @@ export const DISHES: readonly NameGroup[] = [
     possibleTags: ['shellfish', 'pork', 'peanut', 'gluten', 'egg'],
     names: 'summer roll, rice paper roll, rice seasoning',
   },
+  {
+    tags: ['dairy', 'gelatin'],
+    possibleTags: ['egg', 'gluten', 'treeNut'],
+    names: 'bavarian cream, spanish cream, russian cream, ambrosia salad, watergate salad',
+  },
+  {
+    tags: ['egg'],
+    possibleTags: ['dairy', 'pork'],
+    names: 'scrambled egg, egg salad, shirred egg, huevos rancheros, menemen',
+  },
 ];

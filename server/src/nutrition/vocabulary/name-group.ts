@@ -8,10 +8,12 @@ export interface NameGroup {
   possibleTags?: readonly FoodTag[];
   /** The name of a more general row of the food table: rohu is a kind of fish. */
   kindOf?: string;
+  /** The last word of every name, for varieties whose first words alone mean something else. */
+  ending?: string;
   /** Comma-separated names. The words of a name match only when adjacent and in order. */
   names: string;
 }
 
-export function listNames(group: NameGroup): string[] {
-  return group.names.split(',').map((name) => name.trim());
+export function listNames({ names, ending = '' }: NameGroup): string[] {
+  return names.split(',').map((name) => `${name} ${ending}`.trim());
 }

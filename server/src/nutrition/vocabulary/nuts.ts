@@ -25,14 +25,18 @@ export const NUTS: readonly NameGroup[] = [
       acorn, beechnut, bunya nut, kukui, kemiri, kola nut, kenari, mongongo, paradise nut,
       sapucaia, baru, chironji, charoli, chilgoza, piñón, pignon, pignolia, ginkgo, gingko,
       ginnan, castaña, castagna, castagne, castanha, châtaigne, maroni, apricot kernel, persipan,
-      argan, nutmeat, crème de noyaux, disaronno, falernum, kaju katli`,
+      argan, nutmeat, crème de noyaux, disaronno, falernum, kaju katli, nuss, nüsse, noce,
+      frutos secos, pinienkerne, pignons de pin, hodu, caju, marañón, kasoy, pili, buah keras,
+      noyaux, noyau, nocello, orzata, crema de almendra, dotori, njangsa, marula oil, karité,
+      mewa, badam giri`,
   },
   {
     tags: ['peanut'],
     kindOf: 'peanut',
     names: `
       goober, cacahuate, cacahuete, maní, arachide, erdnuss, moongphali, shengdana, kuli kuli,
-      chikki, pb2`,
+      chikki, pb2, cacahouète, arachidi, kacang tanah, mungfali, verkadalai, ttangkong, rakkasei,
+      hua sheng, dau phong, bamba, skrewball, tigadegena, redskin peanut`,
   },
   {
     tags: ['treeNut'],
@@ -43,6 +47,10 @@ export const NUTS: readonly NameGroup[] = [
       churchkhela, salsa macha, nogada, pkhali, spiced nuts, spiced pecan, spiced almond,
       spiced walnut, sugared almond, sugared pecan, beer nuts, bombay mix, chivda, chevdo,
       namkeen, chex mix, kuri kinton, yaksik, walnut sauce, chestnut spread, pistachio spread,
-      almond spread, almond filling, fruit and nut mix, protein bar, energy bar`,
+      almond spread, almond filling, fruit and nut mix, protein bar, energy bar, party mix,
+      snack mix, bridge mix, student mix, studentenfutter, gorp, jordan almond, turtle candy,
+      pecan turtle, larabar, kind bar, clif bar, baci, raffaello, mozartkugel, kinder bueno,
+      duplo, hanuta, toffifee, sonho de valsa, croquant, guirlache, amarettini, brutti ma buoni,
+      ratafia biscuit, sohan, gaz, brittle, fesenjan, satsivi, bazhe, ratafia`,
   },
 ];

@@ -18,7 +18,16 @@ export const PASTA_AND_NOODLES: readonly NameGroup[] = [
       soup pasta, pasta spiral, pasta twist, pasta tube, pasta bow, coquillettes, hörnli,
       macarrão, macarrones, espagueti, tallarines, kritharaki, şehriye, seviyan, semiya, spagetti,
       spaghetti nest, fusili, conchiglione, cannolicchi, rigatoncini, piccolini, trenne,
-      acini de pepe, tripolini, thimble pasta, sardinian gnocchi`,
+      acini de pepe, tripolini, thimble pasta, sardinian gnocchi, castellane, stellini, rotelli,
+      rotelline, cavatapi, orechiette, gnocchetti, mezzani, mezzanelli, maccaroni, schiaffoni,
+      canneroni, fusilli corti, fusilli lunghi, fusillini, vermicelloni, capelli, linguini fini,
+      riccia, ricciolini, gemellini, casareccia, caserecce, cencioni, foglie d'ulivo,
+      maccheroni al ferretto, sagnarelli, lumachine, chiocciole, ditaloni, tubettoni,
+      occhi di lupo, semi di melone, risi, rosamarina, grattini, alfabeto, pennine, pennettine,
+      penne mezzane, zitti, seashell pasta, macaroni shell, corkscrew, wagon wheel, wacky mac,
+      veggie pasta, veggie rotini, veggie penne, veggie spaghetti, massa seca, parafuso,
+      espaguete, coditos, conchitas, makaroni, makarna, sevian, shaariya, multigrain pasta,
+      multigrain penne, multigrain spaghetti, multigrain rotini`,
   },
   {
     tags: ['gluten', 'egg'],
@@ -27,7 +36,8 @@ export const PASTA_AND_NOODLES: readonly NameGroup[] = [
       fettucini, fettuccelle, tagliatelli, papardelle, maltagliati, quadrucci, fazzoletti,
       stracci, gramigna, chitarra, sfoglia, crozets, kluski, nokedli, galuska, csipetke, fleckerl,
       eiernudeln, hilopites, lokshen, erişte, mee pok, mee kia, bakmi, bami, ba mee,
-      pancit canton, yolk-free noodle`,
+      pancit canton, yolk-free noodle, tagliarini, pasta all'uovo, egg fettuccine, egg linguine,
+      egg vermicelli, no yolk noodle, no yolks, yolkless noodle, yee mein, talharim`,
   },
   {
     tags: ['gluten'],
@@ -42,14 +52,16 @@ export const PASTA_AND_NOODLES: readonly NameGroup[] = [
       popiah skin, chinese pancake, peking pancake, moo shu pancake, popiah wrapper,
       samosa wrapper, samosa pastry, samosa sheet, manicotti tube, manicotti pasta,
       manicotti noodle, cannelloni shell, fresh orecchiette, fresh cavatelli, fresh trofie,
-      fresh pici, spinach fettuccine, hakka noodle`,
+      fresh pici, spinach fettuccine, hakka noodle, canton noodle, odong, raman, raman noodle,
+      jungmyeon, mi goreng noodle, mandu pi, moo shu wrapper`,
   },
   {
     kindOf: 'rice noodle',
     names: `
       banh pho, banh hoi, banh trang, bun noodle, sen lek, sen yai, sen mee, khanom jeen,
       kway teow noodle, hor fun, he fen, chow fun noodle, mai fun, mei fun noodle, mi fen, bihon,
-      bihun, mihun, laksa noodle, idiyappam, string hopper, rice sevai`,
+      bihun, mihun, laksa noodle, idiyappam, string hopper, rice sevai, bun tuoi, sen chan,
+      guay tiew, kuay teow, kuey teow, guilin noodle, palabok noodle, jantaboon, chantaboon`,
   },
   {
     names: `

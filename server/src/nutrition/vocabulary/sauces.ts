@@ -12,7 +12,14 @@ export const SAUCES: readonly NameGroup[] = [
       xnipec, recaito, epis, hogao, refogado, matbucha, zaalouk, lutenitsa, ljutenica, pindjur,
       zacuscă, ezme, kachumber, kachumbari, chakalaka, shirazi salad, israeli salad, tucupi,
       nam jim gai, sikil pak, gastrique, balsamic syrup, balsamic cream, crema di balsamico,
-      sofrito sauce, cornstarch paste, parsley paste, cilantro paste, lemon paste, onion confit`,
+      sofrito sauce, cornstarch paste, parsley paste, cilantro paste, lemon paste, onion confit,
+      major grey, major grey's chutney, sapa, dibs, debs, rob-e anar, charmoula, mojo de ajo,
+      mojo marinade, sauce chien, ajilimójili, molho vinagrete, pique verde, lecsó,
+      shakshuka sauce, ladolemono, latholemono, agrodolce, sugo di pomodoro, salsa di pomodoro,
+      salsa de tomate, molho de tomate, sauce tomate, coulis de tomate, tomatenmark,
+      concentrato di pomodoro, extrato de tomate, catchup, banana sauce, jufran, amazu, sushizu,
+      sushi su, bainiku, neri ume, ume paste, yuzu paste, strawberry glaze, strawberry topping,
+      pineapple topping, strawberry ice cream topping`,
   },
   {
     possibleTags: ['gluten'],
@@ -24,7 +31,9 @@ export const SAUCES: readonly NameGroup[] = [
       chinese black bean, preserved black bean, saikyo miso, shinshu miso, genmai miso,
       inaka miso, moromi, axone, kinema, thua nao, fukujinzuke, japanese pickle, shibazuke,
       nukazuke, jangajji, mushroom ketchup, tsukemono, seaweed salad, wasabi pea,
-      ginger scallion sauce, orange sauce, hot pepper paste`,
+      ginger scallion sauce, orange sauce, hot pepper paste, sendai miso, mame miso, den miso,
+      dengaku miso, sumiso, tuong, tauchu, dau si, nanru, sufu, shio kombu, narazuke, bettarazuke,
+      dale's seasoning, allegro marinade`,
   },
   {
     tags: ['soy', 'gluten'],
@@ -34,7 +43,11 @@ export const SAUCES: readonly NameGroup[] = [
       maggi sauce, soy glaze, teriyaki glaze, shiro shoyu, yangjo ganjang, joseon ganjang,
       yangnyeomjang, chojang, kochujang, kochujan, gochuchang, tenmenjan, chee hou sauce,
       chu hou paste, peking sauce, peking duck sauce, sweet flour sauce, gyoza sauce,
-      potsticker sauce, douban, toban jiang`,
+      potsticker sauce, douban, toban jiang, nama shoyu, saishikomi, sheng chou, lao chou,
+      jiang you, si ew, see ew dam, see ew khao, xi dau, nuoc tuong, salsa de soya, molho shoyu,
+      sojasauce, sojasosse, sauce soja, ketjap asin, bango, soy marinade, teriyaki baste,
+      yoshida's, huang jiang, gan huang jiang, pixian, pixian douban, gochugang, cho ganjang,
+      maggi würze, knorr liquid seasoning`,
   },
   {
     tags: ['soy', 'gluten'],
@@ -78,7 +91,10 @@ export const SAUCES: readonly NameGroup[] = [
     names: `
       mustard sauce, dill sauce, garlic spread, garlic dip, eggplant dip, mutabal, moutabal,
       melitzanosalata, aji verde, guasacaca, doritos, pringles, lemon pie filling, chipotle sauce,
-      garlic sauce, herb sauce, avocado dip, avocado sauce`,
+      garlic sauce, herb sauce, avocado dip, avocado sauce, catalina, catalina dressing,
+      western dressing, sandwich spread, fry sauce, special sauce, secret sauce, salsa golf,
+      salsa rosa, baking spread, vegetable spread, buttery spread, margarine spread, soy spread,
+      bugles, funyuns, takis`,
   },
   { possibleTags: ['fish'], names: 'olive paste, olive spread, olivada, olive pâté, olive salad' },
   {
@@ -114,7 +130,9 @@ export const SAUCES: readonly NameGroup[] = [
   },
   {
     tags: ['soy', 'gluten', 'fish'],
-    names: 'tempura sauce, tempura dipping sauce, soba sauce',
+    names: `
+      tempura sauce, tempura dipping sauce, soba sauce, tosa shoyu, oigatsuo, hon tsuyu, memmi,
+      udon soup base`,
   },
   {
     tags: ['dairy', 'gluten'],

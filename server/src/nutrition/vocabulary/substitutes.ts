@@ -7,7 +7,8 @@ export const SUBSTITUTES: readonly NameGroup[] = [
     kindOf: 'tofu',
     names: `
       tahu, baiye, tokwa, taukwa, tau pok, tau hu, fuzhu, nama yuba, kinu tofu, tofu crumbles,
-      tofu knot, tofu feta, tofu sour cream, tofu cream cheese, tofu mayonnaise, soy mayonnaise`,
+      tofu knot, tofu feta, tofu sour cream, tofu cream cheese, tofu mayonnaise, soy mayonnaise,
+      dau hu, dau phu, momen, kinugoshi, nigari tofu, cake tofu, doupi`,
   },
   {
     tags: ['soy'],
@@ -16,7 +17,8 @@ export const SUBSTITUTES: readonly NameGroup[] = [
       soy creamer, soy sour cream, soy whipped cream, soy paper, soy wrapper, kuromame bean,
       daizu, edamame pasta, edamame spaghetti, edamame noodle, tofutti, soy grits,
       soy coffee creamer, chocolate soy milk, soy cream cheese, soy margarine, tofutti sour cream,
-      tofutti cream cheese, soy oil, soy sprout, soy flakes, soy fiber, soy isolate, soy powder`,
+      tofutti cream cheese, soy oil, soy sprout, soy flakes, soy fiber, soy isolate, soy powder,
+      soja, seoritae, konggaru, mukimame, mao dou, nutrela, meal maker, wowbutter`,
   },
   {
     names: `

@@ -10,7 +10,12 @@ export const SWEETS: readonly NameGroup[] = [
       rock candy, cotton candy, candy floss, candi sugar, gula melaka, gula jawa, gula merah, gur,
       gud, mishri, khand, chancaca, papelón, panocha, kokuto, kurozato, sanonto, cassonade,
       vergeoise, azúcar, açúcar, zucchero, zucker, sucre, sucre glace, puderzucker, vanillezucker,
-      hagelzucker, gelierzucker, kandis, invert syrup, gum syrup, gomme syrup, trimoline`,
+      hagelzucker, gelierzucker, kandis, invert syrup, gum syrup, gomme syrup, trimoline,
+      muscavado, moscovado, mascavo, mascobado, shakkar, cheeni, bura, boora, khandsari,
+      nolen gur, patali gur, vellam, karupatti, kithul, gula, gula aren, nam tan, asukal, panutsa,
+      johakuto, oligodang, ssalyeot, bing tang, pian tang, melaza, miel de caña, rübensirup,
+      sirop, sciroppo, jarabe, almíbar, sirup, arnibal, attar syrup, chashni, karo, rohrzucker,
+      zucchero a velo, azúcar glas, piloncillo cone`,
   },
   // Cakes, pastries and cookies.
   {
@@ -35,7 +40,20 @@ export const SWEETS: readonly NameGroup[] = [
       malpua, nankhatai, soan papdi, gujiya, basbousa, revani, kunafa, knafeh, künefe, qatayef,
       galaktoboureko, loukoumades, tulumba, tsoureki, koeksister, mandazi, chin chin, imagawayaki,
       bungeoppang, hoppang, syrniki, blintz, medovik, thin mints, crumble topping,
-      streusel topping, cookie crust, chocolate crust, sandwich cookie, cream filled cookie`,
+      streusel topping, cookie crust, chocolate crust, sandwich cookie, cream filled cookie,
+      snack cake, cake layer, jelly roll, swiss roll, victoria sandwich, fairy cake, rock cake,
+      teisen lap, ding dong, ho ho, yodel, devil dog, ring ding, little debbie, chips ahoy,
+      milano cookie, chessmen, lorna doone, nilla, vienna finger, fudge stripe, e.l. fudge,
+      famous amos, famous wafer, pirouette, pirouline, cigarette russe, cat's tongue, gavotte,
+      crêpe dentelle, galette bretonne, petit écolier, leibniz, prinzenrolle, maria cookie,
+      maria biscuit, galleta maría, bolacha maria, biscoito, bolacha, biscoito maizena,
+      bolacha maizena, garibaldi, jammie dodger, penguin biscuit, sweetmeal biscuit, sweetmeal,
+      scotch finger, butternut snap, chocolate ripple biscuit, parle-g, pepero, mikado,
+      hello panda, loacker, pavesini, oro saiwa, krumkake, rosette cookie, pfeffernüsse,
+      kugelhopf, pan di spagna, mamon, ensaymada, toaster pastry, toaster strudel, eggo,
+      apple betty, apple charlotte, pandowdy, slump, grunt, baked alaska, boston cream,
+      elephant ear pastry, cream horn, cinnamon swirl, cinnamon twist, apple turnover, fig bar,
+      date bar, rum ball, bourbon ball`,
   },
   // The same, often made with lard, suet or gelatin.
   {
@@ -52,7 +70,10 @@ export const SWEETS: readonly NameGroup[] = [
     names: `
       bear claw, battenberg, opera cake, hummingbird cake, maamoul, ghriba, kourabiedes,
       melomakarona, baci di dama, sbrisolona, mandelbrot, mexican wedding cookie, kransekake,
-      ferrero rocher, nutter butter, nanaimo bar, florentine, hotteok, fruitcake`,
+      ferrero rocher, nutter butter, nanaimo bar, florentine, hotteok, fruitcake, bakewell,
+      bakewell tart, pecan sandies, linzer, linzer torte, nussecke, galette des rois, paris brest,
+      dundee cake, simnel cake, russian tea cake, snowball cookie, peshwari naan, peshawari naan,
+      oatnut bread, honey bunches of oats, crunchy nut, ajo blanco`,
   },
   // Chocolate confectionery.
   {
@@ -62,17 +83,29 @@ export const SWEETS: readonly NameGroup[] = [
       candy bar, bonbon, smarties, mars bar, milky way, peppermint patty, peppermint bark,
       junior mint, andes mint, after eight, after dinner mint, cadbury, kinder, mini egg,
       easter egg, rocky road, sundae, junior mints, andes mints, after dinner mints,
-      chocolate mints, semifreddo`,
+      chocolate mints, semifreddo, three musketeers, musketeers, mounds, bounty, aero, wispa,
+      twirl, flake bar, crunchie, curly wurly, galaxy bar, yorkie, caramilk, caramello, caramac,
+      milkybar, minstrels, revels, munchies, matchmakers, chocolate orange, violet crumble,
+      peppermint crisp, freddo, jaffas, andes, raisinets, sno-caps, sixlets, sugar babies,
+      sugar daddy, charleston chew, cow tales, werther's, werther's original, riesen, carambar,
+      hugs, hershey hugs, kiss, candy kiss, chocolate coin, confectioners coating,
+      confectionery coating, candy coating, compound coating, candiquik, magic shell,
+      white rabbit candy`,
   },
   {
     tags: ['dairy', 'gluten'],
     possibleTags: ['egg', 'treeNut'],
-    names: 'kit kat, twix, maltesers, whoppers, malt ball, malted milk ball',
+    names: `
+      kit kat, twix, maltesers, whoppers, malt ball, malted milk ball, crunch bar, nestlé crunch,
+      krackel, lion bar, toffee crisp, double decker bar, coffee crisp`,
   },
   {
     tags: ['dairy', 'peanut'],
     possibleTags: ['egg', 'gluten'],
-    names: "snickers, reese's, peanut butter cup, butterfinger, baby ruth",
+    names: `
+      snickers, reese's, peanut butter cup, butterfinger, baby ruth, snickers bar, payday,
+      mr goodbar, oh henry, fifth avenue bar, clark bar, zagnut, whatchamacallit, take five bar,
+      nutrageous, goo goo cluster, picnic bar, star bar, buckeye`,
   },
   {
     tags: ['dairy', 'treeNut'],
@@ -107,7 +140,10 @@ export const SWEETS: readonly NameGroup[] = [
     possibleTags: ['gluten', 'dairy', 'egg'],
     names: `
       peeps, candy corn, haribo, guimauve, gelatina, jelly baby, jelly crystals, jelly cube,
-      circus peanut`,
+      circus peanut, gummi, gummy worm, gummi worm, gummi bear, sour worm, wine gum,
+      fruit pastille, jelly snake, percy pig, trolli, hi-chew, altoids, jet-puffed,
+      marshmallow chick, mallomar, choco pie, lucky charms, rice krispie treat, flump, jigglers,
+      götterspeise, wackelpudding, blattgelatine, colla di pesce, grenetina`,
   },
   {
     possibleTags: ['gelatin', 'gluten', 'dairy', 'egg'],
@@ -116,7 +152,16 @@ export const SWEETS: readonly NameGroup[] = [
       cinnamon heart, mint candy, sugar paste, gum paste, sugar pearl, sugar flower, pastillage,
       edible glitter, luster dust, piping gel, chewing gum, mirror glaze, honeycomb candy, mints,
       popping candy, candy eye, decorating gel, writing icing, lustre dust, ready to roll icing,
-      fondant icing, fruit snack, fruit gum, sour candy, neutral glaze`,
+      fondant icing, fruit snack, fruit gum, sour candy, neutral glaze, decors, candy decor,
+      cake decoration, sugar decoration, edible decoration, confetti, confetti sprinkles, quins,
+      edible pearl, silver ball, gold ball, cachous, disco dust, glitter, edible glue, sugar star,
+      candy star, candy heart, conversation heart, necco wafer, nerds, sweetarts, spree, runts,
+      pez, pop rocks, airheads, laffy taffy, mike and ike, hot tamales, jujyfruits, swedish fish,
+      sour patch kids, fruit roll up, fruit by the foot, good and plenty, tic tac, mentos,
+      polo mint, starlight mint, dolly mixture, jelly tots, sherbet lemon, pear drop, humbug,
+      gobstopper, jawbreaker, gumball, bubble gum, spice drop, cinder toffee, sponge candy,
+      hokey pokey, modelling paste, modeling paste, flower paste, florist paste, mexican paste,
+      decorator icing, cookie icing, sparkle gel`,
   },
   {
     possibleTags: ['treeNut', 'gelatin', 'gluten', 'dairy'],
@@ -141,7 +186,9 @@ export const SWEETS: readonly NameGroup[] = [
       wafer paper, currant jelly, blackcurrant jelly, mint jelly, guava jelly, cranberry jelly,
       jellied cranberry sauce, crushed peppermint, lollipop, lemon drop, jolly rancher,
       chocolate liquor, cocoa paste, cacao paste, cacao mass, tablea, chocolate extract,
-      caramel extract, butterscotch schnapps, apricot glaze`,
+      caramel extract, butterscotch schnapps, apricot glaze, confettura, marmellata, mermelada,
+      konfitüre, marmelade, geleia, varenye, slatko, glyko, snow cone syrup, raspado,
+      kakigori syrup`,
   },
   {
     tags: ['gluten', 'egg'],
@@ -163,7 +210,10 @@ export const SWEETS: readonly NameGroup[] = [
   {
     tags: ['gluten'],
     possibleTags: ['gelatin', 'dairy'],
-    names: 'licorice, liquorice, twizzlers',
+    names: `
+      licorice, liquorice, twizzlers, red vines, licorice rope, licorice lace, licorice twist,
+      licorice whip, licorice string, shoestring licorice, liquorice lace, liquorice allsorts,
+      licorice allsorts`,
   },
   {
     tags: ['gluten', 'dairy'],

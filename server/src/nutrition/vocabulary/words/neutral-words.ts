@@ -1,0 +1,94 @@
+import { createWordSet } from '../../names/descriptors.ts';
+
+const PREPARATION_WORDS = `
+  cook roast drain rinse thaw grate crush devein shuck scrub squeeze trim soak sift shred prepare
+  homogenized homogenised sterilized sterilised sterile uht reconstituted processed hydrogenated
+  fractionated modified defatted degreased hydrolyzed hydrolysed germinated degerminated pearled
+  polished flattened popped puffed extruded compressed churned cultured cultivated evaporated
+  fortified iodised iodized decaffeinated decaf caffeinated distilled matured nibbed stoneground
+  grating melting eating slicing pickling canning roasting baking stewing quickcooking reduced
+  premade spreadable hardboiled carbonated converted decorating brandied bagged sourced grind
+  griddled chargrilled scalded simmering heated reheated pared bashed scraped stripped topped
+  tailed stabilized pack tied fed vac vacuum braising grilling broiling steaming poaching soaking
+  smoking toasting juicing whipping mixing mashing shelling shredding preserving curing brining
+  brewing finishing dredging rolling kneading spreading garnishing rimming sweetening blanching
+  beat chill soften sweeten wash clean scrape strain pare slit snapped strung destrung stringed
+  deribbed ribbed derinded rinded bearded cubetti chunked wedged sectioned portioned shaken
+  stirred whizzed blitzed liquidized liquidised muddled macerated clarified diluted thinned
+  acidulated alkalized dutched deodorized bromated brominated sulfured sulphured treated sprayed
+  dyed tinted hardened tempered aerated emulsified purified desalted freshened plumped moistened
+  dampened hydrated patted wiped spun shucked plucked singed drawn trussed hung flayed cleaved
+  sawed sawn crosscut hacked pulverized pulverised foraged harvested gathered collected handpicked
+  dived landed reared bred sorted graded selected measured weighed rounded mounded scooped
+  hollowed pricked pierced perforated opened sealed discarded retained attached intact included
+  including left kept saved squashed pinched parched sunblush sunblushed blushed kiln woodfire
+  process
+`;
+
+const PROPERTY_WORDS = `
+  ultra low moisture diet zero gmo halal kosher pareve parve passover grassfed cornfed artisan
+  artisanal gourmet superior vintage common true commercial domestic heritage select deluxe basic
+  simple authentic blue gray grey gold silver amber ruby ivory crimson scarlet beige tan maroon
+  magenta turquoise teal pastel neon bronze copper blush tricolor tricolored tricolour tricolore
+  bicolor multicolor multicoloured variegated mottled speckled striped spotted flecked veined
+  streaked bitter mellow pungent fragrant aromatic dwarf colossal oval slim skinny broad flowering
+  tropical exotic forest hothouse greenhouse hydroponic micro deli imitation rich sparkling
+  granular country fashioned full bodied calorie spring family brand lake river blend medley
+  selection assortment combination type kind sort similar equivalent desired required possible
+  remaining purchased bought supermarket home individual meaty fatty marbled rindless crustless
+  stoneless headless stemless stringless hulless pocketless odorless colorless sugarless saltless
+  fatless live living sustainable crisp tart fluffy cloudy rustic woody smoky smokey salty peppery
+  delicate dense chewy crumbly silky bright rough even narrow inner outer middle center centre
+  central upper lower larger smaller bigger thinner thicker longer shorter darker lighter milder
+  hotter sweeter softer harder firmer finer coarser drier fresher older younger stronger leaner
+  wider higher riper ripest finest largest biggest thinnest hottest bittersweet flavorful
+  flavourful tasty delicious nice excellent inexpensive expensive cheap decent fabulous beautiful
+  lovely pretty attractive perfect proper normal ordinary everyday conventional generic genuine
+  prime specialty speciality unblemished scented tri multi color colour nonstick fridge freezer
+  icy crinkle crinkled easy hefty straight wok flame hickory applewood mesquite beechwood
+  cherrywood alderwood fruitwood hardwood oak oaked oaky acidic assertive astringent bland bold
+  briny brisk citrusy complex earthy floral flowery gentle grassy herbal herbaceous intense lemony
+  minty moderate piquant potent resinous robust subtle tannic weak youthful fizzy effervescent
+  bubbly still alcoholic proof overproof strength blunt bulbous bushy circular compact conical
+  curved cylindrical elongated enormous huge hollow irregular knobby oblong pencil petit pointed
+  pointy rectangular ridged rippled ruffled frilly feathery shallow spherical squat stubby tall
+  tapered triangular tubular uniform wavy fluted leaved leafed shape sizeable mammoth massive
+  midsize average bitesize thickness diameter width damp elastic fibrous fleshy glossy grainy
+  grained gritty hardy heavy limp lumpy mealy moist opaque pliable pourable powdery pulpy shiny
+  sturdy stiff succulent supple syrupy textured texture translucent transparent velvety viscous
+  watery wet wrinkled wrinkly spoonable squeezy early late autumn fall season immature maincrop
+  native regional ethnic biodynamic fairtrade fair trade ethical humane responsible healthy
+  dietary digestible soluble saturated polyunsaturated monounsaturated oleic omega essential
+  artificial synthetic decorative ornamental festive fast rapid slow rise acting action
+  microwavable microwaveable shelf stable resistant heat overnight rare done suitable appropriate
+  available different various multiple separate complete entire partial exact ideal usual typical
+  special particular preferable necessary caffeinefree cholesterolfree additivefree
+  preservativefree pesticidefree chemicalfree hormonefree antibioticfree sulfitefree msgfree
+  gmofree oilfree pulpfree seedfree bpafree sugarfree saltfree fatfree
+`;
+
+const UNIT_WORDS = `
+  ounce oz fl fluid lb tbsp tbs tsp tablespoon teaspoon tablespoonful teaspoonful dessertspoon
+  litre liter milliliter millilitre ml cl dl kg kilo kilogram g qt centimeter centimetre
+  millimeter millimetre degree percent percentage count ct minute hour week month year packet
+  package pkg sachet jar can tin bottle bag box carton canister amount quantity content
+`;
+
+const FUNCTION_WORDS = `
+  an all their its it if up out off down over under very too quite rather fairly barely nearly
+  almost mostly mainly especially preferably ideally possibly optionally simply gently heavily
+  sustainably responsibly diagonally vertically horizontally lengthways lengthwise crosswise
+  widthwise previously already also either both another such like than then that which whatever
+  whichever you my our own they them these those this is are be been has have will would should
+  may use used using prefer want wish find get need according depending called known aka eg ie etc
+  per less least most much many around approx together apart aside away before after until when
+  while once by through inside outside unavailable recommended from till added equally based
+`;
+
+/**
+ * Words that change no diet tag, wherever they stand. They are not descriptors, since some change
+ * the nutrition figures. A word that can hide an ingredient or name a dish must not be listed.
+ */
+export const NEUTRAL_WORDS = createWordSet(
+  [PREPARATION_WORDS, PROPERTY_WORDS, UNIT_WORDS, FUNCTION_WORDS].join(' '),
+);
