@@ -2,7 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { matchVocabulary } from '../../src/nutrition/contents/match-vocabulary.ts';
 import { findFood } from '../../src/nutrition/index.ts';
+import { DESCRIPTORS } from '../../src/nutrition/names/descriptors.ts';
 import { splitIntoWords } from '../../src/nutrition/names/split-into-words.ts';
+import { BRANDS } from '../../src/nutrition/vocabulary/brands.ts';
 import { VOCABULARY } from '../../src/nutrition/vocabulary/index.ts';
 import { listNames } from '../../src/nutrition/vocabulary/name-group.ts';
 
@@ -17,6 +19,11 @@ describe('the diet vocabulary', () => {
   it('matches every name in full', () => {
     const isUnmatched = (words) => matchVocabulary(words)?.wordCount !== words.length;
     expect(NAMES.map(splitIntoWords).filter(isUnmatched)).toEqual([]);
+  });
+
+  it('has no name or brand that is spelled like a descriptor', () => {
+    const isDescriptor = (name) => DESCRIPTORS.has(splitIntoWords(name).join(''));
+    expect([...NAMES, ...BRANDS.flatMap(listNames)].filter(isDescriptor)).toEqual([]);
   });
 
   it('links only to rows that exist', () => {

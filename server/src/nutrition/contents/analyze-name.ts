@@ -20,15 +20,20 @@ export interface NameAnalysis {
 
 const DIET_LEXICON: Lexicon<FoodPart> = { matchPart, isIgnorable };
 
-function correctUnknownWords(words: readonly string[]): string[] {
+/** Corrects the unknown words, and lets them share the ending of a list: "navy, pink or red beans". */
+function repairUnknownWords(words: readonly string[]): string[] {
   const unknownWords = parseName(words, DIET_LEXICON).flatMap((clause) => clause.unknownWords);
-  return words.map((word) => (unknownWords.includes(word) ? correctSpelling(word) : word));
+  return words.map((word, index) => {
+    if (unknownWords.includes(word)) return correctSpelling(word);
+    const isListComma = word === ',' && index < words.lastIndexOf('or');
+    return isListComma && unknownWords.includes(words[index - 1] ?? '') ? 'or' : word;
+  });
 }
 
 /** Finds the brands in `name`, and its foods of the table and of the vocabulary. */
 export const analyzeName = memoizeByName((name: string): NameAnalysis => {
   const { words: unbrandedWords, brands } = removeBrands(splitIntoWords(name));
-  const words = correctUnknownWords(unbrandedWords);
+  const words = repairUnknownWords(unbrandedWords);
   const literalParts = parseName(words, DIET_LEXICON).flatMap((clause) => clause.parts);
   return {
     clauses: splitIntoAlternatives(words, DIET_LEXICON).flatMap((alternative) =>

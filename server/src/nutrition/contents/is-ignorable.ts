@@ -9,6 +9,9 @@ import type { FoodPart } from './food-part.ts';
 
 const NEGATIONS = new Set(['no', 'non', 'not', 'without']);
 
+/** After "a" these refer to the foods before them: "mint, dill or a mixture". */
+const MIXTURE_WORDS = new Set(['mix', 'mixture']);
+
 /** Ignored words that name a food when they end a phrase: "apple danish", "tomato and swiss". */
 // prettier-ignore
 const FOOD_NOUNS = new Set([
@@ -33,12 +36,13 @@ function isBeforeFood(nextWords: readonly string[]): boolean {
 
 /** True if a word outside every food's name adds no ingredient. */
 export function isIgnorable(context: WordContext<FoodPart>): boolean {
-  const { word, nextWords, previousKeyword, previousPart } = context;
+  const { word, previousWords, nextWords, previousKeyword, previousPart } = context;
   const [nextWord = ','] = nextWords;
   if (NEGATIONS.has(word)) return isNeutral(nextWord) || ATTACHED_PART_WORDS.has(nextWord);
   if (ATTACHED_PART_WORDS.has(word) && ['with', 'without', 'in'].includes(previousKeyword))
     return true;
   if (word === 'shell' && previousPart?.tags.includes('shellfish')) return true;
+  if (MIXTURE_WORDS.has(word) && previousWords.at(-1) === 'a') return true;
   if (FOOD_NOUNS.has(word) && CONNECTORS.has(nextWord)) return false;
   if (FORM_WORDS.has(word) && previousPart) return true;
   if ((LEADING_WORDS.has(word) || STYLE_WORDS.has(word)) && isBeforeFood(nextWords)) return true;

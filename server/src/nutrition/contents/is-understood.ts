@@ -1,18 +1,25 @@
 import { hasAnyTag, MEAT_AND_SEAFOOD_TAGS } from '../food-tags.ts';
+import type { BrandGroup } from '../vocabulary/brands.ts';
 import { ANIMAL_PART_WORDS } from '../vocabulary/words/part-words.ts';
 import type { NameAnalysis } from './analyze-name.ts';
+import type { FoodPart } from './food-part.ts';
 import { isUnknownDish } from './is-unknown-dish.ts';
+
+/** False if `parts` may be only the flavor of the product, or a can of chili con carne. */
+function isProductOf({ productTags }: BrandGroup, parts: readonly FoodPart[]): boolean {
+  const tags = parts.flatMap((part) => [...part.tags, ...part.possibleTags]);
+  return productTags ? hasAnyTag(tags, productTags) : parts.at(-1)?.row?.name !== 'chili';
+}
 
 /** True if no word, brand or dish in a name can stand for more than the foods that were found. */
 export function isUnderstood({ clauses, brands }: NameAnalysis): boolean {
   const parts = clauses.flatMap((clause) => clause.parts);
   const tags = parts.flatMap((part) => part.tags);
-  const allTags = [...tags, ...parts.flatMap((part) => part.possibleTags)];
   const isAnimalPart = (word: string): boolean =>
     ANIMAL_PART_WORDS.has(word) && hasAnyTag(tags, MEAT_AND_SEAFOOD_TAGS);
   return (
     parts.length > 0 &&
     clauses.every((clause) => clause.unknownWords.every(isAnimalPart) && !isUnknownDish(clause)) &&
-    brands.every(({ productTags }) => !productTags || hasAnyTag(allTags, productTags))
+    brands.every((brand) => isProductOf(brand, parts))
   );
 }

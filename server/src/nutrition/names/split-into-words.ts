@@ -4,7 +4,7 @@ import { memoizeByName } from './memoize-by-name.ts';
 const PHRASE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/\b(purpose|plain|raising|rising|wheat|bread|cake|almond|00) flower\b/g, '$1 flour'],
   // Canned chili is the dish, but canned chilies are peppers.
-  [/\b(canned|tinned|leftover) chill?i(?= ?($|[,(]))/g, 'chili con carne'],
+  [/\b(canned|tinned|leftover|homemade|prepared) chill?i(?= ?($|[,(]))/g, 'chili con carne'],
   [/\b(no (salt|sodium) added|no added salt|(low|lower|reduced|less|no) (sodium|salt))\b/g, ''],
   [
     /\b((salt|sodium|cage|lactose|calorie|alumini?um|nitrate) free|free range|(grass|corn) fed|(oil|water) packed)\b/g,
@@ -16,22 +16,28 @@ const PHRASE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
     '',
   ],
   [
-    /\b((fine|coarse) grain(ed)?|easy cook|(all|multi) purpose|no boil|sodium reduced|center cut|low moisture|ready to (use|cook))\b/g,
+    /\b((fine|coarse) grain(ed)?|easy cook|(all|multi) purpose|no boil|sodium reduced|center cut|low moisture|ready to (use|cook|bake|spread))\b/g,
     '',
   ],
-  [/\b((sprinkle|dab) of|wafer thin)\b/g, ''],
+  [
+    /\b((sprinkle|dab) of|(walnut|pea) sized|wafer thin|grade b|(high|low) protein(?= flour)|trans fat free|deep dish|fat (skimmed|trimmed))\b/g,
+    '',
+  ],
+  [/\bno\. ?\d+/g, ''],
   [/\b(sugar free|no sugar added|no added sugar)\b/g, 'unsweetened'],
   [/\b(low fat|(reduced|lower|half) (fat|calorie)|part skim|semi skimmed)\b/g, 'lowfat'],
   [/\b[12]%( fat)?/g, 'lowfat'],
-  [/\b(non fat|fat free)\b|\b0%( fat)?/g, 'nonfat'],
+  [/\b(non? fat|fat free)\b|\b0%( fat)?/g, 'nonfat'],
   [/\b[3-5]% fat\b|\b9[5-9]% lean\b/g, 'extra lean'],
   [/\b([6-9]|1[0-2])% fat\b|\b9[0-4]\/(10|[6-9])\b/g, 'lean'],
   [/\b[78]\d% lean\b/g, ''],
   [/\bfull fat\b|\b\d{1,3}%( fat| cocoa( solids)?| cacao)?/g, ''],
+  [/\bm and ms?\b/g, 'mandm'],
   [/\bhalf (and|n) half\b/g, 'halfandhalf'],
   [/\bwhole ?(wheat|grain|meal)\b/g, 'wholegrain'],
   [/^ ?peppers ?$/, 'bell pepper'],
   [/\b(chil+[ie])( de arbol)? peppers?\b(?! flakes)/g, '$1$2'],
+  [/\bchar (grilled|broiled)\b/g, '$1'],
   [/\bplant based\b/g, 'vegan'],
   [/\bnon ?dairy\b/g, 'dairyfree'],
   [/\bnon ?alcoholic\b/g, 'alcoholfree'],
@@ -49,6 +55,7 @@ const SYNONYMS = new Map(Object.entries({
   pasteurised: 'pasteurized', crystalized: 'crystallized', cornflour: 'cornstarch',
   flakey: 'flaky', unflavoured: 'unflavored', crystallised: 'crystallized', readymade: 'ready',
   meatless: 'vegetarian', meatfree: 'vegetarian', eggless: 'eggfree', gf: 'glutenfree',
+  cooky: 'cookie', n: 'and', glaceed: 'glace',
 }));
 
 // prettier-ignore
@@ -56,6 +63,7 @@ const IRREGULAR_PLURALS = new Map(Object.entries({
   leaves: 'leaf', halves: 'half', loaves: 'loaf', cookies: 'cookie', brownies: 'brownie',
   veggies: 'veggie', pies: 'pie', quiches: 'quiche', brioches: 'brioche', smoothies: 'smoothie',
   hoagies: 'hoagie', blondies: 'blondie', pierogies: 'pierogi', sloes: 'sloe', aloes: 'aloe',
+  roes: 'roe', ties: 'tie', geese: 'goose',
   // The singular of these means something else.
   greens: 'greens', bitters: 'bitters', crisps: 'crisps', mints: 'mints', sweets: 'sweets',
 }));

@@ -29,27 +29,27 @@ export const BRANDS: readonly BrandGroup[] = [
   {
     names: `
       mccormick, mccormick gourmet collection, schwartz, spice islands, simply organic, frontier,
-      penzeys, badia, tone's, watkins, spice hunter, burlap & barrel, diaspora, kalustyan's, bart,
+      penzeys, badia, watkins, spice hunter, burlap & barrel, diaspora, kalustyan's, bart,
       masterfoods, ducros, ostmann, fuchs, carmencita, la chinata, cannamela, kitano, mdh,
       everest, gebhardt, lawry's, tony chachere's, emeril's, morton, saxa, jacobsen, la baleine,
-      domino, c&h, dixie crystals, tate & lyle, lyle's, billington's, silver spoon, wholesome,
-      csr, karo, steen's, brer rabbit, log cabin, lakanto, pyure, argo, kingsford, calumet,
-      clabber girl, rumford, arm & hammer, fleischmann's, red star, saf, nielsen massey,
-      americolor, sugarflair, lorann, pomona's, hain, hain pure foods`,
+      domino, c&h, dixie crystals, tate & lyle, lyle's, billington's, silver spoon, csr, karo,
+      steen's, brer rabbit, log cabin, lakanto, pyure, argo, kingsford, calumet, clabber girl,
+      rumford, arm & hammer, fleischmann's, red star, saf, nielsen massey, americolor, sugarflair,
+      lorann, pomona's, hain pure foods, grill mates, urban accents`,
   },
   // Oil, vinegar, condiments and preserves.
   {
     names: `
       mazola, wesson, pompeian, colavita, filippo berio, carapelli, monini, carbonell, borges,
       la española, california olive ranch, graza, spectrum, nutiva, la tourangelle, kadoya, bragg,
-      marukan, mizkan, nakano, holland house, regina, sarson's, aspall, heinz, hunt's, french's,
-      gulden's, maille, amora, pommery, grey poupon, poupon, kühne, hengstenberg, vlasic,
-      claussen, mt olive, mezzetta, lindsay, b&g, smucker's, bonne maman, st dalfour, tiptree,
-      hartley's, robertson's, dickinson's, polaner, schwartau, crosse & blackwell, chaokoh,
-      aroy-d, datu puti, silver swan, beksul, s&b, sweet baby ray's, kc masterpiece, stubb's,
-      bull's-eye, mcilhenny, pace, herdez, ortega, old el paso, la victoria, la costeña,
-      las palmas, la preferida, embasa, el pato, el yucateco, chi-chi's, rosarita, goya, cortas,
-      al wadi, soom, sadaf, roland`,
+      marukan, mizkan, nakano, holland house, regina, sarson's, aspall, heinz, hunt's, gulden's,
+      maille, amora, pommery, grey poupon, poupon, kühne, hengstenberg, vlasic, claussen,
+      mt olive, mezzetta, lindsay, b&g, smucker's, bonne maman, st dalfour, tiptree, hartley's,
+      robertson's, dickinson's, polaner, schwartau, crosse & blackwell, chaokoh, aroy-d,
+      datu puti, silver swan, beksul, s&b, sweet baby ray's, kc masterpiece, stubb's, bull's-eye,
+      mcilhenny, pace, herdez, ortega, old el paso, la victoria, la costeña, las palmas,
+      la preferida, embasa, el pato, el yucateco, chi-chi's, goya, cortas, al wadi, soom, sadaf,
+      roland, stonewall kitchen, frontera, williams-sonoma, bertolli`,
   },
   // Fruit, vegetables, grains and pulses.
   {
@@ -61,7 +61,8 @@ export const BRANDS: readonly BrandGroup[] = [
       muir glen, red gold, redpack, tuttorosso, bianco dinapoli, s&w, bush's, bush's best, eden,
       eden foods, rancho gordo, tilda, lundberg, mahatma, nishiki, kokuho rose, sunrice,
       riso gallo, bob's red mill, arrowhead mills, anson mills, hodgson mill, albers, koda farms,
-      nasoya, mori-nu, pulmuone, house foods, cauldron`,
+      nasoya, mori-nu, pulmuone, house foods, cauldron, uncle ben's, ben's original, success,
+      truroots, camellia, bruce's, aylmer, simply balanced`,
   },
   // Coffee, tea, soft drinks, wine and spirits.
   {
@@ -85,7 +86,8 @@ export const BRANDS: readonly BrandGroup[] = [
       toll house, nestlé toll house, hershey's, baker's, ghirardelli, guittard, valrhona,
       callebaut, scharffen berger, lindt, godiva, dove, milka, ritter sport, menier, perugina,
       garoto, wilton, brach's, breyers, dreyer's, edy's, häagen-dazs, blue bell, smart balance,
-      becel, blue bonnet, parkay, imperial, promise, stork, flora`,
+      becel, blue bonnet, parkay, imperial, promise, stork, flora, voskos, greek gods,
+      laura chenel, ivanhoe, salemville, swiss miss`,
   },
   {
     productTags: ['dairy', 'egg'],
@@ -102,11 +104,12 @@ export const BRANDS: readonly BrandGroup[] = [
       aunt jemima, hungry jack, allinson, doves farm, mcdougalls, dr oetker, quaker, kellogg's,
       post, general mills, kashi, nature valley, nature's path, nabisco, keebler, honey maid,
       sunshine, mcvitie's, jacob's, carr's, arnott's, bahlsen, snyder's, rold gold, stacy's,
-      manischewitz, streit's, pepperidge farm, jus-rol, dufour, athens, rhodes, bridgford, boboli,
-      stonefire, mission, guerrero, flatout, thomas, arnold, oroweat, nature's own, wonder,
-      earth grains, king's hawaiian, martin's, warburtons, hovis, bimbo, barilla, ronzoni,
-      de cecco, buitoni, delallo, garofalo, rummo, mueller's, creamette, san giorgio, dreamfields,
-      panzani, giovanni rana, sun noodle, samuel adams, sierra nevada`,
+      manischewitz, streit's, pepperidge farm, jus-rol, dufour, bridgford, boboli, stonefire,
+      mission, guerrero, flatout, thomas, arnold, oroweat, nature's own, wonder, earth grains,
+      king's hawaiian, martin's, warburtons, hovis, bimbo, barilla, ronzoni, de cecco, buitoni,
+      delallo, garofalo, rummo, mueller's, creamette, san giorgio, dreamfields, panzani,
+      giovanni rana, sun noodle, samuel adams, sierra nevada, catelli, heckers, sister schubert's,
+      reames, near east, stove top, murray`,
   },
   {
     productTags: MEAT_TAGS,
@@ -128,7 +131,7 @@ export const BRANDS: readonly BrandGroup[] = [
     productTags: NUT_TAGS,
     names: `
       planters, fisher, blue diamond, diamond, emerald, southern grove, wonderful, jif, skippy,
-      peter pan, justin's, sun-pat, silk, califia, califia farms`,
+      peter pan, sun-pat, silk, califia, califia farms, almond breeze`,
   },
   // Asian sauces and pastes.
   {
@@ -139,12 +142,12 @@ export const BRANDS: readonly BrandGroup[] = [
       mae ploy, maesri, thai kitchen, a taste of thai, blue dragon, sempio, chung jung one,
       haechandle, house of tsang, soy vay, patak's, sharwood's, conimex`,
   },
-  // Soups, stocks and mixes.
+  // Soups, stocks and mixes. Celery tells "Knorr chicken stock" from "Knorr chicken".
   {
-    productTags: [...MEAT_TAGS, 'gelatin', 'gluten'],
+    productTags: ['celery', 'gelatin', 'gluten'],
     names: `
       campbell's, healthy request, progresso, swanson, college inn, kitchen basics, pacific foods,
       imagine, knorr, lipton, lipton recipe secrets, herb-ox, wyler's, kallo, massel, knox, davis,
-      zatarain's, taco bell, taco bell home originals`,
+      zatarain's`,
   },
 ];

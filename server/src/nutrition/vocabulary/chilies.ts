@@ -46,6 +46,7 @@ export const CHILIES: readonly NameGroup[] = [
       jalapeño sauce, pepper paste, louisiana sauce, picante, salsa taquera, salsa casera,
       salsa de árbol, salsa mexicana, salsa de molcajete, chiltomate, ají criollo, pique, sinamak,
       pinakurat, tuong ot, sahawiq, filfel chuma, pilpelchuma, daqqus, red devil sauce, encona,
-      nando's sauce, chipotle adobo, adobo from chipotles, frank's hot sauce`,
+      nando's sauce, chipotle adobo, adobo from chipotles, frank's hot sauce,
+      frank's louisiana hot sauce`,
   },
 ];

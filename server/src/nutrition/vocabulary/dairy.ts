@@ -21,7 +21,10 @@ export const DAIRY: readonly NameGroup[] = [
       fromage de chèvre, peynir, keso, keju, kaas, queso ranchero, queso para freír,
       queso de papa, queso de mano, ricotta impastata, bufala, treccia, nodini, mozza, mozz,
       körniger frischkäse, speisequark, minas frescal, çökelek, areesh, baladi cheese,
-      eden cheese, kalari`,
+      eden cheese, kalari, monterey, monterrey cheese, kraft singles, cheese singles,
+      american singles, goat log, goat cheese log, chabis, labaneh, labni, fromage battu,
+      blanco cheese, mexican blend, pizza blend, fiesta blend, fiesta blend cheese,
+      taco blend cheese, nacho blend`,
   },
   {
     tags: ['dairy', 'cheese'],
@@ -57,7 +60,10 @@ export const DAIRY: readonly NameGroup[] = [
       queso chihuahua, oaxaca, queso menonita, queso enchilado, queso costeño, chanco, ladotyri,
       kopanisti, metsovone, kaseri, kashar, mihaliç, roumy, halloum, cașcaval, brânză, korbáčik,
       havarty, herrgård, grevé, nøkkelost, gamalost, danablu, castello, saga blue, roomano,
-      old amsterdam, boerenkaas, maasdammer, madrigal cheese, lorraine cheese, lappi`,
+      old amsterdam, boerenkaas, maasdammer, madrigal cheese, lorraine cheese, lappi, brinata,
+      pepato, crotonese, ricotta affumicata, bianco sardo, vlahotiri, queso ibérico,
+      cabra al vino, blue veined cheese, washed rind cheese, triple crème, triple cream cheese,
+      double crème`,
   },
   {
     tags: ['dairy', 'cheese', 'animalRennet'],
@@ -65,7 +71,7 @@ export const DAIRY: readonly NameGroup[] = [
     names: `
       parm, gorgonzola dolce, gorgonzola piccante, reggiano, parmesano, parmezan, parmagiano,
       parmigiana reggiano, padano, grated romano, parmesan crisps, locatelli, trentingrana,
-      stravecchio`,
+      stravecchio, romano`,
   },
   {
     tags: ['dairy'],
@@ -90,7 +96,9 @@ export const DAIRY: readonly NameGroup[] = [
       mast, süzme, zabadi, mala milk, maziwa lala, calpico, half half, cool whip topping,
       whip topping, caramel dip, caramel apple dip, butterscotch ice cream topping,
       fudge ice cream topping, sundae syrup, caffè latte, viennese coffee, thai coffee,
-      thai iced coffee, lactitol`,
+      thai iced coffee, lactitol, wholemilk, creamery butter, whip cream, mesophilic starter,
+      mesophilic culture, thermophilic starter, thermophilic culture, kefir grains, beurre salé,
+      creamline milk`,
   },
   {
     tags: ['dairy'],
@@ -116,8 +124,8 @@ export const DAIRY: readonly NameGroup[] = [
       huevo, oeuf, uovo, uova, ovo, tamago, pidan, barn egg, farm egg, pullet egg, bantam egg,
       ostrich egg, emu egg, pheasant egg, pigeon egg, gull egg, guinea fowl egg, egg beaters,
       albumin, eggshell, deviled egg, devilled egg, fios de ovos, tocino de cielo, eier, eigelb,
-      eiweiss, yema, tuorlo, tuorli, albume, gema, anda, itlog, telur, gyeran, sunny side up egg,
-      coddled egg, jammy egg, turkey egg, partridge egg, guinea hen egg`,
+      eiweiss, tuorlo, tuorli, albume, gema, itlog, telur, gyeran, sunny side up egg, coddled egg,
+      jammy egg, turkey egg, partridge egg, guinea hen egg`,
   },
   { tags: ['egg', 'poultry'], names: 'balut' },
   {

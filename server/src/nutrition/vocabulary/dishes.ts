@@ -31,7 +31,7 @@ export const DISHES: readonly NameGroup[] = [
       coq au vin, fricassee, cacciatore, piccata, tinga, ají de gallina, arroz con pollo,
       galinhada, canja, peking duck, buffalo wing, hot wing, turducken, white chili, samgyetang,
       dak bokkeum, tsukune, soto ayam, doro wat, yassa, shish taouk, musakhan, pastilla, bastilla,
-      avgolemono, cock-a-leekie, egg drop soup, matzo ball soup`,
+      avgolemono, cock-a-leekie, egg drop soup, matzo ball soup, chicken ring`,
   },
   {
     tags: ['otherMeat'],
@@ -78,7 +78,8 @@ export const DISHES: readonly NameGroup[] = [
   { possibleTags: ['dairy', 'gluten'], names: 'drink mix, tea mix' },
   {
     possibleTags: ['poultry', 'gluten', 'dairy', 'egg'],
-    names: 'soup mix, dip mix, coating mix, batter mix',
+    names: `
+      soup mix, dip mix, coating mix, batter mix, sweet and sour, sweet sour, hot and sour`,
   },
   // The words of these names look like a plain food.
   {
@@ -89,7 +90,8 @@ export const DISHES: readonly NameGroup[] = [
       flavored tortilla chips, flavored potato chips, salt and vinegar crisps,
       salt and vinegar chips, duxelles, roast potato, vegetable cube, mushroom cube,
       stuffed pepper, stuffed vine leaf, stuffed grape leaf, dolma, dolmades, fondant potato,
-      braised red cabbage, corn cake`,
+      braised red cabbage, corn cake, cooking juices, reserved juices, accumulated juices,
+      french onion, southern greens, ranch style beans`,
   },
   {
     possibleTags: ['dairy'],
@@ -132,5 +134,21 @@ export const DISHES: readonly NameGroup[] = [
     tags: ['egg'],
     possibleTags: ['dairy', 'pork'],
     names: 'scrambled egg, egg salad, shirred egg, huevos rancheros, menemen',
+  },
+  {
+    possibleTags: ['poultry', 'dairy', 'gluten', 'egg'],
+    ending: 'soup',
+    names: `
+      celery, broccoli, cream of broccoli, asparagus, cream of asparagus, cream of onion, cream,
+      cauliflower, carrot, leek, pumpkin, squash, butternut squash, corn, spinach, cabbage, beet,
+      watercress, sorrel, rice, tortilla, hot and sour`,
+  },
+  {
+    possibleTags: ['poultry', 'dairy', 'gluten', 'egg'],
+    ending: 'mix',
+    names: `
+      rice, risotto, pilaf, rice pilaf, spanish rice, yellow rice, jambalaya, jambalaya rice,
+      dirty rice, gumbo, sauce, spaghetti sauce, marinade, sloppy joe, chili, salsa, guacamole,
+      frosting, icing, ice cream, dessert, whipped topping`,
   },
 ];

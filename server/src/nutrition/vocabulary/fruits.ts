@@ -116,7 +116,14 @@ export const FRUITS: readonly NameGroup[] = [
       gamboge, garcinia, makham, tamar hindi, puli, nellikai, amlaki, bel fruit, agbalumo,
       lilly pilly, mayhaw, maypop, frutta, fruta, obst, kompot, fig spread, apple spread,
       pear spread, apple stroop, sirop de liège, prune filling, apricot filling, orangeat,
-      zitronat, succade, ghooreh, abghooreh, agraz`,
+      zitronat, succade, ghooreh, abghooreh, agraz, royal gala, pink lady, red flame, cran,
+      cran raspberry, cran apple, marion blackberry, angelino plum, friar plum, casselman plum,
+      empress plum, shiro plum, myrobalan, bullace, blood plum, pêche de vigne,
+      indian blood peach, peacotum, nectaplum, solo papaya, maradol, sugarloaf pineapple,
+      ice cream banana, ice cream bean, chocolate persimmon, chocolate pudding fruit,
+      apricot baby food, prune baby food, plum baby food, pear baby food, carrot baby food,
+      stewed apple, stewed prune, stewed rhubarb, stewed fruit, manzanillo, pome fruit, pome,
+      palm nut cream, palm cream, palm nut, palm nut concentrate`,
   },
   {
     tags: ['coconut'],
@@ -126,5 +133,10 @@ export const FRUITS: readonly NameGroup[] = [
       coconut manna, coconut paste, coconut fat, coconut beverage, coco lopez, niyog, kelapa,
       thengai, noix de coco, kokos, coco rallado, coco ralado, leche de coco, kakang gata,
       angel flake coconut, khopra`,
+  },
+  // Segments without their membranes.
+  {
+    ending: 'supreme',
+    names: 'citrus, orange, blood orange, grapefruit, lemon, lime',
   },
 ];

@@ -19,7 +19,9 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       kaima rice, kolam, surti kolam, indrayani, ukda, rosematta, chinigura, dom siah, sadri,
       manoomin, grain rice, grain of rice, grain white rice, grain brown rice, round grain,
       small grain, egyptian rice, himalayan rice, chura, chira, atukulu, kurmura, mamra, galapong,
-      bot gao, bot nep, tepung beras, chawal ka atta, com dep, tuwo`,
+      bot gao, bot nep, tepung beras, chawal ka atta, com dep, tuwo, carolina gold, middlins,
+      rice middlins, jiu niang, lao zao, khao mak, whole grain brown rice, whole grain basmati,
+      whole grain long grain rice`,
   },
   {
     names: `
@@ -39,7 +41,7 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       quinoa grain, teff grain, sorghum grain, amaranth grain, buckwheat grain, grapeseed, linaza,
       linhaça, leinsamen, alsi, kürbiskerne, semilla, pipas, girasol, tournesol, mohn, pavot,
       amapola, tukmaria, khakshir, deulkkae, agushi, acha, kibi, cholam, kambu, sajje, navane,
-      bhagar, samo, moraiyo, kezhvaragu, milo grain, alforfón, gryka, grechka, memil, sagu, sabu,
+      bhagar, samo, moraiyo, kezhvaragu, milo grain, alforfón, gryka, grechka, memil, sabu,
       javvarisi, fécula, fécule, speisestärke, kartoffelstärke, fecola, amido, almidón, bot nang,
       tepung kanji, grapeseed flour, coffee flour, lotus root flour, garfava flour, dal flour,
       ragi atta, bajra atta, jowar atta, singhare ka atta, kuttu ka atta, rajgira atta`,
@@ -69,13 +71,18 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       farina di grano, grano duro, grano tenero, grano arso, tipo, doppio zero, oo flour,
       hartweizen, graupen, seigle, froment, centeno, centeio, segale, cevada, jau, bori,
       orzo perlato, farro piccolo, red fife, sonora wheat, jareesh, belila, barley grits,
-      rye chops, first clear flour, shreddies, special k, golden grahams, cinnamon toast crunch,
-      fiber one, malt-o-meal, maltex, bread improver, dough enhancer, dough conditioner,
-      lievito madre, sauerteig, pâte fermentée, nama fu, kuruma fu`,
+      rye chops, first clear flour, shreddies, golden grahams, cinnamon toast crunch, fiber one,
+      malt-o-meal, maltex, bread improver, dough enhancer, dough conditioner, lievito madre,
+      sauerteig, pâte fermentée, nama fu, kuruma fu, wheatmeal, ultragrain, miller's bran,
+      patent flour, high extraction flour, bolted flour, wheat square, tritordeum, kernza, enkir,
+      timilia, senatore cappelli, durkee onions, salt stick, twigim garu, vital gluten,
+      preferment, mother starter, active starter, ripe starter, bread starter, white whole wheat,
+      rye crisps, rye crisp`,
   },
   {
     tags: ['gluten', 'dairy'],
-    names: 'trahana, tarhana, kishk, horlicks, ovaltine, ovomaltine, milo',
+    names: `
+      trahana, tarhana, kishk, horlicks, ovaltine, ovomaltine, milo, vanilla malt, strawberry malt`,
   },
   {
     possibleTags: ['gluten'],
@@ -89,7 +96,7 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       cocoa pebbles, honeycomb cereal, self-rising white cornmeal, self-rising yellow cornmeal,
       waffle fries, shoestring fries, shoestring potato, potato stick, hash brown patty,
       potatoes o'brien, o'brien potato, falafel mix, wild rice mix, ready brek, hafer, avoine,
-      flocons d'avoine, misugaru, zakkoku, japgok`,
+      flocons d'avoine, misugaru, zakkoku, japgok, ssalyeot`,
   },
   {
     kindOf: 'lentil',
@@ -128,6 +135,8 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       pink eye pea, fordhook, ewa, foul bean, bakla, baghali, fave, nokdu, monggo, munggo,
       kacang hijau, kacang merah, dau xanh, lu dou, hong dou, sabut moong, rongi, chori, karamani,
       vatana, val bean, avarekalu, mochai, toor lilva, lilva, kadyos, guandu, gandul, dainagon,
-      sasage, shiro ingen, tora mame, red kidney, white kidney, ogura an`,
+      sasage, shiro ingen, tora mame, red kidney, white kidney, ogura an, borlotto,
+      great northern, cannellino, cranberry shell bean, frijol negro, coco blanc, sulfur bean,
+      marfax, steuben, hutterite bean, swedish brown bean, santa maria pinquito`,
   },
 ];

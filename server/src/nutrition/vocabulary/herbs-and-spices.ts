@@ -45,7 +45,12 @@ export const HERBS_AND_SPICES: readonly NameGroup[] = [
       daun bawang, dahon, bai toey, bai makrut, bai horapa, bai kaprow, kaprao, krapao, maenglak,
       takrai, serai, sereh, tanglad, rau thom, hung que, saw leaf, saw leaf herb, sawtooth,
       bandhania, wansoy, yerba, guascas, chincho, paico, poleo, quilquiña, meetha neem,
-      kadhi patta, karivepaku, patta, tejpat, sabzi khordan, marzeh, tarkhun, nchanwu, corn silk`,
+      kadhi patta, karivepaku, patta, tejpat, sabzi khordan, marzeh, tarkhun, nchanwu, corn silk,
+      majoram, kraprao, bai kraprao, pak chi, pak chi farang, phak chi farang, cannabis,
+      maguey leaf, chocolate mint leaf, herb bouquet, faggot of herbs, soup herbs, poultry herbs,
+      kaffir, kaffir leaf, magrut, pine tip, dill pollen, sweet flag, wood avens, alecost,
+      lad's love, mauby, mauby bark, slippery elm, cherry bark, wild cherry bark, pau d'arco,
+      rhodiola, kava, damiana`,
   },
   // Spices.
   {
@@ -84,9 +89,16 @@ export const HERBS_AND_SPICES: readonly NameGroup[] = [
       pimentón agridulce, edelsüss, édesnemes, somagh, vainilla, vaniglia, baunilha, sabut,
       bhuna jeera, khada masala, sabut masala, gan cao, shan nai, sha ren, bai zhi, huang qi,
       dang shen, yu zhu, solomon's seal, milk vetch, hwanggi, insam, cinchona, cinchona bark,
-      quassia, calamus, sandalwood, frankincense, myrrh, mistka, meska, salep, iyere,
-      ashanti pepper, guinea pepper, selim pepper, hwentia, aidan fruit, timiz, mekelesha, accent,
-      vetsin, flavor enhancer, flavour enhancer, tartaric, hickory smoke, mesquite smoke`,
+      quassia, calamus, sandalwood, frankincense, myrrh, mistka, meska, iyere, ashanti pepper,
+      guinea pepper, selim pepper, hwentia, aidan fruit, timiz, mekelesha, accent, vetsin,
+      flavor enhancer, flavour enhancer, tartaric, hickory smoke, mesquite smoke, sal de mar,
+      sal marina, black lava, kala loon, sendha, saindhav, grains de paradis, maniguette,
+      baie rose, poivre vert, genièvre, ginepro, enebro, canella, mahalab, mahaleb, machlepi,
+      masticha, nigela, kalaunji, kalongi, ajwain dana, ajmo, ajmod, ajmoda, kokam, cocum, jeeru,
+      zira, sauf, sonf, dhana, gasagasa, elaychi, illaichi, lavangam, tajpatta, jaifal, jathikka,
+      pasupu, kumkum puvvu, zafrani, rai dana, sarso, kasuri, kasoori, kasthuri methi,
+      deghi mirch, degi, deggi, lal mirchi, hari mirchi, tikhalal, bhut, omum, cardamone, fagara,
+      sansyo, kona zansho, mi zansho, yukari`,
   },
   {
     tags: ['mustard'],
@@ -114,14 +126,15 @@ export const HERBS_AND_SPICES: readonly NameGroup[] = [
       sazón completa, sabaa baharat, kamouneh, qalat daqqa, la kama, hawaj, hawayej, hawayij,
       bezar, paanch phoron, bafat, xacuti masala, balti masala, sabzi masala, vindaloo powder,
       thuna paha, poudre de colombo, épices, gewürz, lebkuchengewürz, brotgewürz,
-      spekulatiusgewürz, shi san xiang, wu xiang, mala spice, sachet d'épices`,
+      spekulatiusgewürz, shi san xiang, wu xiang, sachet d'épices, shiro powder, dipping salt`,
   },
   {
     tags: ['sesame'],
     names: `
       zahtar, bagel seasoning, everything seasoning, til, gingelly, benne, ajonjolí, gergelim,
       irigoma, surigoma, kkaesogeum, tehina, tahin, sesame seed paste, shiro goma, kuro goma,
-      kkae, chamgireum, ellu, sesam, sésamo, simsim, benniseed, zhi ma jiang`,
+      kkae, chamgireum, ellu, sesam, sésamo, simsim, benniseed, zhi ma jiang, everything spice,
+      everything bagel spice`,
   },
   // Compounded asafoetida and fillers are made with wheat.
   {

@@ -28,7 +28,8 @@ export const NUTS: readonly NameGroup[] = [
       argan, nutmeat, crème de noyaux, disaronno, falernum, kaju katli, nuss, nüsse, noce,
       frutos secos, pinienkerne, pignons de pin, hodu, caju, marañón, kasoy, pili, buah keras,
       noyaux, noyau, nocello, orzata, crema de almendra, dotori, njangsa, marula oil, karité,
-      mewa, badam giri`,
+      mewa, badam giri, cedar kernel, peach kernel, plum kernel, cherry kernel, beech mast,
+      pine seed`,
   },
   {
     tags: ['peanut'],
@@ -51,6 +52,7 @@ export const NUTS: readonly NameGroup[] = [
       snack mix, bridge mix, student mix, studentenfutter, gorp, jordan almond, turtle candy,
       pecan turtle, larabar, kind bar, clif bar, baci, raffaello, mozartkugel, kinder bueno,
       duplo, hanuta, toffifee, sonho de valsa, croquant, guirlache, amarettini, brutti ma buoni,
-      ratafia biscuit, sohan, gaz, brittle, fesenjan, satsivi, bazhe, ratafia`,
+      ratafia biscuit, sohan, gaz, brittle, fesenjan, satsivi, bazhe, ratafia,
+      buttercrunch toffee, almond brickle, brickle, pecan log`,
   },
 ];

@@ -27,7 +27,9 @@ export const PASTA_AND_NOODLES: readonly NameGroup[] = [
       penne mezzane, zitti, seashell pasta, macaroni shell, corkscrew, wagon wheel, wacky mac,
       veggie pasta, veggie rotini, veggie penne, veggie spaghetti, massa seca, parafuso,
       espaguete, coditos, conchitas, makaroni, makarna, sevian, shaariya, multigrain pasta,
-      multigrain penne, multigrain spaghetti, multigrain rotini`,
+      multigrain penne, multigrain spaghetti, multigrain rotini, rigati, rigata, fiorentini,
+      spiral macaroni, spiral noodle, pasta star, butterfly pasta, pasta ring, soupettes, pastini,
+      mezzi`,
   },
   {
     tags: ['gluten', 'egg'],
@@ -53,7 +55,9 @@ export const PASTA_AND_NOODLES: readonly NameGroup[] = [
       samosa wrapper, samosa pastry, samosa sheet, manicotti tube, manicotti pasta,
       manicotti noodle, cannelloni shell, fresh orecchiette, fresh cavatelli, fresh trofie,
       fresh pici, spinach fettuccine, hakka noodle, canton noodle, odong, raman, raman noodle,
-      jungmyeon, mi goreng noodle, mandu pi, moo shu wrapper`,
+      jungmyeon, mi goreng noodle, mandu pi, moo shu wrapper, dim sum wrapper, egg wrapper,
+      pasta square, naengmyun, chow mein noodle, hong kong noodle, hong kong style noodle,
+      ban mian, shanxi noodle`,
   },
   {
     kindOf: 'rice noodle',

@@ -14,12 +14,14 @@ export const SAUCES: readonly NameGroup[] = [
       nam jim gai, sikil pak, gastrique, balsamic syrup, balsamic cream, crema di balsamico,
       sofrito sauce, cornstarch paste, parsley paste, cilantro paste, lemon paste, onion confit,
       major grey, major grey's chutney, sapa, dibs, debs, rob-e anar, charmoula, mojo de ajo,
-      mojo marinade, sauce chien, ajilimójili, molho vinagrete, pique verde, lecsó,
-      shakshuka sauce, ladolemono, latholemono, agrodolce, sugo di pomodoro, salsa di pomodoro,
-      salsa de tomate, molho de tomate, sauce tomate, coulis de tomate, tomatenmark,
-      concentrato di pomodoro, extrato de tomate, catchup, banana sauce, jufran, amazu, sushizu,
-      sushi su, bainiku, neri ume, ume paste, yuzu paste, strawberry glaze, strawberry topping,
-      pineapple topping, strawberry ice cream topping`,
+      mojo marinade, sauce chien, ajilimójili, molho vinagrete, pique verde, shakshuka sauce,
+      ladolemono, latholemono, agrodolce, sugo di pomodoro, salsa di pomodoro, salsa de tomate,
+      molho de tomate, sauce tomate, coulis de tomate, tomatenmark, concentrato di pomodoro,
+      extrato de tomate, catchup, banana sauce, jufran, amazu, sushizu, sushi su, bainiku,
+      neri ume, ume paste, yuzu paste, strawberry glaze, strawberry topping, pineapple topping,
+      strawberry ice cream topping, pear sauce, fig sauce, guava sauce, papaya sauce,
+      passion fruit sauce, gooseberry sauce, redcurrant sauce, fruit sauce, melba sauce,
+      amino acids, liquid amino acids, cassareep, verjus blanc, verjus rouge`,
   },
   {
     possibleTags: ['gluten'],
@@ -64,7 +66,10 @@ export const SAUCES: readonly NameGroup[] = [
       black pepper sauce, peppercorn sauce, mushroom sauce, diane sauce, onion sauce,
       red wine sauce, white wine sauce, madeira sauce, marsala sauce, chasseur sauce, jägersauce,
       mushroom gravy, onion gravy, vegetable gravy, ranchero sauce, creole sauce,
-      sloppy joe sauce, wing sauce, truffle paste, truffle sauce`,
+      sloppy joe sauce, wing sauce, truffle paste, truffle sauce, bordelaise, bordelaise sauce,
+      périgueux sauce, port sauce, shallot sauce, caper sauce, lemon sauce, citrus sauce,
+      watercress sauce, sorrel sauce, saffron sauce, bourbon sauce, whiskey sauce, rum sauce,
+      brandy sauce, manwich, succotash, oxo`,
   },
   {
     tags: ['dairy'],
@@ -96,7 +101,12 @@ export const SAUCES: readonly NameGroup[] = [
       salsa rosa, baking spread, vegetable spread, buttery spread, margarine spread, soy spread,
       bugles, funyuns, takis`,
   },
-  { possibleTags: ['fish'], names: 'olive paste, olive spread, olivada, olive pâté, olive salad' },
+  {
+    possibleTags: ['fish'],
+    names: `
+      olive paste, olive spread, olivada, olive pâté, olive salad, stuffed olive,
+      stuffed green olive`,
+  },
   {
     tags: ['fish'],
     possibleTags: ['gluten', 'peanut'],
@@ -104,7 +114,10 @@ export const SAUCES: readonly NameGroup[] = [
       nam prik, nam phrik, nam jim, nam jim jaew, prik nam pla, jeow, pad thai sauce,
       pad thai paste, shito, sambal terasi, sambal belacan, balachaung, balichão, kimchi base,
       kimchi paste, kimchi sauce, kimuchi, mukeunji, geotjeori, oi sobagi, sinigang mix,
-      tsukudani, sanbaizu, tosazu`,
+      tsukudani, sanbaizu, tosazu, nam prik pao, nam prik noom, jaew, jeow bong, nuoc mam cham,
+      tuk trey, ngapi kyaw, sambal ikan bilis, nam ya, kaeng som paste, baechu kimchi,
+      chonggak kimchi, yeolmu kimchi, pa kimchi, gat kimchi, kim chee, gimchi, thai chili jam,
+      roasted chili paste, thai roasted chili paste`,
   },
   {
     possibleTags: ['shellfish', 'treeNut', 'gluten'],
@@ -143,10 +156,26 @@ export const SAUCES: readonly NameGroup[] = [
   },
   {
     tags: ['gluten'],
-    names: 'piccalilli, branston pickle',
+    names: 'piccalilli, branston pickle, branston',
   },
   {
     tags: ['poultry', 'dairy', 'gluten'],
     names: 'cream of chicken',
+  },
+  {
+    tags: ['dairy'],
+    possibleTags: ['gluten', 'egg', 'animalRennet', 'gelatin'],
+    ending: 'mix',
+    names: `
+      alfredo sauce, hollandaise sauce, béarnaise sauce, cheese sauce, au gratin potato,
+      scalloped potato, cappuccino, chocolate mousse, chocolate milk, dream whip topping`,
+  },
+  // Ground with water, oil or sugar alone.
+  {
+    ending: 'paste',
+    names: `
+      mint, dill, fennel, cardamom, saffron, rose, lime, orange, citrus, mango, plum, apple, pear,
+      cherry, raspberry, strawberry, raisin, pumpkin, artichoke, caper, horseradish,
+      sunflower seed, pumpkin seed, coffee, habanero, jalapeño, guajillo`,
   },
 ];

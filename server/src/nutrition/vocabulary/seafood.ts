@@ -61,7 +61,9 @@ export const SEAFOOD: readonly NameGroup[] = [
     names: `
       fish paste, fish mousse, otak otak, tod mun, cha ca, pempek, fish tofu, fish floss,
       fish patty, salmon patty, gefilte fish, taramasalata, taramosalata, brandade,
-      gentleman's relish, fish cracker, kedgeree, cullen skink, bolinho de bacalhau`,
+      gentleman's relish, fish cracker, kedgeree, cullen skink, bolinho de bacalhau,
+      whitefish salad, tuna salad, herring salad, clam sauce, seafood salad, shrimp salad,
+      crab salad`,
   },
   {
     tags: ['shellfish'],
@@ -91,7 +93,9 @@ export const SEAFOOD: readonly NameGroup[] = [
       talangka, aligue, kepiting, kkotge, hummer, astice, balmain bug, mudbug, pusit, sotong,
       cumi, surume, encornet, chipirón, seppie, seiche, tintenfisch, muneo, jeonbok, lambi,
       helix snail, burgundy snail, petit gris, lumache di mare, kuhol, riccio di mare, oursin,
-      erizo, gooseneck barnacle, opihi, namako, haesam, guinamos, balao balao`,
+      erizo, gooseneck barnacle, opihi, namako, haesam, guinamos, balao balao, blacan, balachan,
+      chinchalok, kapee, gapi, trasi, udang kering, saewoo, saewoojeot, sea egg, sea peach,
+      sea fig, sea date, sea nettle, sea anemone`,
   },
   {
     tags: ['shellfish', 'dairy'],

@@ -8,7 +8,7 @@ export const SUBSTITUTES: readonly NameGroup[] = [
     names: `
       tahu, baiye, tokwa, taukwa, tau pok, tau hu, fuzhu, nama yuba, kinu tofu, tofu crumbles,
       tofu knot, tofu feta, tofu sour cream, tofu cream cheese, tofu mayonnaise, soy mayonnaise,
-      dau hu, dau phu, momen, kinugoshi, nigari tofu, cake tofu, doupi`,
+      dau hu, dau phu, momen, kinugoshi, nigari tofu, doupi`,
   },
   {
     tags: ['soy'],

@@ -44,7 +44,13 @@ export const VEGETABLES: readonly NameGroup[] = [
       braising mix, power greens, supergreens, mesclun mix, mesclun salad, cauliflowerets,
       caulilini, alcachofa, artichaut, carciofini, asperge, espárrago, asparagi, sprue, apio,
       sedano, sellerie, hinojo, fenouil, fenchel, ubod, puso ng saging, labong, rebung,
-      makomotake, cane, flor de calabaza, izote, sesbania, katuray`,
+      makomotake, cane, flor de calabaza, izote, sesbania, katuray, brussel, whitlof,
+      stinging nettle, cutting celery, smallage, baby bok, senposai, mache rosette,
+      lamb's tongue lettuce, strawberry spinach, purple sprouting, sprouting, calabrese broccoli,
+      cima di rapa, cavolfiore, coliflor, chou fleur, choucroute crue, chicon, escarola, endivia,
+      indivia, rúcula, rughetta, valeriana, portulaca, pourpier, ortie, ortica, borragine,
+      pissenlit, tarassaco, löwenzahn, iceberg salad, sprout mix, microgreen mix, kale mix,
+      brassica, crucifer, nightshade, corn milk, fat asparagus, fat carrot, shell pea`,
   },
   // Roots and tubers.
   {
@@ -94,7 +100,10 @@ export const VEGETABLES: readonly NameGroup[] = [
       concombre, cetriolo, tomatilla, peapod, asparagus bean, asparagus pea, goa bean, sigarilyas,
       bataw, bodi, dau gok, ejote, judía verde, fagiolini, piselli, guisante, chícharo, arveja,
       ervilha, erbsen, ingen, kinusaya, kentucky wonder bean, bobby bean, greasy bean, verdura,
-      gemüse, yasai, stir fry blend, california blend, fajita vegetables`,
+      gemüse, yasai, stir fry blend, california blend, fajita vegetables, globe squash,
+      globe zucchini, spaghetti marrow, cubanella, zucchetta, zucchino, courge, citrouille,
+      moschata, foo gwa, fu gua, dong gua, si gua, mo gwa, wax melon, burpless cucumber,
+      telegraph cucumber, ridge cucumber, bur gherkin`,
   },
   {
     kindOf: 'potato',
@@ -138,7 +147,8 @@ export const VEGETABLES: readonly NameGroup[] = [
       ciboulette, holy trinity, red onion ring, raw onion ring, fat shallot, walla walla, tropea,
       picnic onion, cévennes onion, cippolini, cipolini, borettane, echalion, scalogno, chalota,
       bawang, bawang merah, sibuyas, hom daeng, hanh, kanda, vengayam, piyaz, tamanegi, yangpa,
-      cebollín, cebollino, puerro, alho-poró, porree, ciboule, sibuyas dahon, walking onion`,
+      cebollín, cebollino, puerro, alho-poró, porree, ciboule, sibuyas dahon, walking onion,
+      allium, fat leek, fat scallion, fat spring onion`,
   },
   {
     tags: ['garlic'],
@@ -166,7 +176,8 @@ export const VEGETABLES: readonly NameGroup[] = [
       tororo kombu, aosa, yaki nori, sushi nori, kizami nori, nori paper, parae, maesaengi,
       cochayuyo, fat choy, algae, alga, chlorella, dashi konbu, rishiri kombu, hidaka kombu,
       rausu kombu, ma kombu, haidai, asakusa nori, tosaka, tengusa, funori, sloke, wrack,
-      sea palm, gamet, lato, guso, black moss, hair moss`,
+      sea palm, gamet, lato, guso, black moss, hair moss, karengo, rockweed, nekombu, oboro kombu,
+      kizami kombu, gagome, rong bien, zicai, luche`,
   },
   {
     tags: ['mushroom'],
@@ -186,7 +197,8 @@ export const VEGETABLES: readonly NameGroup[] = [
       st george's mushroom, swiss brown, agaricus, steinpilz, pfifferling, finferli, rovellon,
       trompette de la mort, trompette de mort, fried chicken mushroom, bluefoot, royal trumpet,
       velvet pioppini, elm mushroom, kinoko, beoseot, neutari, paengi, saesongi, xiang gu,
-      dong gu, hua gu, jamur, kabute, tenga ng daga, guchhi, gucchi, burgundy truffle`,
+      dong gu, hua gu, jamur, kabute, tenga ng daga, guchhi, gucchi, burgundy truffle,
+      trumpet royale, alba clamshell, nebrodini, black poplar mushroom, chestnut cap`,
   },
   // Pickles made with salt or vinegar alone.
   {
@@ -202,7 +214,7 @@ export const VEGETABLES: readonly NameGroup[] = [
       pepinillo, cetriolini, hamburger dill, hamburger pickle, hamburger dill pickle,
       hamburger relish, pickling liquid, pickling brine, nonpareille caper, lilliput caper,
       capote caper, alcaparra, capperi, câpre, cucunci, ssammu, xue cai, tung choi, chye poh,
-      dua chua, acar, achara`,
+      dua chua, achara`,
   },
   {
     kindOf: 'carrot',
@@ -219,5 +231,10 @@ export const VEGETABLES: readonly NameGroup[] = [
       amandine, monalisa, agata, annabelle, linda, sieglinde, laura, spunta, asterix, coliban,
       pontiac, norland, chieftain, carola, adirondack, ozette, viking, shepody, danshaku,
       may queen, boiler, bliss, chef's`,
+  },
+  {
+    ending: 'ring',
+    names: `
+      delicata, delicata squash, squash, shallot, leek, scallion, chili, fennel, kumquat`,
   },
 ];

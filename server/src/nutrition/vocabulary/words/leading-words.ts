@@ -5,11 +5,12 @@ const MEASURE_WORDS = `
   tube sleeve container envelope drop splash drizzle glug spritz squirt shake twist knob dollop
   pat lump hunk slab twig bar ball log round square ring nest bundle branch ear thumb length rack
   side saddle few couple several plenty enough mix mixture one two three four five six seven eight
-  nine ten twelve dozen third jigger cupful capful ladleful glassful fistful bowl bowlful basket
-  bucket bushel crate sack batch recipe lot pair cluster clump grinding turn rasp scattering
-  smidgen touch hint trace slug circle triangle disc disk coin cone nugget finger heart end frond
-  shard curl scrap trimming pulp skin chiffonade julienne brunoise spray crystal pearl concentrate
-  triple layer blade floweret
+  nine ten twelve dozen jigger cupful capful ladleful glassful fistful bowl bowlful basket bucket
+  bushel crate sack batch recipe lot pair cluster clump grinding turn rasp scattering smidgen
+  touch hint trace slug circle triangle disc disk coin finger heart end frond shard curl scrap
+  trimming pulp skin chiffonade julienne brunoise spray crystal pearl concentrate triple layer
+  blade floweret pony fifth hundred tray tablet smear bouquet posy tuft wisp spike point peeling
+  shred morsel paper cross golf tennis baseball dime dollar fist
 `;
 
 const SOURCE_WORDS = `
@@ -17,7 +18,9 @@ const SOURCE_WORDS = `
   wood mountain highland valley desert island coast coastal sea ocean gulf bay pond stream reef
   saltwater coldwater deepwater dayboat boat line pole diver range market store shop grocery
   pantry bakery butcher fishmonger stand estate reserve reserva barrel cask mill machine pomace
-  cocktail food
+  cocktail food farmer grower backyard allotment homegrown plantation prairie upland lowland hill
+  marsh brook creek lagoon estuary loch kettle stove kitchen refrigerator world alder preserved
+  decorator chef marble dinner bench pebble
 `;
 
 /** Regions that are known for their produce, and after which no dish of a staple is named. */
@@ -39,7 +42,14 @@ const ORIGIN_WORDS = `
   poland europe smyrna jaffa zealand australia tasmanian queensland madagascan tahiti tahitian
   ceylon sri lankan zanzibar sumatra sumatran java malabar hokkaido kyoto uji jeju china japan
   korea india thailand vietnam mexico oaxacan peru ecuador guatemalan costa rica barbados
-  martinique guyana guyanese bermuda trinidad antigua jamaica canada usa
+  martinique guyana guyanese bermuda trinidad antigua jamaica canada usa campania abruzzo lombardy
+  veneto trentino friuli emilia romagna basilicata pantelleria trapani gargano cervia asturias
+  andalusia catalonia aragon murcia extremadura algarve azores anatolia antep izmir persia iran
+  egypt morocco tunisia lebanon syria israel yemen ethiopia kenya uganda ghana nigeria cameroon
+  senegal africa asia america kashmir punjab bengal alleppey cochin nepal bhutan burma cambodia
+  indonesia malaysia taiwan okinawa sulawesi brazil argentina colombia bolivia venezuela guatemala
+  veracruz papantla sonora hudson appalachian ozark adirondack colorado nevada oklahoma alabama
+  mississippi connecticut rhode hampton cape uk usda
 `;
 
 /** Before a food these give its amount or origin. After one they may name a dish: "lemon squares". */

@@ -22,14 +22,21 @@ const PREPARATION_WORDS = `
   dived landed reared bred sorted graded selected measured weighed rounded mounded scooped
   hollowed pricked pierced perforated opened sealed discarded retained attached intact included
   including left kept saved squashed pinched parched sunblush sunblushed blushed kiln woodfire
-  process
+  process browned crisped curled twisted coiled knotted braided pearlized pressurized texturized
+  chlorinated dissolving forced flash deglazing basting blending stovetop deheaded headed ungutted
+  dewatered desalinated decanted chilling freezing destalked stalked unstemmed podding
+  nixtamalized nixtamalised limed slaked sundried ovendried dryroasted handmade housemade handcut
+  handmilled storebought unsulfered activated bloomed proofed washing rinsing scalding expressed
+  lacto kneaded proving sprouting fermenting thinning moistening sealing lining muddling infusing
+  steeping drying ripening sharing snacking drinking sipping dicing chopping stuck studded
+  instantized aseptic
 `;
 
 const PROPERTY_WORDS = `
   ultra low moisture diet zero gmo halal kosher pareve parve passover grassfed cornfed artisan
   artisanal gourmet superior vintage common true commercial domestic heritage select deluxe basic
   simple authentic blue gray grey gold silver amber ruby ivory crimson scarlet beige tan maroon
-  magenta turquoise teal pastel neon bronze copper blush tricolor tricolored tricolour tricolore
+  magenta turquoise pastel neon bronze copper blush tricolor tricolored tricolour tricolore
   bicolor multicolor multicoloured variegated mottled speckled striped spotted flecked veined
   streaked bitter mellow pungent fragrant aromatic dwarf colossal oval slim skinny broad flowering
   tropical exotic forest hothouse greenhouse hydroponic micro deli imitation rich sparkling
@@ -50,28 +57,41 @@ const PROPERTY_WORDS = `
   briny brisk citrusy complex earthy floral flowery gentle grassy herbal herbaceous intense lemony
   minty moderate piquant potent resinous robust subtle tannic weak youthful fizzy effervescent
   bubbly still alcoholic proof overproof strength blunt bulbous bushy circular compact conical
-  curved cylindrical elongated enormous huge hollow irregular knobby oblong pencil petit pointed
-  pointy rectangular ridged rippled ruffled frilly feathery shallow spherical squat stubby tall
-  tapered triangular tubular uniform wavy fluted leaved leafed shape sizeable mammoth massive
-  midsize average bitesize thickness diameter width damp elastic fibrous fleshy glossy grainy
-  grained gritty hardy heavy limp lumpy mealy moist opaque pliable pourable powdery pulpy shiny
-  sturdy stiff succulent supple syrupy textured texture translucent transparent velvety viscous
-  watery wet wrinkled wrinkly spoonable squeezy early late autumn fall season immature maincrop
-  native regional ethnic biodynamic fairtrade fair trade ethical humane responsible healthy
-  dietary digestible soluble saturated polyunsaturated monounsaturated oleic omega essential
-  artificial synthetic decorative ornamental festive fast rapid slow rise acting action
-  microwavable microwaveable shelf stable resistant heat overnight rare done suitable appropriate
-  available different various multiple separate complete entire partial exact ideal usual typical
-  special particular preferable necessary caffeinefree cholesterolfree additivefree
-  preservativefree pesticidefree chemicalfree hormonefree antibioticfree sulfitefree msgfree
-  gmofree oilfree pulpfree seedfree bpafree sugarfree saltfree fatfree
+  curved cylindrical elongated enormous huge hollow irregular knobby oblong pencil pointed pointy
+  rectangular ridged rippled ruffled frilly feathery shallow spherical squat stubby tall tapered
+  triangular tubular uniform wavy fluted leaved leafed shape sizeable mammoth massive midsize
+  average bitesize thickness diameter width damp elastic fibrous fleshy glossy grainy grained
+  gritty hardy heavy limp lumpy mealy moist opaque pliable pourable powdery pulpy shiny sturdy
+  stiff succulent supple syrupy textured texture translucent transparent velvety viscous watery
+  wet wrinkled wrinkly spoonable squeezy early late autumn fall season immature maincrop native
+  regional ethnic biodynamic fairtrade fair trade ethical humane responsible healthy dietary
+  digestible soluble saturated polyunsaturated monounsaturated oleic omega essential artificial
+  synthetic decorative ornamental festive fast rapid slow rise acting action microwavable
+  microwaveable shelf stable resistant heat overnight rare done suitable appropriate available
+  different various multiple separate complete entire partial exact ideal usual typical special
+  particular preferable necessary caffeinefree cholesterolfree additivefree preservativefree
+  pesticidefree chemicalfree hormonefree antibioticfree sulfitefree msgfree gmofree oilfree
+  pulpfree seedfree bpafree sugarfree saltfree fatfree diagonal innermost outermost crinkly
+  frilled fuzzy clingstone freestone lightweight sliceable squeezable excess tight closed empty
+  famous signature premier ultimate reputable nontoxic ovenproof vinegary gingery fruitier sharper
+  paler deeper fattier meatier plumper juicier thinnish largish first second final last pricey
+  upscale commercially nonirradiated irradiated transitional conventionally unfermented aromatized
+  perfumed musky funky gamey stinky bloomy oily sinewy stringy tough leathery papery hairy prickly
+  spiky thorny redskinned thinskinned blushing rosy russeted sandy chalky pebbly lacy wispy
+  petalled stalky bulbed rooted potted growing unfertilized fertile male female adult juvenile
+  yearling suckling milkfed grainfed demi doux extrasharp minted gingered peppered interior
+  exterior varietal greater lesser vinegared cruciferous pithless peelless coreless shelless
+  thornless spineless burpless melty meltable stretchy osmotolerant barista format probiotic
+  leguminous glutinous flavorsome flavoursome wholesome nutritious refreshing vibrant vivid perky
+  sparse abundant ample liberal modest meager skimpy shy brimming
 `;
 
 const UNIT_WORDS = `
   ounce oz fl fluid lb tbsp tbs tsp tablespoon teaspoon tablespoonful teaspoonful dessertspoon
   litre liter milliliter millilitre ml cl dl kg kilo kilogram g qt centimeter centimetre
   millimeter millimetre degree percent percentage count ct minute hour week month year packet
-  package pkg sachet jar can tin bottle bag box carton canister amount quantity content
+  package pkg sachet jar can tin bottle bag box carton canister amount quantity content c t pt lbs
+  gm gr cc tbl tblsp number x third sixth eighth
 `;
 
 const FUNCTION_WORDS = `
@@ -82,7 +102,10 @@ const FUNCTION_WORDS = `
   whichever you my our own they them these those this is are be been has have will would should
   may use used using prefer want wish find get need according depending called known aka eg ie etc
   per less least most much many around approx together apart aside away before after until when
-  while once by through inside outside unavailable recommended from till added equally based
+  while once by through inside outside unavailable recommended from till added equally based minus
+  instead otherwise alternatively else whether however although though since because here there
+  above below see following previous earlier ahead advance ingredient containing contain including
+  work surface
 `;
 
 /**

@@ -7,7 +7,8 @@ export const FORM_WORDS = createWordSet(`
   pomace vine sap rhizome tuber quill blade lobe knob end brine spray crystal pearl nib aril resin
   curl morsel product covered branch trimming shard scrap peeling florette flowerette twig plant
   bush tree seedling core pith membrane vein stamen stigma filament paring grating circle bundle
-  dust grist
+  dust grist shred cob cluster clump coated filled reserve reserva germ gut middling moon wheel
+  fan plank petal offcut remnant sediment
 `);
 
 /** What a food may come with, in or without: "corn with husks", "potatoes in the skin". */
@@ -20,5 +21,6 @@ export const ANIMAL_PART_WORDS = createWordSet(`
   ${[...CUT_WORDS].filter((word) => !['cutlet', 'ring', 'tube'].includes(word)).join(' ')}
   fat fillet tender arm back backbone backfin blade body butt cannon carving casing chump coral
   collar cushion dripping ear fin flap fore foreshank frame gill gizzard hind innard knucklebone
-  link marrow pin scale scrap side sinew skirt slab spine stomach throat trimming wishbone
+  marrow pin scale scrap side sinew skirt slab spine stomach throat trimming wishbone crust
+  cartilage standing butterfly pulled rotisserie hanger picnic confit gut offcut knuckle lobe
 `);

@@ -20,4 +20,6 @@ export const STYLE_WORDS = createWordSet(`
   brooklyn carolina chicago kansas kentucky memphis montreal orleans tennessee texas tex mex york
   francisco san tokyo osaka hong kong beijing bombay delhi london paris normandy roman venetian
   neapolitan genoa parma sour tangy zesty fiery savoury homestyle restaurant breakfast salad
+  spiced madras miami baltimore charleston provençal parisian cubano moravian omani steakhouse
+  smokehouse bistro holiday christmas
 `);
