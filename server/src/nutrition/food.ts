@@ -7,8 +7,8 @@ export type Nutrients = Pick<Nutrition, 'kcal' | 'proteinG' | 'carbsG' | 'fatG'>
 /** Units whose weight depends on the food. `piece` is a medium one. */
 // prettier-ignore
 export type PortionUnit =
-  | 'cup' | 'piece' | 'large' | 'slice' | 'can' | 'bunch' | 'stalk' | 'sheet' | 'package'
-  | 'head' | 'stick' | 'loaf' | 'square';
+  | 'cup' | 'piece' | 'small' | 'large' | 'slice' | 'can' | 'bunch' | 'stalk' | 'sheet'
+  | 'package' | 'head' | 'stick' | 'loaf' | 'square' | 'scoop' | 'rack';
 
 export interface Food {
   name: string;

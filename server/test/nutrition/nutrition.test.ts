@@ -58,7 +58,10 @@ describe('calculateNutrition', () => {
     [1, 'kg', 'trout, gutted', 600],
     [1, 'kg', 'whole watermelon', 520],
     [1, 'loaf', 'sourdough', 600],
-    [4, 'slice', 'apple', 87.5],
+    [4, 'slice', 'apple', 91],
+    [10, 'small', 'potatoes', 1700],
+    [10, null, 'small bananas', 1010],
+    [2, 'scoop', 'protein powder', 64],
     [2, null, 'onions, cut into large wedges', 220],
     [50, 'large', 'lettuce leaves', 100],
   ])('weighs %s %s of %s as %s edible grams', (quantity, unit, name, grams) => {

@@ -67,7 +67,7 @@ function isPartOfWholeAnimal(
 
 function getPieceGrams({ unitGrams }: Portions, words: readonly string[]): number | null {
   const size = words.find((word) => FACTOR_BY_SIZE.has(word)) ?? 'medium';
-  if (size === 'large' && unitGrams?.large) return unitGrams.large;
+  if ((size === 'small' || size === 'large') && unitGrams?.[size]) return unitGrams[size];
   return unitGrams?.piece ? unitGrams.piece * (FACTOR_BY_SIZE.get(size) ?? 1) : null;
 }
 
@@ -86,15 +86,16 @@ export function getUnitGrams(portions: Portions, unit: string | null, name: stri
   const unitKey = getUnitKey(unit, nameWords);
   const { unitGrams = {} } = portions;
 
+  if (unitKey !== 'piece' && Object.hasOwn(unitGrams, unitKey)) {
+    return unitGrams[unitKey as PortionUnit] ?? null;
+  }
+
   const massGrams = GRAMS_BY_MASS_UNIT.get(unitKey);
   if (massGrams) return massGrams * getEdibleShare(portions, name);
 
   const volumeMl = ML_BY_VOLUME_UNIT.get(unitKey);
   if (volumeMl) return unitGrams.cup ? (volumeMl / CUP_ML) * unitGrams.cup : null;
 
-  if (unitKey !== 'piece' && Object.hasOwn(unitGrams, unitKey)) {
-    return unitGrams[unitKey as PortionUnit] ?? null;
-  }
   if (unitKey === 'package') return unitGrams.can ?? null;
   if (unitKey === 'slice') return unitGrams.piece ? unitGrams.piece / SLICES_PER_PIECE : null;
   if (isPartOfWholeAnimal(portions, nameWords)) return null;

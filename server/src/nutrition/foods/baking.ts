@@ -204,7 +204,7 @@ export const BAKING: readonly Food[] = [
       'easy bake yeast',
     ],
     per100g: { kcal: 325, proteinG: 40.4, carbsG: 41.2, fatG: 7.6 },
-    unitGrams: { cup: 150, package: 7, piece: 7 },
+    unitGrams: { cup: 192, package: 7, piece: 7 },
   },
   {
     name: 'fresh yeast',
@@ -229,7 +229,7 @@ export const BAKING: readonly Food[] = [
     name: 'koji',
     aliases: ['rice koji', 'shio koji'],
     madeWith: ['rice'],
-    per100g: { kcal: 220, proteinG: 4.5, carbsG: 48, fatG: 1 },
+    per100g: { kcal: 260, proteinG: 5.8, carbsG: 59.2, fatG: 1.7 },
     unitGrams: { cup: 240 },
   },
   {
@@ -468,7 +468,7 @@ export const BAKING: readonly Food[] = [
     aliases: ['turrón', 'torrone', 'turrón de jijona', 'turrón de alicante', 'calisson'],
     tags: ['treeNut', 'egg', 'honey'],
     possibleTags: ['dairy'],
-    per100g: { kcal: 480, proteinG: 11, carbsG: 53, fatG: 25 },
+    per100g: { kcal: 510, proteinG: 7.9, carbsG: 63.2, fatG: 25.2 },
     unitGrams: { piece: 15 },
   },
   {
@@ -492,7 +492,7 @@ export const BAKING: readonly Food[] = [
     aliases: ['marshmallow candy'],
     tags: ['gelatin'],
     per100g: { kcal: 318, proteinG: 1.8, carbsG: 81.3, fatG: 0.2 },
-    unitGrams: { cup: 50, piece: 7 },
+    unitGrams: { cup: 50, piece: 7, large: 7 },
   },
   {
     name: 'gummy candy',
@@ -516,19 +516,19 @@ export const BAKING: readonly Food[] = [
     name: 'sprinkles',
     aliases: ['hundreds and thousands', 'nonpareils', 'fondant', 'candy sprinkles'],
     possibleTags: ['gelatin', 'otherMeat'],
-    per100g: { kcal: 390, proteinG: 0, carbsG: 92, fatG: 3 },
-    unitGrams: { cup: 190 },
+    per100g: { kcal: 473, proteinG: 0, carbsG: 84.7, fatG: 15.3 },
+    unitGrams: { cup: 160 },
   },
   {
     name: 'hard candy',
     aliases: ['candy cane', 'peppermint candy'],
     per100g: { kcal: 394, proteinG: 0, carbsG: 98, fatG: 0.2 },
-    unitGrams: { cup: 190 },
+    unitGrams: { cup: 190, piece: 6 },
   },
   {
     name: 'candy',
     possibleTags: ['gelatin', 'otherMeat', 'dairy', 'egg', 'gluten', 'treeNut', 'peanut'],
-    per100g: { kcal: 390, proteinG: 0, carbsG: 92, fatG: 3 },
+    per100g: { kcal: 429, proteinG: 1.9, carbsG: 86.6, fatG: 8.3 },
     unitGrams: { cup: 190 },
   },
   {
@@ -603,7 +603,7 @@ export const BAKING: readonly Food[] = [
     ],
     tags: ['dairy', 'egg'],
     hasFlavors: true,
-    per100g: { kcal: 135, proteinG: 4.2, carbsG: 18, fatG: 5.2 },
+    per100g: { kcal: 98, proteinG: 2.7, carbsG: 16.3, fatG: 2.9 },
     unitGrams: { cup: 260, piece: 120 },
   },
   {
@@ -613,7 +613,7 @@ export const BAKING: readonly Food[] = [
     possibleTags: ['gluten'],
     kindOf: 'custard',
     hasFlavors: true,
-    per100g: { kcal: 170, proteinG: 4.5, carbsG: 23, fatG: 7 },
+    per100g: { kcal: 120, proteinG: 3.8, carbsG: 18, fatG: 3.6 },
     unitGrams: { cup: 260, piece: 120 },
   },
   {
@@ -640,7 +640,7 @@ export const BAKING: readonly Food[] = [
     aliases: ['lime curd', 'orange curd', 'passion fruit curd', 'fruit curd'],
     tags: ['dairy', 'egg'],
     madeWith: ['lemon'],
-    per100g: { kcal: 300, proteinG: 3, carbsG: 48, fatG: 11 },
+    per100g: { kcal: 266, proteinG: 0.6, carbsG: 58.4, fatG: 4.9 },
     unitGrams: { cup: 300 },
   },
   {
@@ -730,7 +730,7 @@ export const BAKING: readonly Food[] = [
     kindOf: 'cookie',
     hasFlavors: true,
     per100g: { kcal: 480, proteinG: 5.5, carbsG: 67, fatG: 21 },
-    unitGrams: { cup: 100, piece: 13, package: 250 },
+    unitGrams: { cup: 100, piece: 17, package: 250 },
   },
   {
     name: 'ice cream cone',
@@ -749,7 +749,7 @@ export const BAKING: readonly Food[] = [
     kindOf: 'cookie',
     hasFlavors: true,
     per100g: { kcal: 455, proteinG: 4.9, carbsG: 72.6, fatG: 16.4 },
-    unitGrams: { cup: 80, piece: 5 },
+    unitGrams: { cup: 80, piece: 3.8 },
   },
   {
     name: 'shortbread',
@@ -758,7 +758,7 @@ export const BAKING: readonly Food[] = [
     possibleTags: ['egg'],
     kindOf: 'cookie',
     per100g: { kcal: 514, proteinG: 5.4, carbsG: 63.8, fatG: 26.2 },
-    unitGrams: { piece: 15 },
+    unitGrams: { piece: 12 },
   },
   {
     name: 'graham cracker',
@@ -833,7 +833,7 @@ export const BAKING: readonly Food[] = [
     tags: ['treeNut', 'egg'],
     possibleTags: ['dairy'],
     madeWith: ['almond'],
-    per100g: { kcal: 430, proteinG: 8, carbsG: 68, fatG: 14 },
+    per100g: { kcal: 436, proteinG: 6.9, carbsG: 80.7, fatG: 10.2 },
     unitGrams: { piece: 8, cup: 80 },
   },
   {
@@ -842,8 +842,8 @@ export const BAKING: readonly Food[] = [
     tags: ['gluten', 'egg', 'treeNut'],
     possibleTags: ['dairy'],
     hasFlavors: true,
-    per100g: { kcal: 440, proteinG: 9, carbsG: 66, fatG: 15 },
-    unitGrams: { piece: 20 },
+    per100g: { kcal: 373, proteinG: 7.6, carbsG: 67, fatG: 8.4 },
+    unitGrams: { piece: 32 },
   },
   {
     name: 'lebkuchen',
@@ -904,7 +904,7 @@ export const BAKING: readonly Food[] = [
     kindOf: 'cake',
     hasFlavors: true,
     per100g: { kcal: 258, proteinG: 5.9, carbsG: 57.8, fatG: 0.8 },
-    unitGrams: { piece: 65, slice: 70, cup: 60, loaf: 340 },
+    unitGrams: { piece: 28, slice: 28, cup: 60, loaf: 340 },
   },
   {
     name: 'sponge cake',

@@ -211,14 +211,14 @@ export const BREADS_AND_DOUGHS: readonly Food[] = [
     aliases: ['tortilla', 'wheat tortilla', 'wrap', 'tortilla wrap', 'chapati'],
     tags: ['gluten'],
     per100g: { kcal: 306, proteinG: 8.2, carbsG: 49.4, fatG: 8 },
-    unitGrams: { piece: 48 },
+    unitGrams: { piece: 48, small: 30, large: 72 },
   },
   {
     name: 'roti',
     tags: ['gluten'],
     possibleTags: ['dairy'],
     per100g: { kcal: 297, proteinG: 11.3, carbsG: 46.4, fatG: 7.5 },
-    unitGrams: { piece: 48 },
+    unitGrams: { piece: 68 },
   },
   {
     name: 'burrito tortilla',
@@ -240,7 +240,7 @@ export const BREADS_AND_DOUGHS: readonly Food[] = [
     name: 'pretzel',
     tags: ['gluten'],
     per100g: { kcal: 338, proteinG: 8.2, carbsG: 69.4, fatG: 3.1 },
-    unitGrams: { piece: 90, cup: 45 },
+    unitGrams: { piece: 115, cup: 45 },
   },
   {
     name: 'soft pretzel',
@@ -249,7 +249,7 @@ export const BREADS_AND_DOUGHS: readonly Food[] = [
     possibleTags: ['dairy', 'egg', 'pork'],
     kindOf: 'pretzel',
     per100g: { kcal: 338, proteinG: 8.2, carbsG: 69.4, fatG: 3.1 },
-    unitGrams: { piece: 90, cup: 45 },
+    unitGrams: { piece: 115, cup: 45 },
   },
   {
     name: 'cornbread',
@@ -307,7 +307,7 @@ export const BREADS_AND_DOUGHS: readonly Food[] = [
     aliases: ['panko crumbs'],
     tags: ['gluten'],
     kindOf: 'breadcrumbs',
-    per100g: { kcal: 375, proteinG: 12, carbsG: 75, fatG: 3 },
+    per100g: { kcal: 369, proteinG: 14.6, carbsG: 63.4, fatG: 6.8 },
     unitGrams: { cup: 58 },
   },
   {
@@ -352,7 +352,7 @@ export const BREADS_AND_DOUGHS: readonly Food[] = [
     possibleTags: ['dairy', 'sesame'],
     hasFlavors: true,
     per100g: { kcal: 418, proteinG: 9.5, carbsG: 74.1, fatG: 8.6 },
-    unitGrams: { piece: 4, cup: 70 },
+    unitGrams: { piece: 3, cup: 70 },
   },
   {
     name: 'saltine',
@@ -375,7 +375,7 @@ export const BREADS_AND_DOUGHS: readonly Food[] = [
     kindOf: 'cracker',
     hasFlavors: true,
     per100g: { kcal: 418, proteinG: 9.5, carbsG: 74, fatG: 8.6 },
-    unitGrams: { piece: 4, cup: 70 },
+    unitGrams: { piece: 3, cup: 70 },
   },
   {
     name: 'pretzel stick',
@@ -404,7 +404,7 @@ export const BREADS_AND_DOUGHS: readonly Food[] = [
     name: 'puff pastry',
     aliases: ['rough puff pastry'],
     tags: ['gluten', 'dairy'],
-    per100g: { kcal: 551, proteinG: 7.3, carbsG: 45.1, fatG: 38.1 },
+    per100g: { kcal: 384, proteinG: 5.3, carbsG: 33.7, fatG: 26.2 },
     unitGrams: { sheet: 245, piece: 245, package: 400 },
   },
   {

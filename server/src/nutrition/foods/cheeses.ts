@@ -49,7 +49,7 @@ export const CHEESES: readonly Food[] = [
     name: 'low-fat cheddar',
     tags: ['dairy', 'cheese'],
     kindOf: 'cheddar',
-    per100g: { kcal: 250, proteinG: 26, carbsG: 2.5, fatG: 15 },
+    per100g: { kcal: 309, proteinG: 27.4, carbsG: 4.1, fatG: 20.4 },
     unitGrams: { cup: 113, slice: 21, piece: 28 },
   },
   {
@@ -154,7 +154,7 @@ export const CHEESES: readonly Food[] = [
     tags: ['dairy', 'cheese'],
     kindOf: 'cheese',
     per100g: { kcal: 351, proteinG: 25.6, carbsG: 2.1, fatG: 26.6 },
-    unitGrams: { cup: 113, slice: 28 },
+    unitGrams: { cup: 132, slice: 28 },
   },
   {
     name: 'asiago',
@@ -228,7 +228,7 @@ export const CHEESES: readonly Food[] = [
     tags: ['dairy', 'cheese'],
     possibleTags: ['animalRennet'],
     kindOf: 'cheese',
-    per100g: { kcal: 334, proteinG: 20.8, carbsG: 0.5, fatG: 27.7 },
+    per100g: { kcal: 290, proteinG: 17.8, carbsG: 0, fatG: 24.5 },
     unitGrams: { cup: 144, slice: 21, piece: 225 },
   },
   {
@@ -387,7 +387,7 @@ export const CHEESES: readonly Food[] = [
     aliases: ['fromage blanc', 'fromage frais', 'topfen', 'magerquark', 'curd cheese'],
     tags: ['dairy', 'cheese'],
     kindOf: 'cheese',
-    per100g: { kcal: 85, proteinG: 11.5, carbsG: 3.8, fatG: 2.5 },
+    per100g: { kcal: 74, proteinG: 14.6, carbsG: 4, fatG: 0 },
     unitGrams: { cup: 240, slice: 21 },
   },
   {
@@ -403,7 +403,7 @@ export const CHEESES: readonly Food[] = [
     aliases: ['light cheese'],
     tags: ['dairy', 'cheese'],
     kindOf: 'cheese',
-    per100g: { kcal: 250, proteinG: 24, carbsG: 3, fatG: 15.5 },
+    per100g: { kcal: 282, proteinG: 24.7, carbsG: 3.4, fatG: 19.4 },
     unitGrams: { cup: 113, slice: 21, piece: 28 },
   },
 ];

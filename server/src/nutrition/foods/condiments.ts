@@ -68,7 +68,7 @@ export const CONDIMENTS: readonly Food[] = [
     aliases: ['unagi sauce', 'eel sauce', 'tare', 'dumpling sauce'],
     tags: ['soy', 'gluten'],
     possibleTags: ['fish', 'shellfish', 'sesame'],
-    per100g: { kcal: 130, proteinG: 3, carbsG: 28, fatG: 1 },
+    per100g: { kcal: 92, proteinG: 1.4, carbsG: 19.9, fatG: 1.3 },
     unitGrams: { cup: 280 },
   },
   {
@@ -132,7 +132,7 @@ export const CONDIMENTS: readonly Food[] = [
     name: 'black bean sauce',
     aliases: ['black bean paste', 'black bean garlic sauce', 'yellow bean sauce'],
     tags: ['soy', 'gluten', 'garlic'],
-    per100g: { kcal: 150, proteinG: 8, carbsG: 18, fatG: 5 },
+    per100g: { kcal: 168, proteinG: 6.3, carbsG: 17.4, fatG: 8.4 },
     unitGrams: { cup: 250 },
   },
   {
@@ -140,7 +140,7 @@ export const CONDIMENTS: readonly Food[] = [
     aliases: ['douchi', 'salted black bean', 'fermented soybean'],
     tags: ['soy'],
     possibleTags: ['gluten'],
-    per100g: { kcal: 230, proteinG: 19, carbsG: 22, fatG: 8 },
+    per100g: { kcal: 248, proteinG: 18.6, carbsG: 31.5, fatG: 8.1 },
     unitGrams: { cup: 150 },
   },
   {
@@ -155,7 +155,7 @@ export const CONDIMENTS: readonly Food[] = [
       'pixian doubanjiang',
     ],
     tags: ['soy', 'gluten', 'chili'],
-    per100g: { kcal: 110, proteinG: 7, carbsG: 14, fatG: 3 },
+    per100g: { kcal: 49, proteinG: 2, carbsG: 7.9, fatG: 2.3 },
     unitGrams: { cup: 280 },
   },
   {
@@ -389,7 +389,7 @@ export const CONDIMENTS: readonly Food[] = [
     name: 'harissa',
     aliases: ['harissa paste', 'rose harissa', 'ajvar', 'red pepper paste'],
     tags: ['chili', 'garlic'],
-    per100g: { kcal: 130, proteinG: 3, carbsG: 12, fatG: 8 },
+    per100g: { kcal: 76, proteinG: 2.7, carbsG: 12.4, fatG: 2.9 },
     unitGrams: { cup: 250 },
   },
   {
@@ -403,7 +403,7 @@ export const CONDIMENTS: readonly Food[] = [
     name: 'wasabi',
     aliases: ['wasabi paste'],
     possibleTags: ['mustard'],
-    per100g: { kcal: 230, proteinG: 3, carbsG: 42, fatG: 7 },
+    per100g: { kcal: 265, proteinG: 3.3, carbsG: 39.8, fatG: 10.3 },
     unitGrams: { cup: 250 },
   },
   {
@@ -440,14 +440,14 @@ export const CONDIMENTS: readonly Food[] = [
     name: 'brown sauce',
     aliases: ['hp sauce'],
     tags: ['tomato', 'gluten'],
-    per100g: { kcal: 110, proteinG: 1, carbsG: 26, fatG: 0.2 },
+    per100g: { kcal: 98, proteinG: 1.2, carbsG: 22.2, fatG: 0.1 },
     unitGrams: { cup: 272 },
   },
   {
     name: 'steak sauce',
     tags: ['tomato'],
     possibleTags: ['fish', 'gluten'],
-    per100g: { kcal: 110, proteinG: 1, carbsG: 26, fatG: 0.2 },
+    per100g: { kcal: 95, proteinG: 1.2, carbsG: 22, fatG: 0.2 },
     unitGrams: { cup: 272 },
   },
   {
@@ -553,7 +553,7 @@ export const CONDIMENTS: readonly Food[] = [
     tags: ['egg'],
     possibleTags: ['mustard'],
     madeWith: ['mayonnaise'],
-    per100g: { kcal: 350, proteinG: 1, carbsG: 13, fatG: 33 },
+    per100g: { kcal: 299, proteinG: 1.3, carbsG: 17.9, fatG: 24.6 },
     unitGrams: { cup: 235 },
   },
   {
@@ -685,7 +685,7 @@ export const CONDIMENTS: readonly Food[] = [
     name: 'sushi vinegar',
     aliases: ['seasoned rice vinegar', 'seasoned rice wine vinegar'],
     kindOf: 'vinegar',
-    per100g: { kcal: 130, proteinG: 0, carbsG: 33, fatG: 0 },
+    per100g: { kcal: 159, proteinG: 0.1, carbsG: 34.9, fatG: 0 },
     unitGrams: { cup: 270 },
   },
   {
@@ -792,7 +792,7 @@ export const CONDIMENTS: readonly Food[] = [
     tags: ['garlic'],
     possibleTags: ['fish', 'chili'],
     madeWith: ['cilantro', 'parsley'],
-    per100g: { kcal: 60, proteinG: 1.1, carbsG: 6, fatG: 3.5 },
+    per100g: { kcal: 38, proteinG: 1.1, carbsG: 6.4, fatG: 0.9 },
     unitGrams: { cup: 250 },
   },
   {
@@ -837,7 +837,7 @@ export const CONDIMENTS: readonly Food[] = [
     tags: ['treeNut', 'dairy', 'cheese', 'animalRennet', 'garlic'],
     madeWith: ['basil', 'pine nut', 'parmesan'],
     hasFlavors: true,
-    per100g: { kcal: 450, proteinG: 6, carbsG: 7, fatG: 44 },
+    per100g: { kcal: 420, proteinG: 5.6, carbsG: 3.9, fatG: 42.5 },
     unitGrams: { cup: 245 },
   },
   {
@@ -879,7 +879,7 @@ export const CONDIMENTS: readonly Food[] = [
     tags: ['fish'],
     madeWith: ['olive', 'caper', 'anchovy'],
     per100g: { kcal: 280, proteinG: 1.8, carbsG: 5, fatG: 28 },
-    unitGrams: { cup: 230 },
+    unitGrams: { cup: 256 },
   },
   {
     name: 'bagna cauda',
@@ -934,7 +934,7 @@ export const CONDIMENTS: readonly Food[] = [
     tags: ['dairy', 'cheese', 'gluten'],
     possibleTags: ['animalRennet'],
     kindOf: 'cheese sauce',
-    per100g: { kcal: 197, proteinG: 10.3, carbsG: 5.5, fatG: 14.9 },
+    per100g: { kcal: 197, proteinG: 8.2, carbsG: 8.9, fatG: 14.6 },
     unitGrams: { cup: 250 },
   },
   {
@@ -992,7 +992,7 @@ export const CONDIMENTS: readonly Food[] = [
     aliases: ['jus', 'espagnole sauce', 'bordelaise sauce', 'au jus'],
     tags: ['beef'],
     possibleTags: ['gluten', 'dairy', 'alcohol'],
-    per100g: { kcal: 70, proteinG: 5, carbsG: 7, fatG: 2.5 },
+    per100g: { kcal: 82, proteinG: 2.9, carbsG: 11, fatG: 3 },
     unitGrams: { cup: 250 },
   },
   {
@@ -1000,7 +1000,7 @@ export const CONDIMENTS: readonly Food[] = [
     aliases: ['bolognese', 'ragù', 'meat sauce', 'ragù alla bolognese'],
     tags: ['beef', 'pork', 'tomato', 'onion', 'celery'],
     possibleTags: ['dairy', 'alcohol'],
-    per100g: { kcal: 120, proteinG: 8, carbsG: 6, fatG: 7 },
+    per100g: { kcal: 161, proteinG: 11.8, carbsG: 2.8, fatG: 11.6 },
     unitGrams: { cup: 250 },
   },
   {
@@ -1015,7 +1015,7 @@ export const CONDIMENTS: readonly Food[] = [
     aliases: ['mint sauce'],
     possibleTags: ['onion', 'mustard'],
     hasFlavors: true,
-    per100g: { kcal: 220, proteinG: 0.5, carbsG: 54, fatG: 0.3 },
+    per100g: { kcal: 189, proteinG: 0.7, carbsG: 48.3, fatG: 0.1 },
     unitGrams: { cup: 300 },
   },
   {
@@ -1059,7 +1059,7 @@ export const CONDIMENTS: readonly Food[] = [
     tags: ['celery'],
     possibleTags: ['chili', 'onion', 'garlic'],
     madeWith: ['cauliflower', 'carrot', 'bell pepper'],
-    per100g: { kcal: 25, proteinG: 1, carbsG: 4, fatG: 0.3 },
+    per100g: { kcal: 46, proteinG: 0.9, carbsG: 10.2, fatG: 0.2 },
     unitGrams: { cup: 140 },
   },
   {
@@ -1125,7 +1125,7 @@ export const CONDIMENTS: readonly Food[] = [
     aliases: ['curry'],
     tags: ['onion', 'chili'],
     possibleTags: ['dairy', 'gluten', 'treeNut', 'fish', 'shellfish', 'poultry', 'beef', 'coconut'],
-    per100g: { kcal: 100, proteinG: 1.8, carbsG: 9, fatG: 6.5 },
+    per100g: { kcal: 67, proteinG: 1.4, carbsG: 8.7, fatG: 3.2 },
     unitGrams: { cup: 250 },
   },
   {

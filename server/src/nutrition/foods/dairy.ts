@@ -108,7 +108,7 @@ export const DAIRY: readonly Food[] = [
     tags: ['dairy'],
     hasFlavors: true,
     per100g: { kcal: 352, proteinG: 78, carbsG: 6.3, fatG: 1.6 },
-    unitGrams: { cup: 100 },
+    unitGrams: { cup: 100, scoop: 32 },
   },
   {
     name: 'dulce de leche',

@@ -125,7 +125,7 @@ export const DRINKS: readonly Food[] = [
     ],
     kindOf: 'coffee',
     per100g: { kcal: 353, proteinG: 12.2, carbsG: 75.4, fatG: 0.5 },
-    unitGrams: { cup: 60 },
+    unitGrams: { cup: 48 },
   },
   {
     name: 'tea',
@@ -160,7 +160,7 @@ export const DRINKS: readonly Food[] = [
     name: 'matcha',
     aliases: ['matcha powder', 'green tea powder'],
     kindOf: 'tea',
-    per100g: { kcal: 324, proteinG: 30, carbsG: 39, fatG: 5 },
+    per100g: { kcal: 237, proteinG: 29.6, carbsG: 39.5, fatG: 5.3 },
     unitGrams: { cup: 96 },
   },
   {
@@ -364,7 +364,7 @@ export const DRINKS: readonly Food[] = [
     ],
     tags: ['alcohol'],
     hasFlavors: true,
-    per100g: { kcal: 320, proteinG: 0, carbsG: 33, fatG: 0 },
+    per100g: { kcal: 314, proteinG: 0, carbsG: 24.4, fatG: 0 },
     unitGrams: { cup: 260 },
   },
   {
@@ -373,7 +373,7 @@ export const DRINKS: readonly Food[] = [
     tags: ['alcohol', 'honey'],
     kindOf: 'liqueur',
     hasFlavors: true,
-    per100g: { kcal: 320, proteinG: 0, carbsG: 33, fatG: 0 },
+    per100g: { kcal: 314, proteinG: 0, carbsG: 24.4, fatG: 0 },
     unitGrams: { cup: 260 },
   },
   {
@@ -381,7 +381,7 @@ export const DRINKS: readonly Food[] = [
     aliases: ['frangelico', 'nocino'],
     tags: ['alcohol', 'treeNut'],
     kindOf: 'liqueur',
-    per100g: { kcal: 330, proteinG: 0, carbsG: 42, fatG: 0 },
+    per100g: { kcal: 279, proteinG: 0, carbsG: 33.2, fatG: 0.1 },
     unitGrams: { cup: 265 },
   },
   {
@@ -419,7 +419,7 @@ export const DRINKS: readonly Food[] = [
       'iced latte',
     ],
     tags: ['dairy'],
-    per100g: { kcal: 55, proteinG: 2.8, carbsG: 5.5, fatG: 2.5 },
+    per100g: { kcal: 43, proteinG: 2.8, carbsG: 4.3, fatG: 1.6 },
     unitGrams: { cup: 240 },
   },
 ];

@@ -6,7 +6,7 @@ export const EGGS: readonly Food[] = [
     aliases: ['hen egg', 'chicken egg', 'egg wash', 'fried egg', 'onsen egg', 'onsen tamago'],
     tags: ['egg'],
     per100g: { kcal: 143, proteinG: 12.6, carbsG: 0.7, fatG: 9.5 },
-    unitGrams: { cup: 243, piece: 48, large: 50 },
+    unitGrams: { cup: 243, piece: 48, large: 50, small: 38 },
   },
   {
     name: 'egg white',

@@ -346,7 +346,7 @@ export const FISH: readonly Food[] = [
     aliases: ['niboshi', 'myeolchi', 'iriko', 'shirasu', 'chirimen jako', 'jako', 'dried sardine'],
     tags: ['fish'],
     kindOf: 'anchovy',
-    per100g: { kcal: 330, proteinG: 64, carbsG: 0.3, fatG: 6 },
+    per100g: { kcal: 298, proteinG: 64.5, carbsG: 0.3, fatG: 6.2 },
     unitGrams: { cup: 40, piece: 1 },
   },
   {

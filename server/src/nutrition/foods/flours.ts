@@ -113,7 +113,7 @@ export const FLOURS: readonly Food[] = [
     tags: ['gluten'],
     possibleTags: ['dairy', 'egg'],
     hasFlavors: true,
-    per100g: { kcal: 410, proteinG: 7, carbsG: 72, fatG: 10 },
+    per100g: { kcal: 428, proteinG: 8, carbsG: 63.4, fatG: 15.4 },
     unitGrams: { cup: 120, package: 430 },
   },
   {
@@ -248,7 +248,7 @@ export const FLOURS: readonly Food[] = [
       'goma de tapioca',
     ],
     per100g: { kcal: 358, proteinG: 0.2, carbsG: 88.7, fatG: 0 },
-    unitGrams: { cup: 130 },
+    unitGrams: { cup: 152 },
   },
   {
     name: 'cassava flour',

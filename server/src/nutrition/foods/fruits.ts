@@ -24,7 +24,7 @@ export const FRUITS: readonly Food[] = [
       'red delicious apple',
     ],
     per100g: { kcal: 52, proteinG: 0.3, carbsG: 13.8, fatG: 0.2 },
-    unitGrams: { cup: 120, piece: 175 },
+    unitGrams: { cup: 120, piece: 182, small: 149, large: 223 },
   },
   {
     name: 'applesauce',
@@ -46,17 +46,17 @@ export const FRUITS: readonly Food[] = [
       'williams pear',
     ],
     per100g: { kcal: 57, proteinG: 0.4, carbsG: 15.2, fatG: 0.1 },
-    unitGrams: { cup: 150, piece: 178 },
+    unitGrams: { cup: 150, piece: 178, small: 148, large: 230 },
   },
   {
     name: 'quince',
     per100g: { kcal: 57, proteinG: 0.4, carbsG: 15.3, fatG: 0.1 },
-    unitGrams: { cup: 150, piece: 150 },
+    unitGrams: { cup: 150, piece: 92 },
   },
   {
     name: 'banana',
     per100g: { kcal: 89, proteinG: 1.1, carbsG: 22.8, fatG: 0.3 },
-    unitGrams: { cup: 180, piece: 118, large: 136 },
+    unitGrams: { cup: 180, piece: 118, large: 136, small: 101 },
   },
   {
     name: 'plantain',
@@ -109,7 +109,7 @@ export const FRUITS: readonly Food[] = [
     aliases: ['key lime'],
     kindOf: 'citrus',
     per100g: { kcal: 30, proteinG: 0.7, carbsG: 10.5, fatG: 0.2 },
-    unitGrams: { cup: 200, piece: 55, slice: 6 },
+    unitGrams: { cup: 200, piece: 67, slice: 6 },
   },
   {
     name: 'yuzu',
@@ -196,7 +196,7 @@ export const FRUITS: readonly Food[] = [
     name: 'peach',
     aliases: ['nectarine'],
     per100g: { kcal: 40, proteinG: 1, carbsG: 9.8, fatG: 0.3 },
-    unitGrams: { cup: 160, piece: 150 },
+    unitGrams: { cup: 160, piece: 150, small: 130, large: 175 },
   },
   {
     name: 'canned peach',
@@ -251,7 +251,7 @@ export const FRUITS: readonly Food[] = [
   {
     name: 'mango',
     per100g: { kcal: 60, proteinG: 0.8, carbsG: 15, fatG: 0.4 },
-    unitGrams: { cup: 165, piece: 250 },
+    unitGrams: { cup: 165, piece: 210 },
     peeledShare: 0.71,
   },
   {
@@ -266,7 +266,7 @@ export const FRUITS: readonly Food[] = [
     aliases: ['crushed pineapple'],
     kindOf: 'pineapple',
     per100g: { kcal: 60, proteinG: 0.4, carbsG: 15.7, fatG: 0.1 },
-    unitGrams: { cup: 230, can: 565, slice: 47 },
+    unitGrams: { cup: 249, can: 565, slice: 47 },
   },
   {
     name: 'papaya',
@@ -356,7 +356,7 @@ export const FRUITS: readonly Food[] = [
       'rockmelon',
     ],
     per100g: { kcal: 34, proteinG: 0.8, carbsG: 8.2, fatG: 0.2 },
-    unitGrams: { cup: 165, piece: 700, slice: 80 },
+    unitGrams: { cup: 165, piece: 552, slice: 69, large: 814, small: 441 },
     peeledShare: 0.51,
   },
   {
@@ -387,14 +387,14 @@ export const FRUITS: readonly Food[] = [
     name: 'raisin',
     aliases: ['sultana', 'currant'],
     per100g: { kcal: 299, proteinG: 3.1, carbsG: 79.2, fatG: 0.5 },
-    unitGrams: { cup: 150 },
+    unitGrams: { cup: 150, piece: 0.5 },
   },
   {
     name: 'dried cranberry',
     aliases: ['craisin'],
     kindOf: 'cranberry',
     per100g: { kcal: 308, proteinG: 0.2, carbsG: 82.8, fatG: 1.1 },
-    unitGrams: { cup: 130 },
+    unitGrams: { cup: 160 },
   },
   {
     name: 'dried apricot',
@@ -406,7 +406,7 @@ export const FRUITS: readonly Food[] = [
     name: 'dried fig',
     kindOf: 'fig',
     per100g: { kcal: 249, proteinG: 3.3, carbsG: 63.9, fatG: 0.9 },
-    unitGrams: { cup: 150, piece: 12 },
+    unitGrams: { cup: 150, piece: 8.4 },
   },
   {
     name: 'prune',

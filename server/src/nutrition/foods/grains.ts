@@ -354,7 +354,7 @@ export const GRAINS: readonly Food[] = [
     kindOf: 'breakfast cereal',
     hasFlavors: true,
     per100g: { kcal: 370, proteinG: 8, carbsG: 82, fatG: 2.5 },
-    unitGrams: { cup: 35 },
+    unitGrams: { cup: 28 },
   },
   {
     name: 'cornflakes',
@@ -371,7 +371,7 @@ export const GRAINS: readonly Food[] = [
     possibleTags: ['honey', 'dairy', 'peanut'],
     madeWith: ['oats'],
     hasFlavors: true,
-    per100g: { kcal: 450, proteinG: 11, carbsG: 63, fatG: 18 },
+    per100g: { kcal: 420, proteinG: 9.8, carbsG: 67.4, fatG: 13 },
     unitGrams: { cup: 110, piece: 28 },
   },
   {

@@ -31,7 +31,7 @@ export const HERBS: readonly Food[] = [
       'rau ram',
     ],
     per100g: { kcal: 23, proteinG: 2.1, carbsG: 3.7, fatG: 0.5 },
-    unitGrams: { cup: 25, bunch: 60, piece: 1 },
+    unitGrams: { cup: 16, bunch: 60, piece: 1 },
   },
   {
     name: 'mint',
@@ -51,7 +51,7 @@ export const HERBS: readonly Food[] = [
     name: 'dill',
     aliases: ['dill weed', 'fennel frond'],
     per100g: { kcal: 43, proteinG: 3.5, carbsG: 7, fatG: 1.1 },
-    unitGrams: { cup: 20, bunch: 40, piece: 1 },
+    unitGrams: { cup: 9, bunch: 40, piece: 1 },
   },
   {
     name: 'chives',
@@ -73,12 +73,12 @@ export const HERBS: readonly Food[] = [
   },
   {
     name: 'sage',
-    per100g: { kcal: 90, proteinG: 3.5, carbsG: 17, fatG: 3.5 },
+    per100g: { kcal: 119, proteinG: 3.9, carbsG: 15.6, fatG: 4.6 },
     unitGrams: { cup: 40, bunch: 20, piece: 0.5 },
   },
   {
     name: 'tarragon',
-    per100g: { kcal: 60, proteinG: 4.5, carbsG: 10, fatG: 1.5 },
+    per100g: { kcal: 49, proteinG: 3.4, carbsG: 6.3, fatG: 1.1 },
     unitGrams: { cup: 40, bunch: 20, piece: 1 },
   },
   {

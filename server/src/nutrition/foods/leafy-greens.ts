@@ -18,7 +18,7 @@ export const LEAFY_GREENS: readonly Food[] = [
     name: 'kale',
     aliases: ['cavolo nero', 'lacinato kale', 'tuscan kale', 'grünkohl'],
     per100g: { kcal: 49, proteinG: 4.3, carbsG: 8.8, fatG: 0.9 },
-    unitGrams: { cup: 45, bunch: 200, piece: 20 },
+    unitGrams: { cup: 25, bunch: 200, piece: 20 },
   },
   {
     name: 'collard greens',
@@ -166,7 +166,7 @@ export const LEAFY_GREENS: readonly Food[] = [
       'weisskohl',
     ],
     per100g: { kcal: 25, proteinG: 1.3, carbsG: 5.8, fatG: 0.1 },
-    unitGrams: { cup: 80, piece: 900 },
+    unitGrams: { cup: 80, piece: 900, small: 714 },
   },
   {
     name: 'napa cabbage',

@@ -279,7 +279,7 @@ export const LEGUMES: readonly Food[] = [
     tags: ['tomato', 'chili'],
     possibleTags: ['gluten'],
     kindOf: 'bean',
-    per100g: { kcal: 94, proteinG: 4.8, carbsG: 21.1, fatG: 0.4 },
+    per100g: { kcal: 97, proteinG: 5, carbsG: 16.9, fatG: 1 },
     unitGrams: { cup: 254, can: 420 },
   },
   {
@@ -344,7 +344,7 @@ export const LEGUMES: readonly Food[] = [
   {
     name: 'legume',
     aliases: ['pulse'],
-    per100g: { kcal: 130, proteinG: 8.5, carbsG: 23, fatG: 0.8 },
+    per100g: { kcal: 106, proteinG: 8.4, carbsG: 21.4, fatG: 0.6 },
     unitGrams: { cup: 175 },
   },
 ];

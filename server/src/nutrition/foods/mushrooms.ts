@@ -36,7 +36,7 @@ export const MUSHROOMS: readonly Food[] = [
     tags: ['mushroom'],
     kindOf: 'mushroom',
     per100g: { kcal: 22, proteinG: 2.1, carbsG: 3.9, fatG: 0.4 },
-    unitGrams: { cup: 75, piece: 84 },
+    unitGrams: { cup: 86, piece: 84 },
   },
   {
     name: 'shiitake',
@@ -99,7 +99,7 @@ export const MUSHROOMS: readonly Food[] = [
     tags: ['mushroom'],
     kindOf: 'mushroom',
     per100g: { kcal: 35, proteinG: 2.3, carbsG: 6, fatG: 0.5 },
-    unitGrams: { cup: 75, piece: 12 },
+    unitGrams: { cup: 54, piece: 5.4 },
   },
   {
     name: 'wood ear',
@@ -116,7 +116,7 @@ export const MUSHROOMS: readonly Food[] = [
     tags: ['mushroom'],
     kindOf: 'mushroom',
     per100g: { kcal: 25, proteinG: 0.5, carbsG: 6.8, fatG: 0 },
-    unitGrams: { cup: 75, piece: 6 },
+    unitGrams: { cup: 99, piece: 6 },
   },
   {
     name: 'dried mushroom',
@@ -129,7 +129,7 @@ export const MUSHROOMS: readonly Food[] = [
   {
     name: 'truffle',
     tags: ['mushroom'],
-    per100g: { kcal: 90, proteinG: 6, carbsG: 13, fatG: 0.5 },
+    per100g: { kcal: 45, proteinG: 5.8, carbsG: 8.5, fatG: 0.5 },
     unitGrams: { cup: 75, piece: 20 },
   },
 ];

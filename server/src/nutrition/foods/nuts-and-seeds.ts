@@ -220,7 +220,7 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
   {
     name: 'tiger nut',
     aliases: ['chufa', 'tigernut'],
-    per100g: { kcal: 430, proteinG: 5, carbsG: 55, fatG: 24 },
+    per100g: { kcal: 403, proteinG: 4.3, carbsG: 45.7, fatG: 23.8 },
     unitGrams: { cup: 140 },
   },
   {

@@ -107,7 +107,7 @@ export const PASTA_AND_NOODLES: readonly Food[] = [
     possibleTags: ['egg'],
     kindOf: 'pasta',
     per100g: { kcal: 371, proteinG: 13, carbsG: 74.7, fatG: 1.5 },
-    unitGrams: { piece: 22, sheet: 22, package: 454 },
+    unitGrams: { piece: 22, sheet: 22, package: 454, cup: 91 },
   },
   {
     name: 'egg noodle',

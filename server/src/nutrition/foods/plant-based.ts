@@ -85,7 +85,7 @@ export const PLANT_BASED: readonly Food[] = [
     name: 'seitan',
     aliases: ['wheat gluten', 'fu', 'mock duck'],
     tags: ['gluten'],
-    per100g: { kcal: 140, proteinG: 25, carbsG: 6, fatG: 2 },
+    per100g: { kcal: 134, proteinG: 20.6, carbsG: 7.6, fatG: 2.5 },
     unitGrams: { cup: 150 },
   },
   {
@@ -108,7 +108,7 @@ export const PLANT_BASED: readonly Food[] = [
     aliases: ['quorn', 'quorn mince'],
     tags: ['egg'],
     possibleTags: ['gluten', 'dairy'],
-    per100g: { kcal: 95, proteinG: 14, carbsG: 3, fatG: 2 },
+    per100g: { kcal: 73, proteinG: 14, carbsG: 1.1, fatG: 1.4 },
     unitGrams: { cup: 130 },
   },
   {
@@ -259,7 +259,7 @@ export const PLANT_BASED: readonly Food[] = [
   {
     name: 'soy yogurt',
     tags: ['soy'],
-    per100g: { kcal: 55, proteinG: 3.8, carbsG: 4, fatG: 2.3 },
+    per100g: { kcal: 45, proteinG: 3.8, carbsG: 2.8, fatG: 1.9 },
     unitGrams: { cup: 244 },
   },
   {

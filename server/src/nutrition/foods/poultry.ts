@@ -34,8 +34,8 @@ export const POULTRY: readonly Food[] = [
     tags: ['poultry'],
     kindOf: 'chicken',
     per100g: { kcal: 215, proteinG: 18.6, carbsG: 0, fatG: 15.1 },
-    unitGrams: { cup: 140, piece: 1050 },
-    edibleShare: 0.68,
+    unitGrams: { cup: 140, piece: 920 },
+    edibleShare: 0.61,
     renderedFatShare: 0.4,
   },
   {
@@ -223,7 +223,7 @@ export const POULTRY: readonly Food[] = [
     tags: ['poultry'],
     possibleTags: ['gluten'],
     kindOf: 'chicken',
-    per100g: { kcal: 165, proteinG: 16, carbsG: 2.5, fatG: 10 },
+    per100g: { kcal: 193, proteinG: 19.6, carbsG: 1.1, fatG: 12.2 },
     unitGrams: { cup: 140, piece: 85 },
   },
   {
@@ -232,7 +232,7 @@ export const POULTRY: readonly Food[] = [
     tags: ['poultry'],
     per100g: { kcal: 404, proteinG: 11.5, carbsG: 0, fatG: 39.3 },
     unitGrams: { cup: 140, piece: 1270 },
-    edibleShare: 0.72,
+    edibleShare: 0.63,
     renderedFatShare: 0.55,
   },
   {

@@ -29,7 +29,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     aliases: ['hash brown potato'],
     madeWith: ['potato'],
     per100g: { kcal: 82, proteinG: 2.1, carbsG: 17.7, fatG: 0.6 },
-    unitGrams: { cup: 160, package: 850 },
+    unitGrams: { cup: 210, package: 850 },
   },
   {
     name: 'mashed potato',
@@ -139,7 +139,7 @@ export const PREPARED_DISHES: readonly Food[] = [
       'spaghetti carbonara',
     ],
     tags: ['gluten', 'egg', 'dairy', 'cheese', 'pork'],
-    per100g: { kcal: 295, proteinG: 12, carbsG: 21, fatG: 18 },
+    per100g: { kcal: 358, proteinG: 15.3, carbsG: 16.8, fatG: 26 },
     unitGrams: { cup: 200, slice: 130, piece: 200 },
   },
   {
@@ -162,15 +162,15 @@ export const PREPARED_DISHES: readonly Food[] = [
     aliases: ['lasagne', 'cannelloni', 'moussaka', 'baked ziti'],
     tags: ['gluten', 'dairy', 'cheese', 'tomato', 'egg', 'beef'],
     per100g: { kcal: 150, proteinG: 8.5, carbsG: 13, fatG: 7 },
-    unitGrams: { cup: 200, piece: 250 },
+    unitGrams: { cup: 250, piece: 250 },
   },
   {
     name: 'macaroni and cheese',
     aliases: ['mac and cheese', 'macaroni cheese', 'käsespätzle', 'grilled cheese', 'quesadilla'],
     tags: ['gluten', 'dairy', 'cheese'],
     possibleTags: ['egg'],
-    per100g: { kcal: 200, proteinG: 8.5, carbsG: 20, fatG: 9.5 },
-    unitGrams: { cup: 200, piece: 150 },
+    per100g: { kcal: 223, proteinG: 8.7, carbsG: 23.1, fatG: 10.5 },
+    unitGrams: { cup: 230, piece: 150 },
   },
   {
     name: 'hamburger',
@@ -237,7 +237,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     tags: ['poultry', 'gluten', 'egg'],
     possibleTags: ['dairy'],
     madeWith: ['chicken'],
-    per100g: { kcal: 270, proteinG: 14, carbsG: 20, fatG: 15 },
+    per100g: { kcal: 283, proteinG: 9.6, carbsG: 34.5, fatG: 11.8 },
     unitGrams: { cup: 200, piece: 50 },
   },
   {
@@ -261,7 +261,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     aliases: ['wiener schnitzel', 'veal schnitzel', 'milanesa', 'cotoletta', 'veal milanese'],
     tags: ['beef', 'gluten', 'egg'],
     possibleTags: ['pork', 'dairy'],
-    per100g: { kcal: 240, proteinG: 19, carbsG: 13, fatG: 12 },
+    per100g: { kcal: 271, proteinG: 22.9, carbsG: 13.5, fatG: 14.1 },
     unitGrams: { cup: 200, piece: 170 },
   },
   {
@@ -269,7 +269,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     aliases: ['pork schnitzel', 'pork katsu', 'katsu', 'cordon bleu'],
     tags: ['pork', 'gluten', 'egg'],
     possibleTags: ['dairy'],
-    per100g: { kcal: 290, proteinG: 19, carbsG: 13, fatG: 18 },
+    per100g: { kcal: 429, proteinG: 22, carbsG: 9.8, fatG: 35.9 },
     unitGrams: { cup: 200, piece: 150 },
   },
   {
@@ -328,8 +328,8 @@ export const PREPARED_DISHES: readonly Food[] = [
     name: 'tteokbokki',
     tags: ['chili', 'soy', 'gluten', 'fish'],
     madeWith: ['rice'],
-    per100g: { kcal: 175, proteinG: 4, carbsG: 36, fatG: 1.5 },
-    unitGrams: { cup: 200 },
+    per100g: { kcal: 131, proteinG: 4.1, carbsG: 19.6, fatG: 4 },
+    unitGrams: { cup: 250 },
   },
   {
     name: 'sauerbraten',
@@ -369,7 +369,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     tags: ['beef', 'onion', 'dairy'],
     possibleTags: ['pork', 'gluten', 'alcohol', 'egg', 'fish'],
     madeWith: ['beef'],
-    per100g: { kcal: 150, proteinG: 16, carbsG: 4.5, fatG: 7.5 },
+    per100g: { kcal: 150, proteinG: 10.1, carbsG: 6.2, fatG: 9.3 },
     unitGrams: { cup: 245 },
   },
   {
@@ -389,7 +389,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     tags: ['pork', 'onion', 'garlic'],
     possibleTags: ['beef', 'gluten', 'egg'],
     madeWith: ['bean'],
-    per100g: { kcal: 150, proteinG: 10, carbsG: 12, fatG: 7 },
+    per100g: { kcal: 117, proteinG: 8.7, carbsG: 11.6, fatG: 6.5 },
     unitGrams: { cup: 250 },
   },
   {
@@ -429,7 +429,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     tags: ['dairy'],
     possibleTags: ['egg'],
     madeWith: ['rice'],
-    per100g: { kcal: 125, proteinG: 3.3, carbsG: 21, fatG: 3 },
+    per100g: { kcal: 108, proteinG: 3.2, carbsG: 18.4, fatG: 2.1 },
     unitGrams: { cup: 250 },
   },
   {
@@ -437,7 +437,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     aliases: ['bavarois', 'bavarian cream'],
     tags: ['dairy', 'gelatin'],
     possibleTags: ['egg'],
-    per100g: { kcal: 260, proteinG: 3, carbsG: 18, fatG: 20 },
+    per100g: { kcal: 198, proteinG: 2.7, carbsG: 17.9, fatG: 13 },
     unitGrams: { cup: 200, piece: 120 },
   },
   {
@@ -454,7 +454,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     tags: ['dairy', 'cheese', 'egg', 'gluten'],
     possibleTags: ['alcohol'],
     madeWith: ['coffee'],
-    per100g: { kcal: 290, proteinG: 5, carbsG: 28, fatG: 17.5 },
+    per100g: { kcal: 241, proteinG: 4.2, carbsG: 31.6, fatG: 9.8 },
     unitGrams: { cup: 200, piece: 120 },
   },
   {
@@ -511,8 +511,8 @@ export const PREPARED_DISHES: readonly Food[] = [
     ],
     tags: ['gluten', 'dairy', 'treeNut'],
     possibleTags: ['honey', 'egg'],
-    per100g: { kcal: 430, proteinG: 7, carbsG: 48, fatG: 24 },
-    unitGrams: { cup: 200, piece: 50 },
+    per100g: { kcal: 440, proteinG: 6.6, carbsG: 37.6, fatG: 29.3 },
+    unitGrams: { cup: 200, piece: 80 },
   },
   {
     name: 'churro',
@@ -520,7 +520,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     tags: ['gluten'],
     possibleTags: ['egg', 'dairy'],
     per100g: { kcal: 420, proteinG: 5.5, carbsG: 48, fatG: 23 },
-    unitGrams: { cup: 200, piece: 35 },
+    unitGrams: { cup: 200, piece: 45 },
   },
   {
     name: 'rice cracker',
@@ -543,7 +543,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     aliases: ['shrimp chip', 'shrimp cracker', 'krupuk'],
     tags: ['shellfish'],
     possibleTags: ['gluten'],
-    per100g: { kcal: 520, proteinG: 3, carbsG: 62, fatG: 29 },
+    per100g: { kcal: 570, proteinG: 0.3, carbsG: 58.2, fatG: 39 },
     unitGrams: { cup: 20, piece: 3 },
   },
   {
@@ -578,7 +578,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     possibleTags: ['animalRennet', 'poultry', 'alcohol'],
     madeWith: ['rice'],
     hasFlavors: true,
-    per100g: { kcal: 150, proteinG: 3.8, carbsG: 21, fatG: 5.5 },
+    per100g: { kcal: 120, proteinG: 2.7, carbsG: 18.9, fatG: 3.8 },
     unitGrams: { cup: 240 },
   },
   {
@@ -592,7 +592,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     ],
     tags: ['gluten', 'onion'],
     possibleTags: ['soy', 'egg', 'dairy', 'mushroom'],
-    per100g: { kcal: 180, proteinG: 5.5, carbsG: 28, fatG: 5 },
+    per100g: { kcal: 125, proteinG: 3.5, carbsG: 20.5, fatG: 3.4 },
     unitGrams: { cup: 200, piece: 30 },
   },
   {
@@ -617,7 +617,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     name: 'mapo tofu',
     aliases: ['mapo doufu', 'mabo tofu', 'jajangmyeon', 'zhajiangmian'],
     tags: ['pork', 'soy', 'gluten', 'chili', 'garlic'],
-    per100g: { kcal: 130, proteinG: 8, carbsG: 6.5, fatG: 8 },
+    per100g: { kcal: 104, proteinG: 7.8, carbsG: 3.8, fatG: 6.8 },
     unitGrams: { cup: 200 },
   },
   {
@@ -625,7 +625,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     aliases: ['gong bao chicken', 'chicken satay', 'satay chicken', 'bang bang chicken', 'satay'],
     tags: ['poultry', 'peanut', 'soy', 'gluten', 'chili'],
     madeWith: ['chicken'],
-    per100g: { kcal: 180, proteinG: 16, carbsG: 7, fatG: 10 },
+    per100g: { kcal: 129, proteinG: 9.8, carbsG: 6.9, fatG: 7 },
     unitGrams: { cup: 200 },
   },
   {
@@ -640,7 +640,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     tags: ['peanut', 'fish', 'egg'],
     possibleTags: ['shellfish', 'soy', 'gluten'],
     madeWith: ['rice'],
-    per100g: { kcal: 175, proteinG: 7.5, carbsG: 23, fatG: 6 },
+    per100g: { kcal: 154, proteinG: 8.1, carbsG: 14.4, fatG: 7.5 },
     unitGrams: { cup: 200 },
   },
   {
@@ -649,7 +649,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     tags: ['poultry', 'soy', 'gluten'],
     possibleTags: ['egg', 'fish'],
     madeWith: ['chicken'],
-    per100g: { kcal: 180, proteinG: 19, carbsG: 6, fatG: 8.5 },
+    per100g: { kcal: 172, proteinG: 26, carbsG: 9.9, fatG: 3.3 },
     unitGrams: { cup: 200, piece: 40 },
   },
   {
@@ -657,7 +657,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     aliases: ['chow mein', 'lo mein', 'yaki udon'],
     tags: ['gluten', 'soy'],
     possibleTags: ['pork', 'poultry', 'shellfish', 'fish', 'egg'],
-    per100g: { kcal: 165, proteinG: 6, carbsG: 23, fatG: 5.5 },
+    per100g: { kcal: 121, proteinG: 4.8, carbsG: 20.2, fatG: 2.4 },
     unitGrams: { cup: 200 },
   },
   {
@@ -674,14 +674,14 @@ export const PREPARED_DISHES: readonly Food[] = [
     tags: ['fish'],
     possibleTags: ['shellfish', 'egg', 'gluten', 'soy'],
     madeWith: ['rice'],
-    per100g: { kcal: 145, proteinG: 6.5, carbsG: 26, fatG: 1.5 },
+    per100g: { kcal: 171, proteinG: 6.7, carbsG: 27.8, fatG: 3.7 },
     unitGrams: { cup: 200, piece: 30 },
   },
   {
     name: 'caesar salad',
     tags: ['fish', 'egg', 'dairy', 'cheese', 'gluten'],
     madeWith: ['lettuce', 'anchovy'],
-    per100g: { kcal: 160, proteinG: 5, carbsG: 7.5, fatG: 12.5 },
+    per100g: { kcal: 146, proteinG: 8.1, carbsG: 6.9, fatG: 10 },
     unitGrams: { cup: 100 },
   },
   {
@@ -697,7 +697,7 @@ export const PREPARED_DISHES: readonly Food[] = [
     tags: ['treeNut', 'egg', 'celery'],
     possibleTags: ['dairy'],
     madeWith: ['walnut', 'apple'],
-    per100g: { kcal: 200, proteinG: 2, carbsG: 13, fatG: 16.5 },
+    per100g: { kcal: 180, proteinG: 1.4, carbsG: 12.2, fatG: 14.2 },
     unitGrams: { cup: 140 },
   },
 ];

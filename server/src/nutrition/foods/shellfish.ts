@@ -29,8 +29,8 @@ export const SHELLFISH: readonly Food[] = [
     aliases: ['sakura ebi'],
     tags: ['shellfish'],
     kindOf: 'shrimp',
-    per100g: { kcal: 280, proteinG: 60, carbsG: 2, fatG: 3 },
-    unitGrams: { cup: 70 },
+    per100g: { kcal: 250, proteinG: 51, carbsG: 0, fatG: 3.4 },
+    unitGrams: { cup: 135 },
   },
   {
     name: 'saeujeot',
@@ -112,7 +112,7 @@ export const SHELLFISH: readonly Food[] = [
     ],
     tags: ['shellfish'],
     per100g: { kcal: 86, proteinG: 14.7, carbsG: 3.6, fatG: 1 },
-    unitGrams: { cup: 145, piece: 12, can: 90 },
+    unitGrams: { cup: 227, piece: 12, can: 90 },
     edibleShare: 0.3,
   },
   {

@@ -151,7 +151,7 @@ export const STOCKS_AND_SOUPS: readonly Food[] = [
     possibleTags: ['poultry', 'beef', 'gluten', 'celery', 'onion'],
     hasFlavors: true,
     per100g: { kcal: 200, proteinG: 14, carbsG: 20, fatG: 7 },
-    unitGrams: { cup: 170, piece: 6 },
+    unitGrams: { cup: 170, piece: 4.8 },
   },
   {
     name: 'chicken bouillon',
@@ -172,7 +172,7 @@ export const STOCKS_AND_SOUPS: readonly Food[] = [
     possibleTags: ['gluten', 'celery', 'onion'],
     madeWith: ['chicken'],
     per100g: { kcal: 198, proteinG: 14.6, carbsG: 23.5, fatG: 4.7 },
-    unitGrams: { cup: 170, piece: 6 },
+    unitGrams: { cup: 170, piece: 4.8 },
   },
   {
     name: 'beef bouillon',
@@ -193,7 +193,7 @@ export const STOCKS_AND_SOUPS: readonly Food[] = [
     possibleTags: ['gluten', 'celery', 'onion'],
     madeWith: ['beef'],
     per100g: { kcal: 170, proteinG: 17.3, carbsG: 16.1, fatG: 4 },
-    unitGrams: { cup: 170, piece: 6 },
+    unitGrams: { cup: 170, piece: 3.6 },
   },
   {
     name: 'vegetable bouillon',
@@ -258,7 +258,7 @@ export const STOCKS_AND_SOUPS: readonly Food[] = [
     name: 'french onion soup',
     aliases: ['onion soup'],
     tags: ['onion', 'beef', 'gluten', 'dairy', 'cheese'],
-    per100g: { kcal: 75, proteinG: 3.5, carbsG: 7, fatG: 3.5 },
+    per100g: { kcal: 108, proteinG: 5.5, carbsG: 11.8, fatG: 4.5 },
     unitGrams: { cup: 242 },
   },
   {
@@ -281,7 +281,7 @@ export const STOCKS_AND_SOUPS: readonly Food[] = [
       'tabbouleh',
     ],
     tags: ['tomato', 'garlic', 'gluten'],
-    per100g: { kcal: 55, proteinG: 1, carbsG: 5.5, fatG: 3.3 },
+    per100g: { kcal: 33, proteinG: 0.7, carbsG: 4.4, fatG: 1.6 },
     unitGrams: { cup: 242 },
   },
   {
@@ -290,7 +290,7 @@ export const STOCKS_AND_SOUPS: readonly Food[] = [
     tags: ['shellfish', 'dairy'],
     possibleTags: ['gluten', 'pork', 'fish'],
     hasFlavors: true,
-    per100g: { kcal: 95, proteinG: 4, carbsG: 8, fatG: 5.3 },
+    per100g: { kcal: 75, proteinG: 2.3, carbsG: 5.9, fatG: 4.8 },
     unitGrams: { cup: 245 },
   },
   {
@@ -324,7 +324,7 @@ export const STOCKS_AND_SOUPS: readonly Food[] = [
     aliases: ['lentil soup', 'bean soup', 'pea soup', 'potato soup'],
     tags: ['onion'],
     possibleTags: ['gluten', 'dairy', 'pork', 'poultry', 'celery'],
-    per100g: { kcal: 50, proteinG: 2.5, carbsG: 7.5, fatG: 1.2 },
+    per100g: { kcal: 27, proteinG: 0.8, carbsG: 5.1, fatG: 0.5 },
     unitGrams: { cup: 245, can: 400 },
   },
   {

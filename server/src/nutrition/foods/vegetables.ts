@@ -59,7 +59,7 @@ export const VEGETABLES: readonly Food[] = [
     name: 'leek',
     tags: ['onion'],
     per100g: { kcal: 61, proteinG: 1.5, carbsG: 14.2, fatG: 0.3 },
-    unitGrams: { cup: 89, piece: 110 },
+    unitGrams: { cup: 89, piece: 89 },
   },
   {
     name: 'garlic',
@@ -89,7 +89,7 @@ export const VEGETABLES: readonly Food[] = [
     ],
     tags: ['tomato'],
     per100g: { kcal: 18, proteinG: 0.9, carbsG: 3.9, fatG: 0.2 },
-    unitGrams: { cup: 180, piece: 123, slice: 20 },
+    unitGrams: { cup: 180, piece: 123, slice: 20, small: 91, large: 182 },
   },
   {
     name: 'plum tomato',
@@ -239,7 +239,7 @@ export const VEGETABLES: readonly Food[] = [
   {
     name: 'carrot',
     per100g: { kcal: 41, proteinG: 0.9, carbsG: 9.6, fatG: 0.2 },
-    unitGrams: { cup: 125, piece: 61, bunch: 450 },
+    unitGrams: { cup: 125, piece: 61, bunch: 450, small: 50, large: 72 },
   },
   {
     name: 'baby carrot',
@@ -289,7 +289,7 @@ export const VEGETABLES: readonly Food[] = [
       'aloo',
     ],
     per100g: { kcal: 77, proteinG: 2, carbsG: 17.5, fatG: 0.1 },
-    unitGrams: { cup: 150, piece: 200, large: 340 },
+    unitGrams: { cup: 150, piece: 213, large: 369, small: 170 },
   },
   {
     name: 'new potato',
@@ -310,7 +310,7 @@ export const VEGETABLES: readonly Food[] = [
     name: 'sweet potato',
     aliases: ['satsumaimo', 'goguma', 'batata doce', 'kumara', 'boniato', 'orange sweet potato'],
     per100g: { kcal: 86, proteinG: 1.6, carbsG: 20.1, fatG: 0.1 },
-    unitGrams: { cup: 133, piece: 150 },
+    unitGrams: { cup: 133, piece: 150, large: 235 },
   },
   {
     name: 'yam',
@@ -364,7 +364,7 @@ export const VEGETABLES: readonly Food[] = [
     name: 'radish',
     aliases: ['watermelon radish', 'breakfast radish'],
     per100g: { kcal: 16, proteinG: 0.7, carbsG: 3.4, fatG: 0.1 },
-    unitGrams: { cup: 116, piece: 6, bunch: 150 },
+    unitGrams: { cup: 116, piece: 4.5, bunch: 150 },
   },
   {
     name: 'daikon',
@@ -486,7 +486,7 @@ export const VEGETABLES: readonly Food[] = [
     name: 'cauliflower',
     aliases: ['romanesco', 'cauliflower rice', 'riced cauliflower', 'cauliflower steak', 'gobi'],
     per100g: { kcal: 25, proteinG: 1.9, carbsG: 5, fatG: 0.3 },
-    unitGrams: { cup: 107, piece: 588 },
+    unitGrams: { cup: 107, piece: 588, small: 265, large: 840 },
   },
   {
     name: 'brussels sprout',
@@ -497,7 +497,7 @@ export const VEGETABLES: readonly Food[] = [
     name: 'cucumber',
     aliases: ['hothouse cucumber', 'maxixe'],
     per100g: { kcal: 15, proteinG: 0.7, carbsG: 3.6, fatG: 0.1 },
-    unitGrams: { cup: 120, piece: 250 },
+    unitGrams: { cup: 120, piece: 301 },
   },
   {
     name: 'zucchini',
@@ -514,7 +514,7 @@ export const VEGETABLES: readonly Food[] = [
       'vegetable marrow',
     ],
     per100g: { kcal: 17, proteinG: 1.2, carbsG: 3.1, fatG: 0.3 },
-    unitGrams: { cup: 124, piece: 196 },
+    unitGrams: { cup: 124, piece: 196, small: 118, large: 323 },
   },
   {
     name: 'zucchini blossom',
@@ -527,7 +527,7 @@ export const VEGETABLES: readonly Food[] = [
     name: 'eggplant',
     aliases: ['aubergine', 'brinjal', 'jiló', 'globe eggplant', 'eggplant steak', 'nasu'],
     per100g: { kcal: 25, proteinG: 1, carbsG: 5.9, fatG: 0.2 },
-    unitGrams: { cup: 82, piece: 400 },
+    unitGrams: { cup: 82, piece: 458 },
   },
   {
     name: 'winter squash',
@@ -686,7 +686,7 @@ export const VEGETABLES: readonly Food[] = [
     name: 'soybean sprout',
     aliases: ['kongnamul', 'soy bean sprout'],
     tags: ['soy'],
-    per100g: { kcal: 45, proteinG: 4.5, carbsG: 3.5, fatG: 1.8 },
+    per100g: { kcal: 29, proteinG: 3.7, carbsG: 2.3, fatG: 1.5 },
     unitGrams: { cup: 70 },
   },
   {
