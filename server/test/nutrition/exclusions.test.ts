@@ -87,6 +87,10 @@ describe('containsExcludedFood', () => {
     expect(containsFood('matbucha', 'garlic', ['garlic'])).toBe(true);
   });
 
+  it("uses the model's tags for a cut whose animal is not named", () => {
+    expect(containsFood('salmon and chops', 'pork', ['pork'])).toBe(true);
+  });
+
   it("ignores the model's tags for a known food", () => {
     expect(containsFood('nutmeg', 'nuts', ['treeNut'])).toBe(false);
   });

@@ -6,6 +6,7 @@ describe('isFoodAllowed with a brand', () => {
   it.each([
     ['Muir Glen crushed tomatoes', 'vegan'],
     ['Land O Lakes butter', 'nut-free'],
+    ['Swanson vegetable broth', 'vegan'],
     ['Cracker Barrel cheddar', 'gluten-free'],
   ])('skips the brand of %s, which is %s', (name, diet) => {
     expect(isFoodAllowed(name, diet)).toBe(true);
@@ -48,6 +49,13 @@ describe('isFoodAllowed with rare words', () => {
   ])('skips a cut only beside an animal and judges %s for gluten-free as %s', (name, expected) => {
     expect(isFoodAllowed(name, 'gluten-free')).toBe(expected);
   });
+
+  it.each(['deep dish pepperoni', 'thin crust cheese', 'ham in a crust', 'tuna with shells'])(
+    'does not skip the word that stands for dough in %s',
+    (name) => {
+      expect(isFoodAllowed(name, 'gluten-free')).toBeNull();
+    },
+  );
 
   it.each([
     ['sugar (not vegan)', 'vegan'],

@@ -1,4 +1,4 @@
-import { type Contents, FOOD_TAGS, type FoodTag } from '../food-tags.ts';
+import { type Contents, FOOD_TAGS, type FoodTag, MEAT_AND_SEAFOOD_TAGS } from '../food-tags.ts';
 import { memoizeByName } from '../names/memoize-by-name.ts';
 import type { Clause } from '../names/parse-name.ts';
 import { analyzeName } from './analyze-name.ts';
@@ -24,10 +24,14 @@ function listCertainTags({ parts, unknownWords }: Clause<FoodPart>): FoodTag[] {
 }
 
 /** In "chorizo sausage" the specific food settles what the general food leaves open. */
-function listPossibleTags({ parts }: Clause<FoodPart>): FoodTag[] {
+function listPossibleTags({ parts, unknownWords }: Clause<FoodPart>): FoodTag[] {
   const isGeneral = (part: FoodPart): boolean =>
     parts.some((other) => isPartKindOf(other, part.row) && !isPartKindOf(part, other.row));
-  return parts.filter((part) => !isGeneral(part)).flatMap((part) => part.possibleTags);
+  return [
+    ...parts.filter((part) => !isGeneral(part)).flatMap((part) => part.possibleTags),
+    // An unknown word here is a cut, which may be from another animal: "salmon and chops".
+    ...(unknownWords.length > 0 ? MEAT_AND_SEAFOOD_TAGS : []),
+  ];
 }
 
 /** Returns the tags of all foods in `name`. With an unknown word or dish, any tag is possible. */

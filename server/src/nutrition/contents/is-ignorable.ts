@@ -8,6 +8,7 @@ import { STYLE_WORDS } from '../vocabulary/words/style-words.ts';
 import type { FoodPart } from './food-part.ts';
 
 const NEGATIONS = new Set(['no', 'non', 'not', 'without']);
+const PREPOSITIONS = new Set(['in', 'with', 'without']);
 
 /** After "a" these refer to the foods before them: "mint, dill or a mixture". */
 const MIXTURE_WORDS = new Set(['mix', 'mixture']);
@@ -39,8 +40,7 @@ export function isIgnorable(context: WordContext<FoodPart>): boolean {
   const { word, previousWords, nextWords, previousKeyword, previousPart } = context;
   const [nextWord = ','] = nextWords;
   if (NEGATIONS.has(word)) return isNeutral(nextWord) || ATTACHED_PART_WORDS.has(nextWord);
-  if (ATTACHED_PART_WORDS.has(word) && ['with', 'without', 'in'].includes(previousKeyword))
-    return true;
+  if (ATTACHED_PART_WORDS.has(word) && PREPOSITIONS.has(previousKeyword)) return true;
   if (word === 'shell' && previousPart?.tags.includes('shellfish')) return true;
   if (MIXTURE_WORDS.has(word) && previousWords.at(-1) === 'a') return true;
   if (FOOD_NOUNS.has(word) && CONNECTORS.has(nextWord)) return false;

@@ -5,10 +5,19 @@ import type { NameAnalysis } from './analyze-name.ts';
 import type { FoodPart } from './food-part.ts';
 import { isUnknownDish } from './is-unknown-dish.ts';
 
+/** Rows that are a product under any brand, and never the flavor of another product. */
+// prettier-ignore
+const PRODUCT_ROW_NAMES = new Set([
+  'vinaigrette', 'mustard', 'tomato juice', 'vegetable stock', 'corn tortilla', 'soy milk',
+  'coconut milk', 'cooking spray', 'unsweetened chocolate',
+]);
+
 /** False if `parts` may be only the flavor of the product, or a can of chili con carne. */
 function isProductOf({ productTags }: BrandGroup, parts: readonly FoodPart[]): boolean {
+  const rowName = parts.at(-1)?.row?.name ?? '';
+  if (!productTags) return rowName !== 'chili';
   const tags = parts.flatMap((part) => [...part.tags, ...part.possibleTags]);
-  return productTags ? hasAnyTag(tags, productTags) : parts.at(-1)?.row?.name !== 'chili';
+  return hasAnyTag(tags, productTags) || PRODUCT_ROW_NAMES.has(rowName);
 }
 
 /** True if no word, brand or dish in a name can stand for more than the foods that were found. */

@@ -12,7 +12,7 @@ const PHRASE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   ],
   [/\b(packed )?in (its own |their |100% |fruit |spring )?(juices?|water|brine)\b/g, ''],
   [
-    /\b(bone in|(skin|shell|tail|head) on|on the (vine|bone|cob)|(store|shop) bought|ready to eat)\b/g,
+    /\b(bone in|in the shell|(skin|shell|tail|head) on|on the (vine|bone|cob)|(store|shop) bought|ready to eat)\b/g,
     '',
   ],
   [
@@ -20,7 +20,7 @@ const PHRASE_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
     '',
   ],
   [
-    /\b((sprinkle|dab) of|(walnut|pea) sized|wafer thin|grade b|(high|low) protein(?= flour)|trans fat free|deep dish|fat (skimmed|trimmed))\b/g,
+    /\b((sprinkle|dab) of|(walnut|pea) sized|wafer thin|grade b|(high|low) protein(?= flour)|trans fat free|deep dish(?= pie)|fat (skimmed|trimmed))\b/g,
     '',
   ],
   [/\bno\. ?\d+/g, ''],

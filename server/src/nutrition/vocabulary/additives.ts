@@ -46,7 +46,7 @@ export const ADDITIVES: readonly NameGroup[] = [
       nh pectin, jam setter, therm flo, thickening starch, sodium bicarb, washing soda, soda ash,
       tequesquite, wood ash, vegetable ash, leek ash, onion ash, charcoal powder, liquid nitrogen,
       nitrous oxide, carbon dioxide, saline, saline solution, ener-g, sugar solution,
-      lye solution, salt solution`,
+      lye solution, salt solution, spray coating, nonstick spray coating`,
   },
   { possibleTags: ['egg'], names: 'lecithin' },
   {

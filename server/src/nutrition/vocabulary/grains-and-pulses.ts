@@ -77,7 +77,7 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       patent flour, high extraction flour, bolted flour, wheat square, tritordeum, kernza, enkir,
       timilia, senatore cappelli, durkee onions, salt stick, twigim garu, vital gluten,
       preferment, mother starter, active starter, ripe starter, bread starter, white whole wheat,
-      rye crisps, rye crisp`,
+      rye crisps, rye crisp, corn flake crumbs, matzo crumbs`,
   },
   {
     tags: ['gluten', 'dairy'],

@@ -42,7 +42,8 @@ export const SUBSTITUTES: readonly NameGroup[] = [
       almond creamer, almond milk creamer, almond milk cheese, almond cheese, almond ricotta,
       almond feta, almond cream cheese, cashew sour cream, cashew mozzarella, cashew queso,
       cashew creamer, macadamia cheese, macadamia ricotta, macadamia cream, shea butter,
-      chestnut milk, almond flour tortilla, cashew cheese sauce, chocolate almond milk`,
+      chestnut milk, almond flour tortilla, cashew cheese sauce, chocolate almond milk,
+      cashew crema, almond crema`,
   },
   { tags: ['peanut'], kindOf: 'peanut', names: 'peanut milk, peanut tofu, jimami tofu, oncom' },
   {

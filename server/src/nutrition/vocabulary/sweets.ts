@@ -138,7 +138,7 @@ export const SWEETS: readonly NameGroup[] = [
       butter flavored cooking spray, butter flavored shortening, butter extract, caramel syrup,
       french dressing, coconut ice cream, bittersweet chocolate square, mexican chocolate,
       smoothie, fruit smoothie, jell-o pudding mix, jell-o instant pudding, dark chocolate fève,
-      dark chocolate pistole, bittersweet chocolate fève`,
+      dark chocolate pistole, bittersweet chocolate fève, custard mix, pudding and pie filling mix`,
   },
   {
     tags: ['gelatin'],

@@ -50,7 +50,8 @@ export const VEGETABLES: readonly NameGroup[] = [
       cima di rapa, cavolfiore, coliflor, chou fleur, choucroute crue, chicon, escarola, endivia,
       indivia, rúcula, rughetta, valeriana, portulaca, pourpier, ortie, ortica, borragine,
       pissenlit, tarassaco, löwenzahn, iceberg salad, sprout mix, microgreen mix, kale mix,
-      brassica, crucifer, nightshade, corn milk, fat asparagus, fat carrot, shell pea`,
+      brassica, crucifer, nightshade, corn milk, fat asparagus, fat carrot, shell pea,
+      limestone lettuce`,
   },
   // Roots and tubers.
   {
@@ -236,5 +237,11 @@ export const VEGETABLES: readonly NameGroup[] = [
     ending: 'ring',
     names: `
       delicata, delicata squash, squash, shallot, leek, scallion, chili, fennel, kumquat`,
+  },
+  {
+    kindOf: 'sweet potato',
+    names: `
+      garnet sweet potato, jewel sweet potato, beauregard, covington sweet potato,
+      stokes sweet potato`,
   },
 ];

@@ -20,7 +20,7 @@ const SOURCE_WORDS = `
   pantry bakery butcher fishmonger stand estate reserve reserva barrel cask mill machine pomace
   cocktail food farmer grower backyard allotment homegrown plantation prairie upland lowland hill
   marsh brook creek lagoon estuary loch kettle stove kitchen refrigerator world alder preserved
-  decorator chef marble dinner bench pebble
+  decorator chef marble dinner bench pebble palm
 `;
 
 /** Regions that are known for their produce, and after which no dish of a staple is named. */

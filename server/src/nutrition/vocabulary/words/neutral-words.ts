@@ -83,7 +83,7 @@ const PROPERTY_WORDS = `
   exterior varietal greater lesser vinegared cruciferous pithless peelless coreless shelless
   thornless spineless burpless melty meltable stretchy osmotolerant barista format probiotic
   leguminous glutinous flavorsome flavoursome wholesome nutritious refreshing vibrant vivid perky
-  sparse abundant ample liberal modest meager skimpy shy brimming
+  sparse abundant ample liberal modest meager skimpy shy brimming rising seamless bottomed
 `;
 
 const UNIT_WORDS = `
