@@ -19,6 +19,8 @@ export interface Food {
   possibleTags?: readonly FoodTag[];
   /** The name of a more general food: cheddar is a kind of cheese. */
   kindOf?: string;
+  /** True if a state never selects the general food's row: canned baked beans are not canned beans. */
+  isDistinct?: boolean;
   /** Names of foods in it that no tag covers, for exclusions: salsa is made with cilantro. */
   madeWith?: readonly string[];
   /** True if another food's name in front leaves the figures about the same: "apricot jam". */

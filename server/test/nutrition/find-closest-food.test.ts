@@ -8,6 +8,7 @@ describe('findClosestFood', () => {
     ['vanilla soy milk', 'soy milk'],
     ['cave-aged gruyère cheese', 'gruyère'],
     ['herb stuffing mix', 'stuffing mix'],
+    ['spinach and ricotta ravioli', 'ravioli'],
   ])('ignores the variety or flavor in %j', (name, expectedName) => {
     expect(findClosestFood(name)?.name).toBe(expectedName);
   });
@@ -23,9 +24,12 @@ describe('findClosestFood', () => {
     expect(findClosestFood('carrots and onions')?.name).toBe('onion');
   });
 
-  it('gives no match for a mixture of foods with different kcal', () => {
-    expect(findClosestFood('rice and beans')).toBeNull();
-  });
+  it.each(['rice and beans', 'spinach and feta cheese'])(
+    'gives no match for %j, whose foods differ in kcal',
+    (name) => {
+      expect(findClosestFood(name)).toBeNull();
+    },
+  );
 
   it.each(['quandong milk', 'cookie butter', 'wattle seeds'])(
     'gives no match for %j, whose last word names many foods',

@@ -47,6 +47,14 @@ describe('findFood', () => {
   });
 
   it.each([
+    ['precooked chicken sausages', 'chicken sausage'],
+    ['canned baked beans', 'baked beans'],
+    ['ground italian sausage', 'italian sausage'],
+  ])('does not take the state row of a more general food for %j', (name, expectedName) => {
+    expect(findFood(name)?.name).toBe(expectedName);
+  });
+
+  it.each([
     ['butter or margarine', 'butter'],
     ['butter or olive oil', 'butter'],
     ['water or chicken stock', 'water'],

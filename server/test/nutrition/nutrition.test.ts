@@ -47,7 +47,10 @@ describe('calculateNutrition', () => {
     [2, null, 'large eggs', 100],
     [10, 'clove', 'garlic', 30],
     [2, 'sticks', 'butter', 226],
-    [4, null, 'baguette slices', 120],
+    [4, null, 'baguette slices', 80],
+    [10, 'slice', 'thick bacon', 360],
+    [2, null, 'racks baby back ribs', 1300],
+    [100, null, 'baby carrots', 1000],
     [1, 'kg', 'mussels', 350],
     [1, 'kg', 'shelled mussels', 1000],
     [1, 'kg', 'bone-in pork shoulder', 800],
@@ -73,15 +76,21 @@ describe('calculateNutrition', () => {
     expect(calculateKcal(createIngredient(1, 'can', 'lentils'))).toBe(284);
   });
 
-  it('counts only the absorbed part of a bath of frying oil', () => {
-    expect(calculateKcal(createIngredient(1, 'kg', 'oil for deep-frying'))).toBe(1326);
+  it.each([
+    [200, 'oil for frying', 50],
+    [null, 'oil for deep-frying', 50],
+    [500, 'oil', 50],
+    [null, 'oil for frying', 27],
+    [60, 'oil for frying', 60],
+    [200, 'oil', 200],
+  ])('with 1 kg of potatoes, counts %s g of %s as %s g', (grams, name, eatenGrams) => {
+    const potatoes = createIngredient(1, 'kg', 'potatoes');
+    const expectedKcal = calculateKcal(potatoes, createIngredient(eatenGrams, 'g', 'olive oil'));
+    expect(calculateKcal(potatoes, createIngredient(grams, 'g', name))).toBe(expectedKcal ?? NaN);
   });
 
-  it('counts deep-frying oil without an amount as 5% of the weight of the food', () => {
-    const potatoes = createIngredient(1, 'kg', 'potatoes');
-    expect(calculateKcal(potatoes, createIngredient(null, null, 'oil for deep-frying'))).toBe(
-      770 + 442,
-    );
+  it('counts all oil that outweighs the other ingredients', () => {
+    expect(calculateKcal(SUGAR, createIngredient(500, 'g', 'oil'))).toBe(SUGAR_KCAL + 4420);
   });
 
   it('subtracts the fat that is poured off cooked meat', () => {

@@ -12,11 +12,16 @@ const TRIMMED_FAT_SHARE = 0.5;
 
 const MIN_FRYING_FAT_PERCENT = 99;
 
-/** More frying fat than this is a bath, of which the food absorbs only a share. */
-const MAX_PAN_FAT_GRAMS = 120;
-const ABSORBED_SHARE_OF_BATH = 0.15;
+/** More frying fat than this is a bath, of which the food absorbs only a part. */
+const MAX_PAN_FAT_GRAMS = 60;
 
-/** For a bath without an amount: the fat absorbed, as a share of the other ingredients' weight. */
+/** For fat "for frying" without an amount: two tablespoons coat a pan. */
+const UNMEASURED_PAN_FAT_GRAMS = 27;
+
+/** More oil than this is a bath even if its name does not say so: a cake takes up to 1.5 cups. */
+const MAX_MIXED_IN_OIL_GRAMS = 400;
+
+/** The fat absorbed from a bath, as a share of the other ingredients' weight. */
 const ABSORBED_SHARE_OF_FOOD = 0.05;
 
 function getLostFatShare({ tags = [], renderedFatShare = 0 }: Food, name: string): number {
@@ -39,24 +44,33 @@ export function subtractLostFat(weighed: WeighedIngredient): WeighedIngredient {
   return { ...weighed, food: { ...food, per100g } };
 }
 
-function isFryingBath({ ingredient, food, grams }: WeighedIngredient): boolean {
-  if (!food || food.per100g.fatG < MIN_FRYING_FAT_PERCENT) return false;
-  const names = `${ingredient.food} ${ingredient.name}`;
-  if (grams === 0) return /\bdeep[- ]frying\b/i.test(names);
-  return grams > MAX_PAN_FAT_GRAMS && /\bfrying\b/i.test(names);
+function isCookingFat({ food }: WeighedIngredient): boolean {
+  return food !== null && food.per100g.fatG >= MIN_FRYING_FAT_PERCENT;
 }
 
-/** Replaces the weight of each bath of frying fat with the weight that the food absorbs. */
+/** Returns the grams of `fat` that are eaten with `foodGrams` of other ingredients. */
+function getEatenFatGrams(fat: WeighedIngredient, foodGrams: number): number {
+  const { ingredient, food, grams } = fat;
+  const names = `${ingredient.food} ${ingredient.name}`;
+  const isForFrying = /\bfrying\b/i.test(names);
+  const absorbedGrams = foodGrams * ABSORBED_SHARE_OF_FOOD;
+  if (grams === 0) {
+    if (/\bdeep[- ]frying\b/i.test(names)) return absorbedGrams;
+    return isForFrying ? Math.min(UNMEASURED_PAN_FAT_GRAMS, absorbedGrams) : 0;
+  }
+
+  // Oil that outweighs the other ingredients is the dish itself: mayonnaise, chili oil.
+  const isUnnamedBath = food?.name === 'oil' && grams > MAX_MIXED_IN_OIL_GRAMS && grams < foodGrams;
+  const isBath = isUnnamedBath || (isForFrying && grams > MAX_PAN_FAT_GRAMS);
+  return isBath ? Math.min(grams, absorbedGrams) : grams;
+}
+
+/** Replaces the weight of each frying fat with the weight that the food absorbs. */
 export function applyFatAbsorption(ingredients: readonly WeighedIngredient[]): WeighedIngredient[] {
   const foodGrams = ingredients
-    .filter((weighed) => !isFryingBath(weighed) && weighed.food?.per100g.kcal !== 0)
+    .filter((weighed) => !isCookingFat(weighed) && weighed.food?.per100g.kcal !== 0)
     .reduce((sum, { grams }) => sum + grams, 0);
-  return ingredients.map((weighed) => {
-    if (!isFryingBath(weighed)) return weighed;
-    const absorbedGrams =
-      weighed.grams > 0
-        ? weighed.grams * ABSORBED_SHARE_OF_BATH
-        : foodGrams * ABSORBED_SHARE_OF_FOOD;
-    return { ...weighed, grams: absorbedGrams };
-  });
+  return ingredients.map((weighed) =>
+    isCookingFat(weighed) ? { ...weighed, grams: getEatenFatGrams(weighed, foodGrams) } : weighed,
+  );
 }

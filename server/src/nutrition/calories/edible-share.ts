@@ -27,7 +27,7 @@ export function getEdibleShare(
   if (edibleShare) return edibleShare;
   if (peeledShare && /\b(whole|unpeeled)\b/i.test(name)) return peeledShare;
   if (isMeat && /\b(bone[- ]in|on the bone)\b/i.test(name)) return BONE_IN_MEAT_SHARE;
-  if (tags.includes('fish') && /\bgutted\b/i.test(name)) return GUTTED_FISH_SHARE;
+  if (tags.includes('fish') && /\b(gutted|scaled|cleaned)\b/i.test(name)) return GUTTED_FISH_SHARE;
   if (/\b(shrimp|prawn)s?\b/i.test(name)) return getShrimpShare(name);
   return 1;
 }

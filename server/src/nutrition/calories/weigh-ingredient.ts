@@ -16,7 +16,10 @@ export interface WeighedIngredient {
 
 /** Only for judging whether an unknown ingredient is small enough to leave out. */
 const GUESSED_UNIT_GRAMS = 100;
-const GUESSED_PORTIONS = { unitGrams: { cup: 200, slice: 25, package: 300, loaf: 500 } };
+const GUESSED_PORTIONS = {
+  name: 'unknown food',
+  unitGrams: { cup: 200, slice: 25, package: 300, loaf: 500 },
+};
 
 /** Finds the table's food and the edible grams of `ingredient`, which are 0 without an amount. */
 export function weighIngredient(ingredient: RequestIngredient): WeighedIngredient {

@@ -5,7 +5,7 @@ import { isQualifier } from '../names/qualifiers.ts';
 import { splitIntoWords } from '../names/split-into-words.ts';
 import { getEdibleShare } from './edible-share.ts';
 
-type Portions = Pick<Food, 'unitGrams' | 'edibleShare' | 'peeledShare' | 'tags'>;
+type Portions = Pick<Food, 'name' | 'unitGrams' | 'edibleShare' | 'peeledShare' | 'tags'>;
 
 const CUP_ML = 240;
 const CUPS_PER_HANDFUL = 0.4;
@@ -34,6 +34,8 @@ const FACTOR_BY_SIZE = new Map(
   Object.entries({ mini: 0.4, baby: 0.3, small: 0.7, medium: 1, large: 1.35, big: 1.35 }),
 );
 
+const FACTOR_BY_THICKNESS = new Map(Object.entries({ thin: 0.7, thick: 1.5 }));
+
 // prettier-ignore
 const PIECE_UNITS = new Set([
   'piece', 'whole', 'each', 'ear', 'fillet', 'link', 'rib', 'bulb', 'cube', 'stalk', 'stick',
@@ -41,7 +43,7 @@ const PIECE_UNITS = new Set([
 ]);
 
 /** Units that a name gives in place of a unit: "7 lettuce leaves" are not 7 lettuces. */
-const PART_UNITS = new Set(['leaf', 'slice', 'floret', 'wedge', 'sprig']);
+const PART_UNITS = new Set(['leaf', 'slice', 'floret', 'wedge', 'sprig', 'rack']);
 
 const CUTTING_STARTS = new Set([',', 'cut', 'into']);
 
@@ -65,10 +67,19 @@ function isPartOfWholeAnimal(
   );
 }
 
-function getPieceGrams({ unitGrams }: Portions, words: readonly string[]): number | null {
-  const size = words.find((word) => FACTOR_BY_SIZE.has(word)) ?? 'medium';
+function getPieceGrams({ name, unitGrams }: Portions, words: readonly string[]): number | null {
+  // The row's weight already allows for a size in its own name: "baby carrot".
+  const rowWords = splitIntoWords(name);
+  const size =
+    words.find((word) => FACTOR_BY_SIZE.has(word) && !rowWords.includes(word)) ?? 'medium';
   if ((size === 'small' || size === 'large') && unitGrams?.[size]) return unitGrams[size];
   return unitGrams?.piece ? unitGrams.piece * (FACTOR_BY_SIZE.get(size) ?? 1) : null;
+}
+
+function getSliceGrams({ unitGrams = {} }: Portions, words: readonly string[]): number | null {
+  const grams = unitGrams.slice ?? (unitGrams.piece ?? 0) / SLICES_PER_PIECE;
+  const thickness = words.find((word) => FACTOR_BY_THICKNESS.has(word)) ?? 'medium';
+  return grams > 0 ? grams * (FACTOR_BY_THICKNESS.get(thickness) ?? 1) : null;
 }
 
 function getUnitKey(unit: string | null, nameWords: readonly string[]): string {
@@ -86,6 +97,7 @@ export function getUnitGrams(portions: Portions, unit: string | null, name: stri
   const unitKey = getUnitKey(unit, nameWords);
   const { unitGrams = {} } = portions;
 
+  if (unitKey === 'slice') return getSliceGrams(portions, nameWords);
   if (unitKey !== 'piece' && Object.hasOwn(unitGrams, unitKey)) {
     return unitGrams[unitKey as PortionUnit] ?? null;
   }
@@ -97,7 +109,6 @@ export function getUnitGrams(portions: Portions, unit: string | null, name: stri
   if (volumeMl) return unitGrams.cup ? (volumeMl / CUP_ML) * unitGrams.cup : null;
 
   if (unitKey === 'package') return unitGrams.can ?? null;
-  if (unitKey === 'slice') return unitGrams.piece ? unitGrams.piece / SLICES_PER_PIECE : null;
   if (isPartOfWholeAnimal(portions, nameWords)) return null;
   if (PIECE_UNITS.has(unitKey)) return getPieceGrams(portions, [unitKey, ...nameWords]);
   return DEFAULT_GRAMS_BY_UNIT.get(unitKey) ?? null;

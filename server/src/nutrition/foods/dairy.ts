@@ -166,11 +166,19 @@ export const DAIRY: readonly Food[] = [
   },
   {
     name: 'whipped cream',
-    aliases: ['chantilly', 'chantilly cream', 'whipped topping', 'cool whip', 'squirty cream'],
+    aliases: ['chantilly', 'chantilly cream', 'squirty cream'],
     tags: ['dairy'],
     kindOf: 'heavy cream',
     per100g: { kcal: 257, proteinG: 3.2, carbsG: 12.5, fatG: 22.2 },
     unitGrams: { cup: 70, package: 227 },
+  },
+  {
+    name: 'whipped topping',
+    aliases: ['cool whip'],
+    tags: ['dairy'],
+    kindOf: 'whipped cream',
+    per100g: { kcal: 318, proteinG: 1.2, carbsG: 23.1, fatG: 25.3 },
+    unitGrams: { cup: 75, package: 227 },
   },
   {
     name: 'sour cream',
@@ -243,7 +251,7 @@ export const DAIRY: readonly Food[] = [
   },
   {
     name: 'greek yogurt',
-    aliases: ['labneh', 'strained yogurt'],
+    aliases: ['labneh', 'strained yogurt', 'whole milk greek yogurt', 'whole milk strained yogurt'],
     tags: ['dairy'],
     kindOf: 'yogurt',
     hasFlavors: true,
@@ -252,11 +260,20 @@ export const DAIRY: readonly Food[] = [
   },
   {
     name: 'nonfat greek yogurt',
-    aliases: ['skyr', 'low-fat greek yogurt'],
+    aliases: ['skyr'],
     tags: ['dairy'],
     kindOf: 'yogurt',
     hasFlavors: true,
     per100g: { kcal: 59, proteinG: 10.2, carbsG: 3.6, fatG: 0.4 },
+    unitGrams: { cup: 245, piece: 170 },
+  },
+  {
+    name: 'low-fat greek yogurt',
+    aliases: ['low-fat strained yogurt'],
+    tags: ['dairy'],
+    kindOf: 'yogurt',
+    hasFlavors: true,
+    per100g: { kcal: 73, proteinG: 9.9, carbsG: 3.9, fatG: 1.9 },
     unitGrams: { cup: 245, piece: 170 },
   },
   {

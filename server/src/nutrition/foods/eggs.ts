@@ -17,6 +17,14 @@ export const EGGS: readonly Food[] = [
     unitGrams: { cup: 243, piece: 32, large: 33 },
   },
   {
+    name: 'liquid egg product',
+    aliases: ['egg product', 'egg beaters'],
+    tags: ['egg'],
+    kindOf: 'egg white',
+    per100g: { kcal: 48, proteinG: 10, carbsG: 2, fatG: 0 },
+    unitGrams: { cup: 240 },
+  },
+  {
     name: 'egg yolk',
     aliases: ['yolk'],
     tags: ['egg'],

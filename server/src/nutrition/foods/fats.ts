@@ -90,7 +90,7 @@ export const FATS: readonly Food[] = [
     name: 'shortening',
     aliases: ['vegetable shortening', 'vegetable fat', 'vegetable ghee', 'crisco', 'copha'],
     per100g: { kcal: 884, proteinG: 0, carbsG: 0, fatG: 100 },
-    unitGrams: { cup: 205 },
+    unitGrams: { cup: 205, stick: 190 },
   },
   {
     name: 'vegetable suet',

@@ -147,6 +147,7 @@ export const GRAINS: readonly Food[] = [
     name: 'oat flour',
     possibleTags: ['gluten'],
     kindOf: 'oats',
+    isDistinct: true,
     per100g: { kcal: 404, proteinG: 14.7, carbsG: 65.7, fatG: 9.1 },
     unitGrams: { cup: 104 },
   },
@@ -323,6 +324,7 @@ export const GRAINS: readonly Food[] = [
     tags: ['corn'],
     per100g: { kcal: 72, proteinG: 1.5, carbsG: 14.3, fatG: 0.9 },
     unitGrams: { cup: 165, can: 260 },
+    edibleShare: 0.6,
   },
   {
     name: 'popcorn kernel',

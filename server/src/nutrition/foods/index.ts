@@ -28,8 +28,8 @@ import { STOCKS_AND_SOUPS } from './stocks-and-soups.ts';
 import { VEGETABLES } from './vegetables.ts';
 
 /**
- * The food table. It is model-written; figures were checked against the USDA National Nutrient
- * Database for Standard Reference, Release 28, where that has the food. See docs/nutrition.md.
+ * The food table. It is model-written; figures were checked against USDA's Standard Reference 28
+ * or another national table, where one has the food. docs/nutrition.md lists the sources.
  */
 export const FOODS: readonly Food[] = [
   ...BAKING,

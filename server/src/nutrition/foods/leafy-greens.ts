@@ -87,6 +87,7 @@ export const LEAFY_GREENS: readonly Food[] = [
       'lettuce wrap',
       'oak leaf lettuce',
       'lettuce heart',
+      'romaine lettuce heart',
     ],
     per100g: { kcal: 16, proteinG: 1.2, carbsG: 3.1, fatG: 0.2 },
     unitGrams: { cup: 50, head: 500, piece: 400 },

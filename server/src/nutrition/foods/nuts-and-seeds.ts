@@ -202,7 +202,7 @@ export const NUTS_AND_SEEDS: readonly Food[] = [
   },
   {
     name: 'hemp seed',
-    aliases: ['hemp heart'],
+    aliases: ['hemp heart', 'hemp seed hearts'],
     per100g: { kcal: 553, proteinG: 31.6, carbsG: 8.7, fatG: 48.8 },
     unitGrams: { cup: 160 },
   },

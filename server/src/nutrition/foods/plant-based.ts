@@ -116,7 +116,6 @@ export const PLANT_BASED: readonly Food[] = [
     aliases: [
       'bean burger',
       'black bean burger',
-      'veggie sausage',
       'veggie patty',
       'veggie ball',
       'veggie meatball',
@@ -204,7 +203,7 @@ export const PLANT_BASED: readonly Food[] = [
   },
   {
     name: 'coconut milk beverage',
-    aliases: ['coconut milk drink', 'coconut drink'],
+    aliases: ['coconut milk drink', 'coconut drink', 'vanilla coconut milk'],
     tags: ['coconut'],
     per100g: { kcal: 31, proteinG: 0.2, carbsG: 2.9, fatG: 2.1 },
     unitGrams: { cup: 240 },
@@ -218,15 +217,18 @@ export const PLANT_BASED: readonly Food[] = [
   },
   {
     name: 'coconut cream',
-    aliases: [
-      'cream of coconut',
-      'coconut whipped cream',
-      'coconut condensed milk',
-      'condensed coconut milk',
-    ],
+    aliases: ['coconut whipped cream'],
     tags: ['coconut'],
     per100g: { kcal: 330, proteinG: 3.6, carbsG: 6.7, fatG: 34.7 },
     unitGrams: { cup: 240 },
+  },
+  {
+    name: 'cream of coconut',
+    aliases: ['coconut condensed milk', 'condensed coconut milk'],
+    tags: ['coconut'],
+    kindOf: 'coconut cream',
+    per100g: { kcal: 357, proteinG: 1.2, carbsG: 53.2, fatG: 16.3 },
+    unitGrams: { cup: 296, can: 425 },
   },
   {
     name: 'soy cream',
@@ -296,10 +298,18 @@ export const PLANT_BASED: readonly Food[] = [
       'soy chorizo',
       'soyrizo',
       'tempeh bacon',
+      'vegan burger patty',
     ],
     possibleTags: ['gluten', 'soy', 'treeNut', 'mushroom'],
     per100g: { kcal: 200, proteinG: 17, carbsG: 7, fatG: 11.5 },
     unitGrams: { cup: 150, piece: 70 },
+  },
+  {
+    name: 'vegetarian sausage',
+    aliases: ['veggie sausage'],
+    possibleTags: ['gluten', 'soy', 'egg', 'dairy', 'treeNut', 'mushroom'],
+    per100g: { kcal: 179, proteinG: 14.9, carbsG: 9.2, fatG: 9.4 },
+    unitGrams: { cup: 140, piece: 50 },
   },
   {
     name: 'starch jelly',

@@ -342,7 +342,6 @@ export const PREPARED_DISHES: readonly Food[] = [
       'beef stew',
       'pot-au-feu',
       'daube',
-      'chili con carne',
       'saltimbocca',
       'vitello tonnato',
       'brasato',
@@ -354,6 +353,13 @@ export const PREPARED_DISHES: readonly Food[] = [
     madeWith: ['beef'],
     per100g: { kcal: 150, proteinG: 16, carbsG: 4.5, fatG: 7.5 },
     unitGrams: { cup: 245 },
+  },
+  {
+    name: 'chili con carne',
+    tags: ['beef', 'onion', 'chili', 'tomato'],
+    possibleTags: ['pork', 'gluten', 'dairy', 'alcohol', 'egg', 'fish'],
+    per100g: { kcal: 107, proteinG: 5.8, carbsG: 13.1, fatG: 3.5 },
+    unitGrams: { cup: 242, can: 425 },
   },
   {
     name: 'beef stroganoff',

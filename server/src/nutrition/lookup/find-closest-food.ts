@@ -68,6 +68,14 @@ function findHeadFood(words: readonly string[]): Food | null {
   return foods.find((food) => isKindOf(food, headFood)) ?? headFood;
 }
 
+/** Two flavors may share one food: "spinach and ricotta ravioli". */
+function findFoodAfterFlavors(words: readonly string[]): Food | null {
+  const [, lastClause = [], ...otherClauses] = splitIntoClauses(words);
+  if (!words.includes('and') || otherClauses.length > 0) return null;
+  const [flavor, food] = findTableFoods(lastClause).foods;
+  return flavor && food && !isKindOf(flavor, food) ? findHeadFood(lastClause) : null;
+}
+
 /**
  * Like `findFood`, but also accepts a food with about the same figures as the one that `name`
  * means. Its tags may lack some of that food's, so it must not be used for diets or exclusions.
@@ -80,6 +88,7 @@ export function findClosestFood(name: string): Food | null {
     findSingleFood(plainWords) ??
     findMixtureFood(plainWords) ??
     findHeadFood(words) ??
-    findHeadFood(plainWords)
+    findHeadFood(plainWords) ??
+    findFoodAfterFlavors(plainWords)
   );
 }

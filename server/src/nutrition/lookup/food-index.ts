@@ -82,6 +82,6 @@ export function findStateRow(food: Food, qualifiers: readonly string[]): Food | 
 
   const stateRow = findEntry(words, [...words, ...stateWords])?.food;
   if (stateRow !== food) return stateRow;
-  const generalFood = getRow(food.kindOf);
+  const generalFood = food.isDistinct ? undefined : getRow(food.kindOf);
   return generalFood && findStateRow(generalFood, stateWords);
 }
