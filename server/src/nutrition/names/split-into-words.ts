@@ -66,6 +66,7 @@ const IRREGULAR_PLURALS = new Map(Object.entries({
   roes: 'roe', ties: 'tie', geese: 'goose',
   // The singular of these means something else.
   greens: 'greens', bitters: 'bitters', crisps: 'crisps', mints: 'mints', sweets: 'sweets',
+  jacks: 'jacks',
 }));
 
 function convertToSingular(word: string): string {

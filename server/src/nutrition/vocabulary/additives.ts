@@ -46,7 +46,10 @@ export const ADDITIVES: readonly NameGroup[] = [
       nh pectin, jam setter, therm flo, thickening starch, sodium bicarb, washing soda, soda ash,
       tequesquite, wood ash, vegetable ash, leek ash, onion ash, charcoal powder, liquid nitrogen,
       nitrous oxide, carbon dioxide, saline, saline solution, ener-g, sugar solution,
-      lye solution, salt solution, spray coating, nonstick spray coating`,
+      lye solution, salt solution, spray coating, nonstick spray coating, ammonia, castor oil,
+      algin, calcium powder, yeast energizer, natvia, paste color, food paste color,
+      sodium stearoyl lactylate, silver foil, edible silver foil, gold foil, gold flake,
+      fresh snow, seawater`,
   },
   { possibleTags: ['egg'], names: 'lecithin' },
   {
@@ -55,12 +58,18 @@ export const ADDITIVES: readonly NameGroup[] = [
   },
   {
     possibleTags: ['gluten'],
-    names: 'dextrin, modified starch, food starch, grain vinegar',
+    names: `
+      dextrin, modified starch, food starch, grain vinegar, high fiber, high fibre,
+      fiber supplement, benefiber, ez gel, thickener, instant thickener`,
   },
   {
     possibleTags: ['otherMeat'],
     names: `
       red food coloring, red food colouring, pink food coloring, pink food colouring,
-      red food color, red food dye, red gel food coloring`,
+      red food color, red food dye, red gel food coloring, red bitter`,
+  },
+  {
+    possibleTags: ['dairy'],
+    names: 'high protein',
   },
 ];

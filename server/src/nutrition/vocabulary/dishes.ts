@@ -31,7 +31,8 @@ export const DISHES: readonly NameGroup[] = [
       coq au vin, fricassee, cacciatore, piccata, tinga, ají de gallina, arroz con pollo,
       galinhada, canja, peking duck, buffalo wing, hot wing, turducken, white chili, samgyetang,
       dak bokkeum, tsukune, soto ayam, doro wat, yassa, shish taouk, musakhan, pastilla, bastilla,
-      avgolemono, cock-a-leekie, egg drop soup, matzo ball soup, chicken ring`,
+      avgolemono, cock-a-leekie, egg drop soup, matzo ball soup, chicken ring,
+      chicken cordon bleu, chicken parmigiana`,
   },
   {
     tags: ['otherMeat'],
@@ -52,7 +53,7 @@ export const DISHES: readonly NameGroup[] = [
       sambousek, brik, briouat, momo, bao, siopao, lumpia, popiah, kachori, pani puri, vada pav,
       pav bhaji, upma, salteña, empadinha, stuffing, matzo ball, fattoush, fideuà, jeon,
       buchimgae, sujebi, naengmyeon, tsukemen, mie goreng, mee goreng, khao soi, shanghai noodles,
-      jianbing, koshari, pajeon`,
+      jianbing, koshari, pajeon, cheese and onion slice, ham and cheese slice, perogy`,
   },
   {
     tags: ['dairy'],
@@ -89,16 +90,21 @@ export const DISHES: readonly NameGroup[] = [
       mexican corn, mexican beans, stinky tofu, potato skins, twice baked potato, bean dip,
       flavored tortilla chips, flavored potato chips, salt and vinegar crisps,
       salt and vinegar chips, duxelles, roast potato, vegetable cube, mushroom cube,
-      stuffed pepper, stuffed vine leaf, stuffed grape leaf, dolma, dolmades, fondant potato,
-      braised red cabbage, corn cake, cooking juices, reserved juices, accumulated juices,
-      french onion, southern greens, ranch style beans`,
+      fondant potato, braised red cabbage, corn cake, cooking juices, reserved juices,
+      accumulated juices, french onion, southern greens, ranch style beans, wild rice mix,
+      orange sauce, epis, potato seasoning, potato noodle, side salad, rice-a-roni, rice sides,
+      tamale, taquito, flauta, enchilada, gumbo, nacho, bean salad, three bean salad, fried beans,
+      drunken beans, cowboy beans, barbecue beans, barbecue baked beans, creamed onion,
+      hash brown casserole, corn pudding`,
   },
   {
     possibleTags: ['dairy'],
     names: `
       mashed sweet potato, mashed cauliflower, mashed swede, mashed turnip, mashed rutabaga,
       mashed parsnip, mashed celeriac, mashed yam, mash, coconut milk powder,
-      coconut cream powder, popcorn seasoning, creamed corn, chocolate sorbet`,
+      coconut cream powder, popcorn seasoning, creamed corn, chocolate sorbet, aamras,
+      onion confit, rice cream, soy margarine, cucumber salad, coconut cream liqueur,
+      greek coconut yogurt`,
   },
   {
     tags: ['beef', 'lamb', 'gluten', 'treeNut'],
@@ -147,8 +153,13 @@ export const DISHES: readonly NameGroup[] = [
     possibleTags: ['poultry', 'dairy', 'gluten', 'egg'],
     ending: 'mix',
     names: `
-      rice, risotto, pilaf, rice pilaf, spanish rice, yellow rice, jambalaya, jambalaya rice,
-      dirty rice, gumbo, sauce, spaghetti sauce, marinade, sloppy joe, chili, salsa, guacamole,
-      frosting, icing, ice cream, dessert, whipped topping`,
+      rice, risotto, spanish rice, yellow rice, jambalaya, jambalaya rice, dirty rice, gumbo,
+      sauce, spaghetti sauce, marinade, sloppy joe, chili, salsa, guacamole, frosting, icing,
+      ice cream, whipped topping`,
+  },
+  {
+    tags: ['pork', 'gluten'],
+    possibleTags: ['honey'],
+    names: 'chinese barbecue pork, chinese barbecued pork, chinese roast pork',
   },
 ];

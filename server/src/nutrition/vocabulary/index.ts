@@ -14,6 +14,7 @@ import { PASTA_AND_NOODLES } from './pasta-and-noodles.ts';
 import { SAUCES } from './sauces.ts';
 import { SEAFOOD } from './seafood.ts';
 import { SUBSTITUTES } from './substitutes.ts';
+import { SUPPLIES } from './supplies.ts';
 import { SWEETS } from './sweets.ts';
 import { VEGETABLES } from './vegetables.ts';
 
@@ -34,6 +35,7 @@ export const VOCABULARY: readonly NameGroup[] = [
   ...SAUCES,
   ...SEAFOOD,
   ...SUBSTITUTES,
+  ...SUPPLIES,
   ...SWEETS,
   ...VEGETABLES,
 ];

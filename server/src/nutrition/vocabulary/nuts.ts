@@ -29,7 +29,7 @@ export const NUTS: readonly NameGroup[] = [
       frutos secos, pinienkerne, pignons de pin, hodu, caju, marañón, kasoy, pili, buah keras,
       noyaux, noyau, nocello, orzata, crema de almendra, dotori, njangsa, marula oil, karité,
       mewa, badam giri, cedar kernel, peach kernel, plum kernel, cherry kernel, beech mast,
-      pine seed`,
+      pine seed, pecan meat, walnut meat, almond emulsion`,
   },
   {
     tags: ['peanut'],
@@ -53,6 +53,7 @@ export const NUTS: readonly NameGroup[] = [
       pecan turtle, larabar, kind bar, clif bar, baci, raffaello, mozartkugel, kinder bueno,
       duplo, hanuta, toffifee, sonho de valsa, croquant, guirlache, amarettini, brutti ma buoni,
       ratafia biscuit, sohan, gaz, brittle, fesenjan, satsivi, bazhe, ratafia,
-      buttercrunch toffee, almond brickle, brickle, pecan log`,
+      buttercrunch toffee, almond brickle, brickle, pecan log, cracker jack, fiddle faddle,
+      crunch n munch, poppycock, cracker jacks`,
   },
 ];

@@ -10,7 +10,7 @@ const MEASURE_WORDS = `
   touch hint trace slug circle triangle disc disk coin finger heart end frond shard curl scrap
   trimming pulp skin chiffonade julienne brunoise spray crystal pearl concentrate triple layer
   blade floweret pony fifth hundred tray tablet smear bouquet posy tuft wisp spike point peeling
-  shred morsel paper cross golf tennis baseball dime dollar fist
+  shred morsel paper cross golf tennis baseball dime dollar fist link dot skein yard hank crack
 `;
 
 const SOURCE_WORDS = `
@@ -20,11 +20,12 @@ const SOURCE_WORDS = `
   pantry bakery butcher fishmonger stand estate reserve reserva barrel cask mill machine pomace
   cocktail food farmer grower backyard allotment homegrown plantation prairie upland lowland hill
   marsh brook creek lagoon estuary loch kettle stove kitchen refrigerator world alder preserved
-  decorator chef marble dinner bench pebble palm
+  decorator chef marble dinner bench pebble palm cave house confectioner confectionary
+  confectionery rooftop cellar
 `;
 
 /** Regions that are known for their produce, and after which no dish of a staple is named. */
-const ORIGIN_WORDS = `
+export const ORIGIN_WORDS = createWordSet(`
   alaska maine idaho washington oregon michigan wisconsin vermont virginia florida georgia iowa
   minnesota montana dakota nebraska ohio pennsylvania massachusetts arizona arkansas indiana
   missouri utah wyoming hawaii kona maui californian sonoma mendocino nantucket chesapeake
@@ -49,8 +50,12 @@ const ORIGIN_WORDS = `
   senegal africa asia america kashmir punjab bengal alleppey cochin nepal bhutan burma cambodia
   indonesia malaysia taiwan okinawa sulawesi brazil argentina colombia bolivia venezuela guatemala
   veracruz papantla sonora hudson appalachian ozark adirondack colorado nevada oklahoma alabama
-  mississippi connecticut rhode hampton cape uk usda
-`;
+  mississippi connecticut rhode hampton cape uk usda gilroy castroville carneros willamette yakima
+  okanagan niagara marlborough barossa mendoza malaga murcian nimes roussillon dauphine limousin
+  auvergne savoie jura vendee charente corsica
+`);
 
 /** Before a food these give its amount or origin. After one they may name a dish: "lemon squares". */
-export const LEADING_WORDS = createWordSet([MEASURE_WORDS, SOURCE_WORDS, ORIGIN_WORDS].join(' '));
+export const LEADING_WORDS = createWordSet(
+  [MEASURE_WORDS, SOURCE_WORDS, ...ORIGIN_WORDS].join(' '),
+);

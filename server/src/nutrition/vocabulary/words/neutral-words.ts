@@ -29,7 +29,19 @@ const PREPARATION_WORDS = `
   handmilled storebought unsulfered activated bloomed proofed washing rinsing scalding expressed
   lacto kneaded proving sprouting fermenting thinning moistening sealing lining muddling infusing
   steeping drying ripening sharing snacking drinking sipping dicing chopping stuck studded
-  instantized aseptic
+  instantized aseptic dipping precut wrapped waxed grinded grounded extracted frothed deskinned
+  precooking parboiling ripen remove removing discard adjust adjusted measuring making tipped
+  banded blind whisk simmer steam pressure sieve uncook undrain unsweeten unsalt rinsed crimped
+  pleated folded stacked quartering halving cubing coring pitting seeding stemming hulling
+  deveining unrolled unfolded unpacked unopened unwashed untrimmed unpitted unhulled unpopped
+  unleavened unyeasted resealable injectable injected cured wetted softening cooling warming
+  reheating dissolve tenderised tenderizing deodorised crystallising homogenous combined blender
+  processor tamped smoothed steamable spent cookable bakeable grillable freezable washable
+  peelable poppable whippable drinkable chewable dissolvable refreshed revived rested risen
+  stiffened frothy foamed bottling picking harvesting foraging milling pressing cracking flaking
+  crushing pounding scraping cutting trimming cleaning butchered slaughtered gilled finned
+  dehulled dehusked degermed debittered decorticated denuded depitted destoned fanned feathered
+  notched slashed crosshatched tournéed turned balled
 `;
 
 const PROPERTY_WORDS = `
@@ -39,25 +51,25 @@ const PROPERTY_WORDS = `
   magenta turquoise pastel neon bronze copper blush tricolor tricolored tricolour tricolore
   bicolor multicolor multicoloured variegated mottled speckled striped spotted flecked veined
   streaked bitter mellow pungent fragrant aromatic dwarf colossal oval slim skinny broad flowering
-  tropical exotic forest hothouse greenhouse hydroponic micro deli imitation rich sparkling
-  granular country fashioned full bodied calorie spring family brand lake river blend medley
-  selection assortment combination type kind sort similar equivalent desired required possible
-  remaining purchased bought supermarket home individual meaty fatty marbled rindless crustless
-  stoneless headless stemless stringless hulless pocketless odorless colorless sugarless saltless
-  fatless live living sustainable crisp tart fluffy cloudy rustic woody smoky smokey salty peppery
-  delicate dense chewy crumbly silky bright rough even narrow inner outer middle center centre
-  central upper lower larger smaller bigger thinner thicker longer shorter darker lighter milder
-  hotter sweeter softer harder firmer finer coarser drier fresher older younger stronger leaner
-  wider higher riper ripest finest largest biggest thinnest hottest bittersweet flavorful
-  flavourful tasty delicious nice excellent inexpensive expensive cheap decent fabulous beautiful
-  lovely pretty attractive perfect proper normal ordinary everyday conventional generic genuine
-  prime specialty speciality unblemished scented tri multi color colour nonstick fridge freezer
-  icy crinkle crinkled easy hefty straight wok flame hickory applewood mesquite beechwood
-  cherrywood alderwood fruitwood hardwood oak oaked oaky acidic assertive astringent bland bold
-  briny brisk citrusy complex earthy floral flowery gentle grassy herbal herbaceous intense lemony
-  minty moderate piquant potent resinous robust subtle tannic weak youthful fizzy effervescent
-  bubbly still alcoholic proof overproof strength blunt bulbous bushy circular compact conical
-  curved cylindrical elongated enormous huge hollow irregular knobby oblong pencil pointed pointy
+  tropical exotic forest hothouse greenhouse hydroponic micro deli rich sparkling granular country
+  fashioned full bodied calorie spring family brand lake river blend medley selection assortment
+  combination type kind sort similar equivalent desired required possible remaining purchased
+  bought supermarket home individual meaty fatty marbled rindless crustless stoneless headless
+  stemless stringless hulless pocketless odorless colorless sugarless saltless fatless live living
+  sustainable crisp tart fluffy cloudy rustic woody smoky smokey salty peppery delicate dense
+  chewy crumbly silky bright rough even narrow inner outer middle center centre central upper
+  lower larger smaller bigger thinner thicker longer shorter darker lighter milder hotter sweeter
+  softer harder firmer finer coarser drier fresher older younger stronger leaner wider higher
+  riper ripest finest largest biggest thinnest hottest bittersweet flavorful flavourful tasty
+  delicious nice excellent inexpensive expensive cheap decent fabulous beautiful lovely pretty
+  attractive perfect proper normal ordinary everyday conventional generic genuine prime specialty
+  speciality unblemished scented tri multi color colour nonstick fridge freezer icy crinkle
+  crinkled easy hefty straight wok flame hickory applewood mesquite beechwood cherrywood alderwood
+  fruitwood hardwood oak oaked oaky acidic assertive astringent bland bold briny brisk citrusy
+  complex earthy floral flowery gentle grassy herbal herbaceous intense lemony minty moderate
+  piquant potent resinous robust subtle tannic weak youthful fizzy effervescent bubbly still
+  alcoholic proof overproof strength blunt bulbous bushy circular compact conical curved
+  cylindrical elongated enormous huge hollow irregular knobby oblong pencil pointed pointy
   rectangular ridged rippled ruffled frilly feathery shallow spherical squat stubby tall tapered
   triangular tubular uniform wavy fluted leaved leafed shape sizeable mammoth massive midsize
   average bitesize thickness diameter width damp elastic fibrous fleshy glossy grainy grained
@@ -84,6 +96,18 @@ const PROPERTY_WORDS = `
   thornless spineless burpless melty meltable stretchy osmotolerant barista format probiotic
   leguminous glutinous flavorsome flavoursome wholesome nutritious refreshing vibrant vivid perky
   sparse abundant ample liberal modest meager skimpy shy brimming rising seamless bottomed
+  gorgeous foolproof vertical horizontal bias metric multipurpose allpurpose extravirgin bitesized
+  semidry med lg lge lrg sm xl luxury distinctive economy entertaining weeknight branded friendly
+  safe numbing dayold supersweet yolkfree rbghfree rbstfree nitritefree sulfatefree phosphatefree
+  stemfree stonefree bonefree skinfree mature maturing adjustable flexible bendy chubby dainty
+  petit grande junior jumbo ripened relative recent thorough trio duo diy shortcut infant
+  originale italiano rustico naturale bio necked stemmed hearted capped bellied finned hued toned
+  edged rimmed ringed sided lobed seedy piquante noncitrus moonblush largeish smallish unfussy
+  respectable reliable trusted great superb exquisite affordable cheaper costly tastier nicer
+  crisper cooler warmer colder heavier looser tighter rounder flatter narrower taller slimmer
+  tinier richer weaker saltier spicier smokier greener redder whiter blacker browner darkish mauve
+  indigo ochre jade ebony unbruised unbroken undamaged unmarked flawless pristine impeccably
+  spanking sprightly springy bouncy squishy mushy
 `;
 
 const UNIT_WORDS = `
@@ -91,12 +115,13 @@ const UNIT_WORDS = `
   litre liter milliliter millilitre ml cl dl kg kilo kilogram g qt centimeter centimetre
   millimeter millimetre degree percent percentage count ct minute hour week month year packet
   package pkg sachet jar can tin bottle bag box carton canister amount quantity content c t pt lbs
-  gm gr cc tbl tblsp number x third sixth eighth
+  gm gr cc tbl tblsp number x third sixth eighth pc pcs unit l ltr abv karat carat f fahrenheit
+  celsius dropperful coffeespoon pk doz
 `;
 
 const FUNCTION_WORDS = `
   an all their its it if up out off down over under very too quite rather fairly barely nearly
-  almost mostly mainly especially preferably ideally possibly optionally simply gently heavily
+  mostly mainly especially preferably ideally possibly optionally simply gently heavily
   sustainably responsibly diagonally vertically horizontally lengthways lengthwise crosswise
   widthwise previously already also either both another such like than then that which whatever
   whichever you my our own they them these those this is are be been has have will would should
@@ -105,7 +130,8 @@ const FUNCTION_WORDS = `
   while once by through inside outside unavailable recommended from till added equally based minus
   instead otherwise alternatively else whether however although though since because here there
   above below see following previous earlier ahead advance ingredient containing contain including
-  work surface
+  work surface preference choosing option person people between beforehand along angle instruction
+  direction requirement consistency purpose tm ever
 `;
 
 /**

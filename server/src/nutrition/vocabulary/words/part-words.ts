@@ -8,7 +8,8 @@ export const FORM_WORDS = createWordSet(`
   curl morsel product covered branch trimming shard scrap peeling florette flowerette twig plant
   bush tree seedling core pith membrane vein stamen stigma filament paring grating circle bundle
   dust grist shred cob cluster clump coated filled reserve reserva germ gut middling moon wheel
-  fan plank petal offcut remnant sediment fini
+  fan plank petal offcut remnant sediment fini dreg lees parings sapling offshoot rootlet bract
+  calyx catkin corm bulbil bulblet tassel
 `);
 
 /** What a food may come with, in or without: "corn with husks", "potatoes in the skin". */

@@ -21,5 +21,8 @@ export const STYLE_WORDS = createWordSet(`
   francisco san tokyo osaka hong kong beijing bombay delhi london paris normandy roman venetian
   neapolitan genoa parma sour tangy zesty fiery savoury homestyle restaurant breakfast salad
   spiced madras miami baltimore charleston provençal parisian cubano moravian omani steakhouse
-  smokehouse bistro holiday christmas
+  smokehouse bistro holiday christmas imitation halloween easter valentine thanksgiving fiesta pub
+  party city louis st santa fe mangalorean maharashtrian rajasthani hyderabadi udupi bhutanese
+  westphalian tyrolean swabian bohemian soul tavern diner cantina trattoria taqueria hibachi
+  skillet
 `);
