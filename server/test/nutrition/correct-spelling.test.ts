@@ -13,6 +13,7 @@ describe('correctSpelling', () => {
     ['hazlenut', 'hazelnut'],
     ['vegtable', 'vegetable'],
     ['peccorino', 'pecorino'],
+    ['jalepeno', 'jalapeno'],
   ])('corrects %s to %s', (word, expected) => {
     expect(correctSpelling(word)).toBe(expected);
   });
@@ -21,7 +22,7 @@ describe('correctSpelling', () => {
     expect(correctSpelling('chiken')).toBe('chiken');
   });
 
-  it('keeps a word with a wrong letter', () => {
+  it('keeps a word with a wrong consonant', () => {
     expect(correctSpelling('escamole')).toBe('escamole');
   });
 

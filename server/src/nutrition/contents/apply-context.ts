@@ -1,10 +1,34 @@
 import { hasAnyTag, MEAT_AND_SEAFOOD_TAGS } from '../food-tags.ts';
 import { getRow } from '../lookup/food-index.ts';
 import { applyModifiers } from '../names/modifiers.ts';
+import { isQualifier } from '../names/qualifiers.ts';
 import type { WordContext } from '../names/word-context.ts';
 import { type FoodPart, isPartKindOf, type PartMatch } from './food-part.ts';
 
 const SEASONING_WORDS = new Set(['seasoning', 'spice', 'rub']);
+const DAIRY_WORDS = new Set(['butter', 'cream', 'milk', 'yogurt']);
+
+/** The rows to which a modifier adds nothing. */
+const UNMODIFIED_ROW_NAMES = new Map([
+  [
+    'creamy',
+    [
+      'peanut butter',
+      'almond butter',
+      'cashew butter',
+      'nut butter',
+      'sunflower seed butter',
+      'tahini',
+    ],
+  ],
+  [
+    'wholegrain',
+    ['rice', 'brown rice', 'quinoa', 'cornmeal', 'corn tortilla', 'mustard', 'honey mustard'],
+  ],
+  ['candied', ['citrus', 'citrus zest', 'cherry', 'ginger', 'dried fruit', 'mixed fruit']],
+  ['crispy', ['apple', 'bacon', 'lettuce', 'pancetta', 'prosciutto']],
+  ['fried', ['bacon', 'corn tortilla', 'egg', 'oil', 'pancetta', 'plantain', 'pork rind', 'sage']],
+]);
 
 /** True if the food is what the ingredient is used for: "lamb seasoning", "oil for the fish". */
 function isPurpose(
@@ -32,11 +56,30 @@ function addEggToFreshPasta(part: FoodPart, qualifiers: readonly string[]): Food
   return isFreshPasta ? { ...part, tags: [...part.tags, 'egg'] } : part;
 }
 
+/** A word inside a plant food's name may make it two foods: "coconut Greek yogurt". */
+function addDairyToInterruptedName(
+  { part, wordCount, qualifiers }: PartMatch,
+  { nextWords }: WordContext<FoodPart>,
+): FoodPart {
+  const [innerWord = '', lastWord = ''] = nextWords.slice(0, wordCount - 1).slice(-2);
+  const isInterrupted =
+    DAIRY_WORDS.has(lastWord) && isQualifier(innerWord) && !qualifiers.includes(innerWord);
+  return isInterrupted ? { ...part, possibleTags: [...part.possibleTags, 'dairy'] } : part;
+}
+
+/** True if `modifier` only describes this food: "creamy peanut butter" has no cream. */
+function isDescriptive(modifier: string, part: FoodPart): boolean {
+  const rowNames = UNMODIFIED_ROW_NAMES.get(modifier) ?? [];
+  return rowNames.some((name) => isPartKindOf(part, getRow(name)));
+}
+
 /** Returns the matched food with the tags that the words around it add, remove or make uncertain. */
 export function applyContext(match: PartMatch, context: WordContext<FoodPart>): FoodPart {
-  const qualifiers = context.qualifiers.filter((word) => !match.qualifiers.includes(word));
+  const qualifiers = context.qualifiers.filter(
+    (word) => !match.qualifiers.includes(word) && !isDescriptive(word, match.part),
+  );
   const { tags, possibleTags } = applyModifiers(
-    addEggToFreshPasta(match.part, qualifiers),
+    addEggToFreshPasta(addDairyToInterruptedName(match, context), qualifiers),
     qualifiers,
   );
   return isFlourOfOtherFood(context, match) || isPurpose(context, match)

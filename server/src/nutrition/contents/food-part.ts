@@ -8,6 +8,8 @@ export interface FoodPart extends Contents {
   row?: Food;
   /** The row that a food of the vocabulary is a kind of. */
   generalRow?: Food;
+  /** True for a word that names a product of the food before it: "soup" in "beef barley soup". */
+  isProduct?: boolean;
 }
 
 export interface PartMatch {

@@ -1,14 +1,16 @@
 import { CONNECTORS, DESCRIPTORS } from '../names/descriptors.ts';
 import { isQualifier } from '../names/qualifiers.ts';
 import type { WordContext } from '../names/word-context.ts';
-import { LEADING_WORDS } from '../vocabulary/words/leading-words.ts';
+import { LEADING_WORDS, ORIGIN_WORDS } from '../vocabulary/words/leading-words.ts';
 import { NEUTRAL_WORDS } from '../vocabulary/words/neutral-words.ts';
 import { ATTACHED_PART_WORDS, FORM_WORDS } from '../vocabulary/words/part-words.ts';
 import { STYLE_WORDS } from '../vocabulary/words/style-words.ts';
+import { FOOD_FORMS } from '../vocabulary/words/trailing-words.ts';
+import { findTrailingWords } from './find-trailing-words.ts';
 import type { FoodPart } from './food-part.ts';
 
 const NEGATIONS = new Set(['no', 'non', 'not', 'without']);
-const PREPOSITIONS = new Set(['in', 'with', 'without']);
+const ATTACHING_WORDS = new Set(['and', 'in', 'with', 'without']);
 
 /** After "a" these refer to the foods before them: "mint, dill or a mixture". */
 const MIXTURE_WORDS = new Set(['mix', 'mixture']);
@@ -40,9 +42,10 @@ export function isIgnorable(context: WordContext<FoodPart>): boolean {
   const { word, previousWords, nextWords, previousKeyword, previousPart } = context;
   const [nextWord = ','] = nextWords;
   if (NEGATIONS.has(word)) return isNeutral(nextWord) || ATTACHED_PART_WORDS.has(nextWord);
-  if (ATTACHED_PART_WORDS.has(word) && PREPOSITIONS.has(previousKeyword)) return true;
-  if (word === 'shell' && previousPart?.tags.includes('shellfish')) return true;
+  if (ATTACHED_PART_WORDS.has(word) && ATTACHING_WORDS.has(previousKeyword)) return true;
+  if (findTrailingWords(FOOD_FORMS, context)) return true;
   if (MIXTURE_WORDS.has(word) && previousWords.at(-1) === 'a') return true;
+  if (ORIGIN_WORDS.has(word) && previousKeyword === 'from') return true;
   if (FOOD_NOUNS.has(word) && CONNECTORS.has(nextWord)) return false;
   if (FORM_WORDS.has(word) && previousPart) return true;
   if ((LEADING_WORDS.has(word) || STYLE_WORDS.has(word)) && isBeforeFood(nextWords)) return true;

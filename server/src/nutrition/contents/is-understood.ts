@@ -9,13 +9,17 @@ import { isUnknownDish } from './is-unknown-dish.ts';
 // prettier-ignore
 const PRODUCT_ROW_NAMES = new Set([
   'vinaigrette', 'mustard', 'tomato juice', 'vegetable stock', 'corn tortilla', 'soy milk',
-  'coconut milk', 'cooking spray', 'unsweetened chocolate',
+  'coconut milk', 'cooking spray', 'unsweetened chocolate', 'rice noodle', 'balsamic vinegar',
+  'barbecue sauce', 'frosting', 'artichoke heart', 'gluten-free flour',
 ]);
 
-/** False if `parts` may be only the flavor of the product, or a can of chili con carne. */
+/** Rows that name a dish or a flavor after any brand: "Uncle Ben's chicken". */
+const DISH_ROW_NAMES = new Set(['beef', 'chicken', 'chili', 'pork']);
+
+/** False if `parts` may be only the flavor of the brand's product. */
 function isProductOf({ productTags }: BrandGroup, parts: readonly FoodPart[]): boolean {
   const rowName = parts.at(-1)?.row?.name ?? '';
-  if (!productTags) return rowName !== 'chili';
+  if (!productTags) return !DISH_ROW_NAMES.has(rowName);
   const tags = parts.flatMap((part) => [...part.tags, ...part.possibleTags]);
   return hasAnyTag(tags, productTags) || PRODUCT_ROW_NAMES.has(rowName);
 }

@@ -1,4 +1,4 @@
-import { hasAnyTag, NON_VEGETARIAN_TAGS } from '../food-tags.ts';
+import { hasAnyTag, MEAT_AND_SEAFOOD_TAGS, NON_VEGETARIAN_TAGS } from '../food-tags.ts';
 import { findFood } from '../lookup/find-food.ts';
 import { getRow } from '../lookup/food-index.ts';
 import type { Clause } from '../names/parse-name.ts';
@@ -15,6 +15,15 @@ const DISH_BASES = [
   'green bean', 'pea', 'spinach',
 ].flatMap((name) => findFood(name) ?? []);
 
+const FLAVORED_KINDS = ['sausage', 'chicken sausage', 'turkey sausage', 'gelatin'].map(getRow);
+
+/** Descriptors of cuisines whose sauces and soups often have nuts: "Thai dressing". */
+// prettier-ignore
+const NUT_CUISINES = new Set([
+  'asian', 'brazilian', 'chinese', 'indian', 'lebanese', 'mexican', 'moroccan', 'persian',
+  'sicilian', 'spanish', 'thai', 'turkish', 'vietnamese',
+]);
+
 /** True if both parts can describe one food: "penne noodles", "turkey salami". */
 function areRelated(first: FoodPart, second: FoodPart): boolean {
   return (
@@ -26,16 +35,28 @@ function areRelated(first: FoodPart, second: FoodPart): boolean {
   );
 }
 
-/** A dish has more in it than its name lists: "sesame chicken" is battered. */
+function isMeatOrSeafood({ tags }: FoodPart): boolean {
+  return hasAnyTag(tags, MEAT_AND_SEAFOOD_TAGS);
+}
+
+/** True if other foods in the name are flavors of `part`: "apple chicken sausage". */
+function hasFlavors(part: FoodPart): boolean {
+  return part.row?.hasFlavors ?? FLAVORED_KINDS.some((row) => isPartKindOf(part, row));
+}
+
+/** A dish has more in it than its name lists: "sesame chicken" and "veal marsala" have flour. */
 export function isUnknownDish({ parts, ignoredWords }: Clause<FoodPart>): boolean {
   const hasStyleWord = ignoredWords.some((word) => STYLE_WORDS.has(word));
   const lastPart = parts.at(-1);
   if (!lastPart) return hasStyleWord;
-  if (lastPart.row?.hasFlavors) return false;
+  if (lastPart.isProduct || lastPart.row === getRow('salad dressing')) {
+    return hasStyleWord || ignoredWords.some((word) => NUT_CUISINES.has(word));
+  }
+  if (hasFlavors(lastPart)) return false;
 
-  const isDishBase =
-    hasAnyTag(lastPart.tags, NON_VEGETARIAN_TAGS) ||
-    DISH_BASES.some((row) => isPartKindOf(lastPart, row));
+  const mainParts = hasAnyTag(lastPart.tags, ['alcohol', 'cheese']) ? parts : [lastPart];
+  const hasDishBase =
+    mainParts.some(isMeatOrSeafood) || DISH_BASES.some((row) => isPartKindOf(lastPart, row));
   const hasOtherFood = parts.slice(0, -1).some((part) => !areRelated(part, lastPart));
-  return isDishBase && (hasStyleWord || hasOtherFood);
+  return hasDishBase && (hasStyleWord || hasOtherFood);
 }

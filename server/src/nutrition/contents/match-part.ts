@@ -1,9 +1,14 @@
 import { CONNECTORS } from '../names/descriptors.ts';
 import { getKeywords, isQualifier } from '../names/qualifiers.ts';
+import { splitIntoClauses } from '../names/split-into-clauses.ts';
 import type { WordContext } from '../names/word-context.ts';
+import { PRODUCTS } from '../vocabulary/words/trailing-words.ts';
 import { applyContext } from './apply-context.ts';
+import { findTrailingWords } from './find-trailing-words.ts';
 import type { FoodPart, PartMatch } from './food-part.ts';
+import { isIgnorable } from './is-ignorable.ts';
 import { matchLongestName } from './match-longest-name.ts';
+import { createPart } from './match-vocabulary.ts';
 
 type Context = WordContext<FoodPart>;
 
@@ -19,7 +24,8 @@ const SOYBEAN_OR_SOY_SAUCE: FoodPart = { tags: ['soy'], possibleTags: ['gluten']
 function matchAnimalDairy({ word, nextWords, qualifiers }: Context): PartMatch | null {
   const match = MILK_ANIMALS.has(word) ? matchLongestName(nextWords, qualifiers) : null;
   if (!match?.part.tags.includes('dairy') || match.part.tags.includes('gluten')) return null;
-  return { ...match, wordCount: match.wordCount + 1 };
+  const listedWordCount = matchLongestName([word, ...nextWords], qualifiers)?.wordCount ?? 0;
+  return { ...match, wordCount: Math.max(match.wordCount + 1, listedWordCount) };
 }
 
 /** Finds a name that shares a word with the previous food: "oil spray" in "coconut oil spray". */
@@ -27,6 +33,26 @@ function matchOverlappingName({ word, previousKeyword, previousPart }: Context):
   if (!previousPart || isQualifier(word)) return null;
   const match = matchLongestName([previousKeyword, word], []);
   return match?.wordCount === 2 ? { ...match, wordCount: 1 } : null;
+}
+
+/** Finds a name whose two words stand apart: "gunpowder tea" in "gunpowder green tea". */
+function matchInterruptedName({ word, nextWords }: Context): PartMatch | null {
+  const [phrase = []] = splitIntoClauses([word, ...nextWords]);
+  const match = getKeywords(phrase.slice(1))
+    .map((keyword) => matchLongestName([word, keyword], []))
+    .find((candidate) => candidate?.wordCount === 2);
+  return match ? { ...match, wordCount: 1 } : null;
+}
+
+function matchProductWord(context: Context): PartMatch | null {
+  const product = findTrailingWords(PRODUCTS, context);
+  if (!product) return null;
+  return { part: { ...createPart(product), isProduct: true }, wordCount: 1, qualifiers: [] };
+}
+
+/** Matches a word that would be unknown without the words around it. */
+function matchDependentWord(context: Context): PartMatch | null {
+  return isIgnorable(context) ? null : (matchProductWord(context) ?? matchInterruptedName(context));
 }
 
 /** A one-word name may mean something else before another word. */
@@ -43,7 +69,8 @@ export function matchPart(context: Context): PartMatch | null {
   const nameMatch =
     matchAnimalDairy(context) ??
     matchLongestName([context.word, ...context.nextWords], context.qualifiers) ??
-    matchOverlappingName(context);
+    matchOverlappingName(context) ??
+    matchDependentWord(context);
   const match = nameMatch && resolveHomonym(nameMatch, context);
   return match && { ...match, part: applyContext(match, context) };
 }

@@ -18,7 +18,7 @@ const DIET_TAGS: readonly FoodTag[] = [...NON_VEGAN_TAGS, ...NUT_TAGS, 'gluten']
 const NON_DIET_TAGS = FOOD_TAGS.filter((tag) => !DIET_TAGS.includes(tag));
 
 /** A group settles only the diets. Which meat or nut, and whether soy or garlic, stays possible. */
-function createPart({ tags = [], possibleTags = [], kindOf }: NameGroup): FoodPart {
+export function createPart({ tags = [], possibleTags = [], kindOf }: Partial<NameGroup>): FoodPart {
   const relatedTags = [NON_VEGETARIAN_TAGS, DAIRY_TAGS, NUT_TAGS]
     .filter((tagClass) => hasAnyTag([...tags, ...possibleTags], tagClass))
     .flat();

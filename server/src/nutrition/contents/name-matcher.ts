@@ -1,5 +1,6 @@
 import { splitIntoWords } from '../names/split-into-words.ts';
 import { listNames, type NameGroup } from '../vocabulary/name-group.ts';
+import { computeOnce } from './compute-once.ts';
 
 const MAX_WORDS_PER_NAME = 6;
 
@@ -7,7 +8,7 @@ type NameMatcher<Group> = (words: readonly string[]) => { group: Group; wordCoun
 
 /** Keys have no spaces, so "sea bream" and "seabream" are one name. */
 function listKeys(group: NameGroup): string[] {
-  // Splitting a whole group at once keeps the module's load time short.
+  // Splitting a whole group at once is much faster than splitting each name.
   return splitIntoWords(listNames(group).join(',')).join('').split(',');
 }
 
@@ -15,12 +16,12 @@ function listKeys(group: NameGroup): string[] {
 export function createNameMatcher<Group extends NameGroup>(
   groups: readonly Group[],
 ): NameMatcher<Group> {
-  const groupsByKey = new Map(
-    groups.flatMap((group) => listKeys(group).map((key) => [key, group] as const)),
+  const getGroupsByKey = computeOnce(
+    () => new Map(groups.flatMap((group) => listKeys(group).map((key) => [key, group] as const))),
   );
   return (words) => {
     for (let wordCount = Math.min(words.length, MAX_WORDS_PER_NAME); wordCount > 0; wordCount--) {
-      const group = groupsByKey.get(words.slice(0, wordCount).join(''));
+      const group = getGroupsByKey().get(words.slice(0, wordCount).join(''));
       if (group) return { group, wordCount };
     }
     return null;

@@ -11,7 +11,7 @@ interface UnbrandedName {
 
 const matchBrand = createNameMatcher(BRANDS);
 
-/** Removes each brand that stands before a food and is not part of a food's name. */
+/** Removes each brand that stands before a food or another brand, and is not part of a longer name. */
 export function removeBrands(words: readonly string[]): UnbrandedName {
   const result: UnbrandedName = { words: [], brands: [] };
   let remainingWords = words;
@@ -20,9 +20,10 @@ export function removeBrands(words: readonly string[]): UnbrandedName {
     const brand = matchBrand(remainingWords);
     const nextWords = remainingWords.slice(brand?.wordCount);
     const isBeforeFood = !CONNECTORS.has(nextWords[0] ?? ',') && hasFoodWord(nextWords);
-    if (brand && brand.wordCount > foodWordCount && isBeforeFood) {
+    const isBeforeBrand = nextWords[0] === 'or' && matchBrand(nextWords.slice(1)) !== null;
+    if (brand && brand.wordCount >= foodWordCount && (isBeforeFood || isBeforeBrand)) {
       result.brands.push(brand.group);
-      remainingWords = nextWords;
+      remainingWords = isBeforeBrand ? nextWords.slice(1) : nextWords;
     } else {
       const wordCount = Math.max(foodWordCount, 1);
       result.words.push(...remainingWords.slice(0, wordCount));

@@ -2,7 +2,13 @@ import { CONNECTORS, DESCRIPTORS } from './descriptors.ts';
 import { MODIFIERS } from './modifiers.ts';
 
 /** A claim after one of these is not about the food: "parmesan (optional for vegan)". */
-const CLAIM_CANCELING_WORDS = new Set(['not', 'non', 'for', 'if', 'unless']);
+// prettier-ignore
+const CLAIM_CANCELING_WORDS = new Set([
+  'not', 'non', 'for', 'if', 'unless', 'mostly', 'semi', 'optionally', 'preferably',
+]);
+
+/** Nor is a claim before one of these: "soy sauce (gluten-free if needed)". */
+const CONDITION_WORDS = new Set(['if', 'when', 'optional']);
 
 /** A qualifier may stand anywhere in a name. All other words are keywords, whose order matters. */
 export function isQualifier(word: string): boolean {
@@ -21,6 +27,8 @@ export function hasFoodWord(words: readonly string[]): boolean {
 /** Returns the qualifiers of `words`, without canceled claims. */
 export function listQualifiers(words: readonly string[]): string[] {
   const isCanceledClaim = (word: string, index: number): boolean =>
-    MODIFIERS.get(word)?.removes !== undefined && CLAIM_CANCELING_WORDS.has(words[index - 1] ?? '');
+    MODIFIERS.get(word)?.removes !== undefined &&
+    (CLAIM_CANCELING_WORDS.has(words[index - 1] ?? '') ||
+      CONDITION_WORDS.has(words[index + 1] ?? ''));
   return words.filter((word, index) => isQualifier(word) && !isCanceledClaim(word, index));
 }
