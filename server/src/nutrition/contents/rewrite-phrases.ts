@@ -2,6 +2,7 @@ type Replacement = readonly [RegExp, string];
 
 const SYNONYM_REPLACEMENTS: readonly Replacement[] = [
   [/\bchill?i,? (without|no) beans?\b|\bno beans? chill?i\b/g, 'chili con carne'],
+  [/\b(fat free|low fat|chunky) chill?i$/g, 'chili con carne'],
   [/\b(grated|shredded|sliced|crumbled) (swiss|american|blue)(?=$|,)/g, '$2 cheese'],
   [/\bwheat free (tamari|soy sauce)\b/g, 'tamari'],
   [/\b7 ?up\b/g, 'seven up'],

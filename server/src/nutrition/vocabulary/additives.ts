@@ -60,7 +60,8 @@ export const ADDITIVES: readonly NameGroup[] = [
     possibleTags: ['gluten'],
     names: `
       dextrin, modified starch, food starch, grain vinegar, high fiber, high fibre,
-      fiber supplement, benefiber, ez gel, thickener, instant thickener`,
+      fiber supplement, benefiber, ez gel, thickener, instant thickener, chinese vinegar,
+      dark vinegar, brown vinegar`,
   },
   {
     possibleTags: ['otherMeat'],

@@ -114,7 +114,7 @@ export const DAIRY: readonly NameGroup[] = [
       caramel apple dip, butterscotch ice cream topping, fudge ice cream topping, sundae syrup,
       caffè latte, viennese coffee, thai coffee, thai iced coffee, lactitol, wholemilk,
       creamery butter, whip cream, mesophilic starter, mesophilic culture, thermophilic starter,
-      thermophilic culture, kefir grains, beurre salé, creamline milk`,
+      thermophilic culture, kefir grains, beurre salé, creamline milk, tequila rose`,
   },
   {
     tags: ['dairy'],

@@ -113,7 +113,8 @@ export const DRINKS: readonly NameGroup[] = [
       abbey ale, oktoberfest beer, bière, cerveja, shaoshing, xiao xing, xiao shing, esb,
       red stripe, old milwaukee, lone star, octoberfest, oktoberfest, yuengling, michelob, labatt,
       molson, foster's, beck's, amstel, grolsch, pilsner urquell, bass ale, boddingtons,
-      smithwick's, murphy's stout, shiner bock, fat tire, anchor steam, barleywine, best bitter`,
+      smithwick's, murphy's stout, shiner bock, fat tire, anchor steam, barleywine, best bitter,
+      chinese wine, yellow wine, yellow rice wine`,
   },
   { tags: ['gluten'], names: 'kvass, malta, malzbier, sikhye, boza, postum, caro kaffee' },
   {

@@ -40,7 +40,8 @@ export const SAUCES: readonly NameGroup[] = [
       nukazuke, jangajji, mushroom ketchup, tsukemono, seaweed salad, wasabi pea,
       ginger scallion sauce, hot pepper paste, sendai miso, mame miso, sumiso, tuong, tauchu,
       dau si, nanru, sufu, shio kombu, narazuke, bettarazuke, dale's seasoning, allegro marinade,
-      parisian essence, pub mustard, beer mustard, mustard relish, chop suey sauce, bead molasses`,
+      parisian essence, pub mustard, beer mustard, mustard relish, chop suey sauce, bead molasses,
+      korean pepper paste, korean hot sauce, chinese chili paste`,
   },
   {
     tags: ['soy', 'gluten'],
