@@ -61,7 +61,8 @@ export const DISHES: readonly NameGroup[] = [
     names: `
       palak paneer, saag paneer, matar paneer, kadai paneer, shahi paneer, paneer tikka,
       paneer makhani, paneer butter masala, butter masala, paneer masala, makhani, makhani sauce,
-      dal makhani, malai kofta, kadhi, dahi vada, curd rice, avial, pongal, khandvi`,
+      dal makhani, malai kofta, kadhi, dahi vada, curd rice, avial, pongal, khandvi,
+      butter chicken sauce, butter chicken simmer sauce`,
   },
   // Cooked with oil or ghee, and often with asafoetida.
   {
