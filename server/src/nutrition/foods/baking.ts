@@ -750,7 +750,7 @@ export const BAKING: readonly Food[] = [
   },
   {
     name: 'wafer',
-    aliases: ['wafer cookie', 'vanilla wafer', 'nilla wafer'],
+    aliases: ['wafer cookie'],
     tags: ['gluten', 'dairy'],
     possibleTags: ['egg', 'treeNut'],
     kindOf: 'cookie',
@@ -759,8 +759,17 @@ export const BAKING: readonly Food[] = [
     unitGrams: { cup: 80, piece: 3.8 },
   },
   {
+    name: 'vanilla wafer',
+    aliases: ['nilla wafer'],
+    tags: ['gluten', 'dairy'],
+    possibleTags: ['egg'],
+    kindOf: 'wafer',
+    per100g: { kcal: 455, proteinG: 4.9, carbsG: 72.6, fatG: 16.4 },
+    unitGrams: { cup: 80, piece: 3.8 },
+  },
+  {
     name: 'shortbread',
-    aliases: ['sablé'],
+    aliases: ['sablé cookie', 'sablé breton'],
     tags: ['gluten', 'dairy'],
     possibleTags: ['egg'],
     kindOf: 'cookie',

@@ -381,7 +381,7 @@ export const BREADS_AND_DOUGHS: readonly Food[] = [
       'matzo',
       'matzah',
       'taralli',
-      'picos',
+      'picos camperos',
       'regañás',
       'friselle',
     ],

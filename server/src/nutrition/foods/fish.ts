@@ -282,7 +282,6 @@ export const FISH: readonly Food[] = [
       'saury',
       'sanma',
       'horse mackerel',
-      'aji',
       'jack mackerel',
       'king mackerel',
       'atka mackerel',

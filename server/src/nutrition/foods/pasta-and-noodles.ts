@@ -113,6 +113,7 @@ export const PASTA_AND_NOODLES: readonly Food[] = [
     name: 'lasagna sheet',
     aliases: [
       'lasagne sheet',
+      'lasagna strip',
       'lasagna noodle',
       'lasagne noodle',
       'cannelloni tube',

@@ -283,12 +283,20 @@ export const PREPARED_DISHES: readonly Food[] = [
   },
   {
     name: 'batter',
-    aliases: ['tempura batter', 'tenkasu', 'agedama', 'onion ring', 'tempura flakes'],
+    aliases: ['tempura batter', 'tenkasu', 'agedama', 'tempura flakes'],
     tags: ['gluten', 'egg'],
     possibleTags: ['dairy'],
     hasFlavors: true,
     per100g: { kcal: 330, proteinG: 6, carbsG: 34, fatG: 19 },
     unitGrams: { cup: 60, piece: 25 },
+  },
+  {
+    name: 'battered onion ring',
+    aliases: ['breaded onion ring', 'fried onion ring', 'frozen onion ring'],
+    tags: ['gluten', 'onion'],
+    possibleTags: ['dairy', 'egg'],
+    per100g: { kcal: 258, proteinG: 3.2, carbsG: 30.5, fatG: 14.1 },
+    unitGrams: { cup: 48, piece: 15 },
   },
   {
     name: 'mozzarella stick',
@@ -692,11 +700,19 @@ export const PREPARED_DISHES: readonly Food[] = [
   },
   {
     name: 'niçoise salad',
-    aliases: ['salade niçoise', 'tuna salad', 'ensaladilla rusa'],
+    aliases: ['salade niçoise', 'ensaladilla rusa'],
     tags: ['fish', 'egg'],
     madeWith: ['tuna'],
     per100g: { kcal: 150, proteinG: 10, carbsG: 6, fatG: 9.5 },
     unitGrams: { cup: 200 },
+  },
+  {
+    name: 'tuna salad',
+    tags: ['fish', 'egg'],
+    possibleTags: ['celery', 'onion', 'mustard'],
+    madeWith: ['tuna', 'mayonnaise'],
+    per100g: { kcal: 187, proteinG: 16, carbsG: 9.4, fatG: 9.3 },
+    unitGrams: { cup: 205 },
   },
   {
     name: 'waldorf salad',
