@@ -4,6 +4,7 @@ import { applyModifiers } from '../names/modifiers.ts';
 import { isQualifier } from '../names/qualifiers.ts';
 import type { WordContext } from '../names/word-context.ts';
 import { type FoodPart, isPartKindOf, type PartMatch } from './food-part.ts';
+import { listHiddenTags } from './list-hidden-tags.ts';
 
 const SEASONING_WORDS = new Set(['seasoning', 'spice', 'rub']);
 const DAIRY_WORDS = new Set(['butter', 'cream', 'milk', 'yogurt']);
@@ -51,20 +52,17 @@ function isFlourOfOtherFood(
 }
 
 /** Dried pasta is wheat and water, but fresh pasta is made with egg. */
-function addEggToFreshPasta(part: FoodPart, qualifiers: readonly string[]): FoodPart {
-  const isFreshPasta = qualifiers.includes('fresh') && isPartKindOf(part, getRow('pasta'));
-  return isFreshPasta ? { ...part, tags: [...part.tags, 'egg'] } : part;
+function isFreshPasta(part: FoodPart, qualifiers: readonly string[]): boolean {
+  return qualifiers.includes('fresh') && isPartKindOf(part, getRow('pasta'));
 }
 
 /** A word inside a plant food's name may make it two foods: "coconut Greek yogurt". */
-function addDairyToInterruptedName(
-  { part, wordCount, qualifiers }: PartMatch,
+function isInterruptedDairyName(
+  { wordCount, qualifiers }: PartMatch,
   { nextWords }: WordContext<FoodPart>,
-): FoodPart {
+): boolean {
   const [innerWord = '', lastWord = ''] = nextWords.slice(0, wordCount - 1).slice(-2);
-  const isInterrupted =
-    DAIRY_WORDS.has(lastWord) && isQualifier(innerWord) && !qualifiers.includes(innerWord);
-  return isInterrupted ? { ...part, possibleTags: [...part.possibleTags, 'dairy'] } : part;
+  return DAIRY_WORDS.has(lastWord) && isQualifier(innerWord) && !qualifiers.includes(innerWord);
 }
 
 /** True if `modifier` only describes this food: "creamy peanut butter" has no cream. */
@@ -78,10 +76,14 @@ export function applyContext(match: PartMatch, context: WordContext<FoodPart>): 
   const qualifiers = context.qualifiers.filter(
     (word) => !match.qualifiers.includes(word) && !isDescriptive(word, match.part),
   );
-  const { tags, possibleTags } = applyModifiers(
-    addEggToFreshPasta(addDairyToInterruptedName(match, context), qualifiers),
-    qualifiers,
-  );
+  const contents = {
+    tags: [...match.part.tags],
+    possibleTags: [...match.part.possibleTags, ...listHiddenTags(match, context)],
+  };
+  if (isFreshPasta(match.part, qualifiers)) contents.tags.push('egg');
+  if (isInterruptedDairyName(match, context)) contents.possibleTags.push('dairy');
+
+  const { tags, possibleTags } = applyModifiers(contents, qualifiers);
   return isFlourOfOtherFood(context, match) || isPurpose(context, match)
     ? { ...match.part, tags: [], possibleTags: [...tags, ...possibleTags] }
     : { ...match.part, tags, possibleTags };

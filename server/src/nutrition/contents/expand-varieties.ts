@@ -4,11 +4,11 @@ import { isPartKindOf } from './food-part.ts';
 import { listParts } from './parse-words.ts';
 
 const LIST_PATTERN =
-  /^(.+) (beans|cheese|eggs|lettuce|mushrooms|oranges|potatoes|squash|sugar|tomatoes|whiske?y)$/;
+  /^(.+) (beans|cheese|eggs|lettuce|milk|mushrooms|oranges|potatoes|squash|sugar|tomatoes|whiske?y)$/;
 
 /** Foods after which a variety of another food is named. Only the singular names the variety. */
 const HOMONYM_PATTERN =
-  /\b(acorn|beefsteak|blood|creamer|duck|goat|icing|kidney|kuri|oyster|quail|romano|rye|sheep)$/;
+  /\b(acorn|beefsteak|blood|creamer|duck|goat|icing|kidney|kuri|oyster|quail|romano|rye|sheep|soya?)$/;
 
 /** These are also served with such foods: "butter and lima beans". */
 const ALTERNATIVE_HOMONYM_PATTERN = /\b(butter|chestnut)$/;

@@ -10,7 +10,7 @@ import { isUnknownDish } from './is-unknown-dish.ts';
 const PRODUCT_ROW_NAMES = new Set([
   'vinaigrette', 'mustard', 'tomato juice', 'vegetable stock', 'corn tortilla', 'soy milk',
   'coconut milk', 'cooking spray', 'unsweetened chocolate', 'rice noodle', 'balsamic vinegar',
-  'barbecue sauce', 'frosting', 'artichoke heart', 'gluten-free flour',
+  'barbecue sauce', 'frosting', 'artichoke heart', 'gluten-free flour', 'sweet chili sauce',
 ]);
 
 /** Rows that name a dish or a flavor after any brand: "Uncle Ben's chicken". */

@@ -12,7 +12,7 @@ const DISH_BASES = [
   'potato', 'sweet potato', 'french fries', 'potato chips', 'tortilla chips', 'popcorn', 'nuts',
   'egg', 'tofu', 'tempeh', 'paneer', 'bean', 'lentil', 'chickpea', 'chili', 'mushroom', 'truffle',
   'asparagus', 'broccoli', 'brussels sprout', 'carrot', 'cauliflower', 'corn', 'eggplant',
-  'green bean', 'pea', 'spinach',
+  'green bean', 'pea', 'spinach', 'wild rice', 'quinoa',
 ].flatMap((name) => findFood(name) ?? []);
 
 const FLAVORED_KINDS = ['sausage', 'chicken sausage', 'turkey sausage', 'gelatin'].map(getRow);
@@ -22,6 +22,18 @@ const FLAVORED_KINDS = ['sausage', 'chicken sausage', 'turkey sausage', 'gelatin
 const NUT_CUISINES = new Set([
   'asian', 'brazilian', 'chinese', 'indian', 'lebanese', 'mexican', 'moroccan', 'persian',
   'sicilian', 'spanish', 'thai', 'turkish', 'vietnamese',
+]);
+
+/** Descriptors that make a dish of a plain meat: "Korean beef", but not "Irish beef". */
+// prettier-ignore
+const DISH_CUISINES = new Set([
+  ...NUT_CUISINES, 'cantonese', 'greek', 'hawaiian', 'italian', 'japanese', 'korean', 'shanghai',
+  'taiwanese', 'tuscan',
+]);
+
+// prettier-ignore
+const PLAIN_MEAT_ROW_NAMES = new Set([
+  'beef', 'chicken', 'chicken wing', 'duck', 'lamb', 'pork', 'pork rib', 'short rib', 'shrimp',
 ]);
 
 /** True if both parts can describe one food: "penne noodles", "turkey salami". */
@@ -53,6 +65,8 @@ export function isUnknownDish({ parts, ignoredWords }: Clause<FoodPart>): boolea
     return hasStyleWord || ignoredWords.some((word) => NUT_CUISINES.has(word));
   }
   if (hasFlavors(lastPart)) return false;
+  const isPlainMeat = PLAIN_MEAT_ROW_NAMES.has(lastPart.row?.name ?? '');
+  if (isPlainMeat && ignoredWords.some((word) => DISH_CUISINES.has(word))) return true;
 
   const mainParts = hasAnyTag(lastPart.tags, ['alcohol', 'cheese']) ? parts : [lastPart];
   const hasDishBase =

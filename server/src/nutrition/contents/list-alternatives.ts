@@ -1,3 +1,4 @@
+import { createWordSet } from '../names/descriptors.ts';
 import { hasFoodWord } from '../names/qualifiers.ts';
 import { splitIntoClauses } from '../names/split-into-clauses.ts';
 import { isUnknownDish } from './is-unknown-dish.ts';
@@ -7,6 +8,11 @@ type Words = readonly string[];
 
 const LIST_SEPARATORS = new Set([',', 'and']);
 const MAX_ENDING_LENGTH = 5;
+
+/** Alone after "or", these name the usual food: "almond milk or regular". */
+const USUAL_FOOD_WORDS = createWordSet(
+  'regular normal ordinary standard traditional whole wholegrain nonfat lowfat',
+);
 
 /** Splits at "or", and in a list also after an unknown word: "navy, pinto and red beans". */
 function splitIntoItems(words: Words): Words[] {
@@ -45,6 +51,13 @@ function appendEnding(item: Words, lastItem: Words): Words {
   return names.find(isFitting) ?? item;
 }
 
+/** Returns "regular milk" for the last item of "almond milk or regular", and otherwise null. */
+function findUsualName(lastItem: Words, previousItem: Words): Words | null {
+  const [word = '', ...otherWords] = lastItem.filter((itemWord) => itemWord !== ',');
+  const name = [word, previousItem.findLast((itemWord) => itemWord !== ',') ?? ''];
+  return otherWords.length === 0 && USUAL_FOOD_WORDS.has(word) && isKnownName(name) ? name : null;
+}
+
 /** Completes a last item that names no food: "cod, plain or breaded", "vanilla extract or paste". */
 function prependBeginning(lastItem: Words, previousItem: Words): Words {
   if (isKnownName(lastItem)) return lastItem;
@@ -60,6 +73,6 @@ export function listAlternatives(words: Words): Words[] {
   if (!previousItem || !lastItem) return [words];
   return [
     ...items.slice(0, -1).map((item) => appendEnding(item, lastItem)),
-    prependBeginning(lastItem, previousItem),
+    findUsualName(lastItem, previousItem) ?? prependBeginning(lastItem, previousItem),
   ];
 }

@@ -14,6 +14,8 @@ import type { NameGroup } from '../vocabulary/name-group.ts';
 import type { FoodPart, PartMatch } from './food-part.ts';
 import { createNameMatcher } from './name-matcher.ts';
 
+type PartMatcher = (words: readonly string[]) => PartMatch | null;
+
 const DIET_TAGS: readonly FoodTag[] = [...NON_VEGAN_TAGS, ...NUT_TAGS, 'gluten'];
 const NON_DIET_TAGS = FOOD_TAGS.filter((tag) => !DIET_TAGS.includes(tag));
 
@@ -29,14 +31,18 @@ export function createPart({ tags = [], possibleTags = [], kindOf }: Partial<Nam
   };
 }
 
-const matchName = createNameMatcher(
-  VOCABULARY.map((group) => ({ ...group, part: createPart(group) })),
-);
-
-/** Finds the longest name of the vocabulary that `words` start with. */
-export function matchVocabulary(words: readonly string[]): PartMatch | null {
-  const match = matchName(words);
-  if (!match) return null;
-  const { group, wordCount } = match;
-  return { part: group.part, wordCount, qualifiers: words.slice(0, wordCount).filter(isQualifier) };
+/** Returns a function that finds the longest food name of `groups` that its `words` start with. */
+export function createPartMatcher(groups: readonly NameGroup[]): PartMatcher {
+  const matchName = createNameMatcher(
+    groups.map((group) => ({ ...group, part: createPart(group) })),
+  );
+  return (words) => {
+    const match = matchName(words);
+    if (!match) return null;
+    const { group, wordCount } = match;
+    const qualifiers = words.slice(0, wordCount).filter(isQualifier);
+    return { part: group.part, wordCount, qualifiers };
+  };
 }
+
+export const matchVocabulary = createPartMatcher(VOCABULARY);

@@ -4,6 +4,7 @@ import {
   type FoodTag,
   hasAnyTag,
   MEAT_AND_SEAFOOD_TAGS,
+  MEAT_TAGS,
   NON_VEGAN_TAGS,
   NON_VEGETARIAN_TAGS,
   NUT_TAGS,
@@ -40,6 +41,7 @@ export const MODIFIERS: ReadonlyMap<string, Modifier> = new Map(
     marinated: { mayAdd: ['gluten', 'soy', 'honey', 'fish', 'sesame', 'garlic'] },
     crispy: { mayAdd: ['gluten'] },
     malted: { adds: ['gluten'] },
+    meaty: { mayAdd: MEAT_TAGS },
     buttery: { mayAdd: ['dairy'] },
     buttered: { adds: ['dairy'] },
     creamed: { adds: ['dairy'], mayAdd: ['gluten'] },
@@ -60,6 +62,7 @@ function getSubstituteTags(removedTags: readonly FoodTag[]): FoodTag[] {
   if (hasAnyTag(removedTags, MEAT_AND_SEAFOOD_TAGS)) {
     substituteTags.push('gluten', 'soy', 'egg', 'mushroom');
   }
+  if (hasAnyTag(removedTags, MEAT_TAGS)) substituteTags.push('dairy');
   return substituteTags;
 }
 

@@ -4,7 +4,7 @@ import { MODIFIERS } from './modifiers.ts';
 /** A claim after one of these is not about the food: "parmesan (optional for vegan)". */
 // prettier-ignore
 const CLAIM_CANCELING_WORDS = new Set([
-  'not', 'non', 'for', 'if', 'unless', 'mostly', 'semi', 'optionally', 'preferably',
+  'non', 'for', 'if', 'unless', 'mostly', 'semi', 'optionally', 'preferably',
 ]);
 
 /** Nor is a claim before one of these: "soy sauce (gluten-free if needed)". */
@@ -24,11 +24,14 @@ export function hasFoodWord(words: readonly string[]): boolean {
   return getKeywords(words).some((word) => !CONNECTORS.has(word));
 }
 
-/** Returns the qualifiers of `words`, without canceled claims. */
+/** Returns the qualifiers of `words`, without negated ones and canceled claims. */
 export function listQualifiers(words: readonly string[]): string[] {
   const isCanceledClaim = (word: string, index: number): boolean =>
     MODIFIERS.get(word)?.removes !== undefined &&
     (CLAIM_CANCELING_WORDS.has(words[index - 1] ?? '') ||
       CONDITION_WORDS.has(words[index + 1] ?? ''));
-  return words.filter((word, index) => isQualifier(word) && !isCanceledClaim(word, index));
+  return words.filter(
+    (word, index) =>
+      isQualifier(word) && words[index - 1] !== 'not' && !isCanceledClaim(word, index),
+  );
 }

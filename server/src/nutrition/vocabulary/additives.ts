@@ -61,7 +61,7 @@ export const ADDITIVES: readonly NameGroup[] = [
     names: `
       dextrin, modified starch, food starch, grain vinegar, high fiber, high fibre,
       fiber supplement, benefiber, ez gel, thickener, instant thickener, chinese vinegar,
-      dark vinegar, brown vinegar`,
+      dark vinegar, brown vinegar, japanese vinegar, red rice vinegar`,
   },
   {
     possibleTags: ['otherMeat'],

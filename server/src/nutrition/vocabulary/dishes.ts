@@ -22,7 +22,7 @@ export const DISHES: readonly NameGroup[] = [
       birria, lomo saltado, anticucho, barreado, carbonnade, stifado, peposo, braciole, pho,
       pho broth, bo kho, bun bo hue, rendang, bakso, bulalo, seolleongtang, gomtang, galbitang,
       shabu shabu, hayashi rice, nihari, haleem, suya, kilishi, kitfo, tibs, bobotie, cholent,
-      carpaccio, yukhoe, kofta`,
+      carpaccio, yukhoe, kofta, tagliata`,
   },
   {
     tags: ['poultry'],
@@ -32,7 +32,7 @@ export const DISHES: readonly NameGroup[] = [
       galinhada, canja, peking duck, buffalo wing, hot wing, turducken, white chili, samgyetang,
       dak bokkeum, tsukune, soto ayam, doro wat, yassa, shish taouk, musakhan, pastilla, bastilla,
       avgolemono, cock-a-leekie, egg drop soup, matzo ball soup, chicken ring,
-      chicken cordon bleu, chicken parmigiana`,
+      chicken cordon bleu, chicken parmigiana, three cup chicken`,
   },
   {
     tags: ['otherMeat'],
@@ -62,7 +62,7 @@ export const DISHES: readonly NameGroup[] = [
       palak paneer, saag paneer, matar paneer, kadai paneer, shahi paneer, paneer tikka,
       paneer makhani, paneer butter masala, butter masala, paneer masala, makhani, makhani sauce,
       dal makhani, malai kofta, kadhi, dahi vada, curd rice, avial, pongal, khandvi,
-      butter chicken sauce, butter chicken simmer sauce`,
+      butter chicken sauce, butter chicken simmer sauce, butter chicken paste`,
   },
   // Cooked with oil or ghee, and often with asafoetida.
   {
@@ -92,11 +92,13 @@ export const DISHES: readonly NameGroup[] = [
       flavored tortilla chips, flavored potato chips, salt and vinegar crisps,
       salt and vinegar chips, duxelles, roast potato, vegetable cube, mushroom cube,
       fondant potato, braised red cabbage, corn cake, cooking juices, reserved juices,
-      accumulated juices, french onion, southern greens, ranch style beans, wild rice mix,
-      orange sauce, epis, potato seasoning, potato noodle, side salad, rice-a-roni, rice sides,
-      tamale, taquito, flauta, enchilada, gumbo, nacho, bean salad, three bean salad, fried beans,
-      drunken beans, cowboy beans, barbecue beans, barbecue baked beans, creamed onion,
-      hash brown casserole, corn pudding`,
+      accumulated juices, french onion, southern greens, wild rice mix, orange sauce, epis,
+      potato seasoning, potato noodle, side salad, rice-a-roni, rice sides, tamale, taquito,
+      flauta, enchilada, gumbo, nacho, bean salad, three bean salad, fried beans, drunken beans,
+      cowboy beans, barbecue beans, barbecue baked beans, creamed onion, hash brown casserole,
+      corn pudding, doritos, spicy corn chips, spicy tortilla chips, spicy potato chips,
+      baked oats, baked oatmeal, turkish rice, persian rice, baked rice, one pot rice,
+      german potato, corn stick`,
   },
   {
     possibleTags: ['dairy'],
@@ -105,7 +107,8 @@ export const DISHES: readonly NameGroup[] = [
       mashed parsnip, mashed celeriac, mashed yam, mash, coconut milk powder,
       coconut cream powder, popcorn seasoning, creamed corn, chocolate sorbet, aamras,
       onion confit, rice cream, soy margarine, cucumber salad, coconut cream liqueur,
-      greek coconut yogurt`,
+      greek coconut yogurt, instant potato, cooked grits, cooked polenta, smashed potato,
+      baked apple`,
   },
   {
     tags: ['beef', 'lamb', 'gluten', 'treeNut'],
@@ -135,12 +138,12 @@ export const DISHES: readonly NameGroup[] = [
   {
     tags: ['dairy', 'gelatin'],
     possibleTags: ['egg', 'gluten', 'treeNut'],
-    names: 'bavarian cream, spanish cream, russian cream, ambrosia salad, watergate salad',
+    names: 'spanish cream, russian cream, ambrosia salad, watergate salad',
   },
   {
     tags: ['egg'],
     possibleTags: ['dairy', 'pork'],
-    names: 'scrambled egg, egg salad, shirred egg, huevos rancheros, menemen',
+    names: 'egg salad, shirred egg, huevos rancheros, menemen',
   },
   {
     possibleTags: ['poultry', 'dairy', 'gluten', 'egg'],
@@ -162,5 +165,21 @@ export const DISHES: readonly NameGroup[] = [
     tags: ['pork', 'gluten'],
     possibleTags: ['honey'],
     names: 'chinese barbecue pork, chinese barbecued pork, chinese roast pork',
+  },
+  // A curry, or the spice blend for it.
+  {
+    possibleTags: ['dairy', 'gluten', 'treeNut'],
+    ending: 'masala',
+    names: 'potato, tofu, cauliflower, okra, eggplant, chickpea, pea, corn',
+  },
+  {
+    possibleTags: ['poultry', 'fish', 'egg', 'dairy', 'gluten', 'treeNut'],
+    ending: 'masala',
+    names: 'chicken, meat, mutton, lamb, beef, fish, prawn, shrimp, egg',
+  },
+  // Raw or battered.
+  {
+    possibleTags: ['gluten', 'dairy', 'egg'],
+    names: 'onion ring',
   },
 ];

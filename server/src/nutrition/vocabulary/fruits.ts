@@ -139,7 +139,7 @@ export const FRUITS: readonly NameGroup[] = [
       alu bukhara, nendra, nendra pazham, pazham, yelakki, poovan, thekera, fruit baby food,
       peach baby food, banana baby food, apple baby food, squash baby food,
       sweet potato baby food, fruit cup, guava shell, kachampuli, stewed apricot, stewed pear,
-      stewed plum, sugared cranberry`,
+      stewed plum, sugared cranberry, butter pear`,
   },
   {
     tags: ['coconut'],

@@ -80,7 +80,7 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       high extraction flour, bolted flour, tritordeum, kernza, enkir, timilia, senatore cappelli,
       durkee onions, salt stick, twigim garu, vital gluten, preferment, mother starter,
       active starter, ripe starter, bread starter, white whole wheat, rye crisps, rye crisp,
-      corn flake crumbs, matzo crumbs, chiroti rava, bread machine flour, general purpose flour,
+      matzo crumbs, chiroti rava, bread machine flour, general purpose flour,
       cake and pastry flour, carapils, maris otter, life cereal, total cereal, tabouli mix,
       tabbouleh mix, taboule`,
   },
@@ -100,9 +100,11 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
       fried garlic, frozen potato wedges, baked tofu, five spice tofu, cheerios, chex,
       frosted flakes, crispix, kix, trix, cap'n crunch, cocoa puffs, corn pops, fruity pebbles,
       cocoa pebbles, self-rising white cornmeal, self-rising yellow cornmeal, waffle fries,
-      shoestring fries, shoestring potato, potato stick, hash brown patty, potatoes o'brien,
-      o'brien potato, falafel mix, ready brek, hafer, avoine, flocons d'avoine, misugaru, zakkoku,
-      japgok, ssalyeot, quinoa spaghetti`,
+      shoestring fries, potato stick, hash brown patty, potatoes o'brien, o'brien potato,
+      falafel mix, ready brek, hafer, avoine, flocons d'avoine, misugaru, zakkoku, japgok,
+      ssalyeot, quinoa spaghetti, crunchy onion, crunchy shallot, crisped rice, flavored tofu,
+      flavored tempeh, crisp rice, multigrain rice, five grain rice, seven grain rice,
+      ten grain rice`,
   },
   {
     kindOf: 'lentil',
@@ -152,6 +154,7 @@ export const GRAINS_AND_PULSES: readonly NameGroup[] = [
     names: `
       weetabix, weet-bix, grape nuts, all-bran, wheaties, shreddies, golden grahams,
       cinnamon toast crunch, malt-o-meal, maltex, wheatena, vita brits, cocoa krispies, coco pops,
-      froot loops, fruit loops, apple jacks, wheat square, barley nugget`,
+      froot loops, fruit loops, apple jacks, wheat square, barley nugget, crisp rice cereal,
+      crisped rice cereal`,
   },
 ];

@@ -60,18 +60,19 @@ export const PASTA_AND_NOODLES: readonly NameGroup[] = [
       manicotti noodle, cannelloni shell, fresh orecchiette, fresh cavatelli, fresh trofie,
       fresh pici, spinach fettuccine, hakka noodle, canton noodle, odong, raman, raman noodle,
       jungmyeon, mi goreng noodle, mandu pi, moo shu wrapper, dim sum wrapper, egg wrapper,
-      pasta square, naengmyun, chow mein noodle, hong kong noodle, hong kong style noodle,
-      ban mian, shanxi noodle, corzetti, hörnli, troccoli, tallarines, saimin, pancit noodle,
-      spinach tagliatelle, spinach linguini, tomato fettuccine, lemon pepper linguine,
-      lemon pepper fettuccine, spring wrapper, roll wrapper, pan fry noodle`,
+      pasta square, naengmyun, hong kong style noodle, ban mian, shanxi noodle, corzetti, hörnli,
+      troccoli, tallarines, saimin, pancit noodle, spinach tagliatelle, spinach linguini,
+      tomato fettuccine, lemon pepper linguine, lemon pepper fettuccine, spring wrapper,
+      roll wrapper, pan fry noodle, lasagna pasta, lasagne pasta, dried lasagna, dried lasagne,
+      uncooked lasagna, oven-ready lasagna, oven-ready lasagne, cannelloni pasta`,
   },
   {
     kindOf: 'rice noodle',
     names: `
       banh pho, banh hoi, banh trang, bun noodle, sen lek, sen yai, sen mee, khanom jeen,
-      kway teow noodle, hor fun, he fen, chow fun noodle, mai fun, mei fun noodle, mi fen, bihon,
-      bihun, mihun, laksa noodle, idiyappam, string hopper, rice sevai, bun tuoi, sen chan,
-      guay tiew, kuay teow, kuey teow, guilin noodle, palabok noodle, jantaboon, chantaboon`,
+      kway teow noodle, mai fun, mei fun noodle, mi fen, bihon, bihun, mihun, laksa noodle,
+      idiyappam, string hopper, rice sevai, bun tuoi, sen chan, guay tiew, kuay teow, kuey teow,
+      guilin noodle, palabok noodle, jantaboon, chantaboon`,
   },
   {
     names: `
@@ -79,14 +80,13 @@ export const PASTA_AND_NOODLES: readonly NameGroup[] = [
       arrowroot noodle, kuzukiri, malony, yam noodle, miracle noodle, konjac rice, shirataki rice,
       palmini, broccoli rice, carrot noodle, squash noodle, cucumber noodle, zucchini spaghetti,
       falooda sev, brown rice penne, brown rice spaghetti, brown rice fusilli,
-      brown rice macaroni, chickpea penne, chickpea rotini, chickpea fusilli, chickpea spaghetti,
-      lentil fusilli, lentil rotini, lentil spaghetti, bean thread, bean thread vermicelli,
-      sweet potato vermicelli, butternut squash noodle, rice noodle nest, harusame noodle,
-      cornstarch noodle, bean thread vermicelli noodle, sweet potato vermicelli noodle,
-      mung bean vermicelli noodle, hor fun noodle, brown rice rotini, brown rice linguine,
-      brown rice fettuccine, brown rice elbow, chickpea cavatappi, chickpea shell, chickpea orzo,
-      chickpea elbow, black bean spaghetti, black bean rotini, edamame fettuccine, banza,
-      tinkyada, dangmyun noodle, dangmyun`,
+      brown rice macaroni, chickpea fusilli, lentil fusilli, lentil rotini, lentil spaghetti,
+      bean thread, bean thread vermicelli, sweet potato vermicelli, butternut squash noodle,
+      rice noodle nest, harusame noodle, cornstarch noodle, bean thread vermicelli noodle,
+      sweet potato vermicelli noodle, mung bean vermicelli noodle, brown rice rotini,
+      brown rice linguine, brown rice fettuccine, brown rice elbow, chickpea cavatappi,
+      chickpea shell, chickpea orzo, chickpea elbow, black bean spaghetti, black bean rotini,
+      edamame fettuccine, banza, tinkyada, dangmyun noodle, dangmyun`,
   },
   {
     tags: ['gluten', 'egg', 'dairy'],
@@ -105,5 +105,11 @@ export const PASTA_AND_NOODLES: readonly NameGroup[] = [
     kindOf: 'pasta',
     names: `
       black pasta, black spaghetti, black linguine, black fettuccine, black tagliatelle`,
+  },
+  // Often made with some wheat starch.
+  {
+    possibleTags: ['gluten'],
+    kindOf: 'rice noodle',
+    names: 'hor fun, hor fun noodle, he fen, chow fun noodle',
   },
 ];

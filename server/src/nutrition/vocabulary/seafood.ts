@@ -64,10 +64,10 @@ export const SEAFOOD: readonly NameGroup[] = [
     names: `
       fish paste, fish mousse, tod mun, cha ca, pempek, fish tofu, fish floss, fish patty,
       salmon patty, gefilte fish, taramasalata, taramosalata, brandade, gentleman's relish,
-      fish cracker, kedgeree, cullen skink, bolinho de bacalhau, whitefish salad, tuna salad,
-      herring salad, clam sauce, seafood salad, shrimp salad, crab salad, sea legs, gefilte,
-      salmon salad, fish bite, crab delights, seafood extender, imitation lobster,
-      imitation shrimp, imitation scallop, salmon mousse`,
+      fish cracker, kedgeree, cullen skink, bolinho de bacalhau, whitefish salad, herring salad,
+      clam sauce, seafood salad, shrimp salad, crab salad, sea legs, gefilte, salmon salad,
+      fish bite, crab delights, seafood extender, imitation lobster, imitation shrimp,
+      imitation scallop, salmon mousse`,
   },
   {
     tags: ['shellfish'],
@@ -121,5 +121,15 @@ export const SEAFOOD: readonly NameGroup[] = [
     possibleTags: ['gluten', 'dairy', 'egg'],
     names: `
       shrimp sauce, clam base, lobster base, shrimp bouillon, petis, hae ko, sea fruit`,
+  },
+  // A chili in Spanish, and a mackerel in Japanese.
+  {
+    possibleTags: ['fish'],
+    names: 'aji',
+  },
+  // A fish, or a French cookie.
+  {
+    possibleTags: ['fish', 'gluten', 'dairy', 'egg', 'treeNut'],
+    names: 'sable',
   },
 ];

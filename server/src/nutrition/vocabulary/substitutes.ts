@@ -18,7 +18,7 @@ export const SUBSTITUTES: readonly NameGroup[] = [
       daizu, edamame pasta, edamame spaghetti, edamame noodle, tofutti, soy grits,
       soy coffee creamer, chocolate soy milk, soy cream cheese, tofutti sour cream,
       tofutti cream cheese, soy oil, soy sprout, soy flakes, soy fiber, soy isolate, soy powder,
-      soja, seoritae, konggaru, mukimame, mao dou, nutrela, meal maker, wowbutter`,
+      soja, seoritae, konggaru, mukimame, mao dou, nutrela, meal maker, wowbutter, soy granule`,
   },
   {
     names: `
@@ -29,7 +29,9 @@ export const SUBSTITUTES: readonly NameGroup[] = [
       chickpea tofu, burmese tofu, palm butter, jackfruit meat, celeriac steak, pumpkin steak,
       watermelon steak, chard rib, kale rib, corn rib, cowboy caviar, seaweed caviar, kelp caviar,
       texas caviar, eggplant caviar, lime caviar, balsamic caviar, vanilla caviar, just egg, ryza,
-      good karma, ripple milk, cocowhip, ener-g egg substitute`,
+      good karma, ripple milk, cocowhip, ener-g egg substitute, fruit butter, peach butter,
+      prune butter, apricot butter, flaxseed milk, hemp protein powder, rice protein powder,
+      balsamic crème`,
   },
   {
     tags: ['sesame'],
@@ -70,15 +72,16 @@ export const SUBSTITUTES: readonly NameGroup[] = [
       smart ground, smart dog, fakin bacon, yves, worthington, loma linda, frichik,
       linda mccartney sausage, chik'n, chick'n, veggie tender, veggie link, vegetarian patty,
       soy ham, soy pepperoni, vegetarian crumbles, protein crumbles, vegetarian protein crumbles,
-      vegetarian sausage crumbles, quorn crumbles, quorn tender, meatless deli slices`,
+      vegetarian sausage crumbles, quorn crumbles, quorn tender, meatless deli slices,
+      tofu hot dog, vegetarian burger crumbles, veggie burger crumbles`,
   },
   {
     possibleTags: ['gluten', 'treeNut'],
     names: `
       vegan pâté, vegan meatloaf, vegan foie gras, vegan taco meat, vegan crumbles, vegan chorizo,
-      vegan patty, vegan burger patty, vegan nugget, vegan roast, vegan protein powder,
-      plant protein, plant protein powder, vegan milk substitute, daiya, violife, earth balance,
-      milk substitute, milk alternative`,
+      vegan patty, vegan nugget, vegan roast, vegan protein powder, plant protein,
+      plant protein powder, vegan milk substitute, daiya, violife, earth balance, milk substitute,
+      milk alternative`,
   },
   // In the United States "non-dairy" products may contain caseinate.
   {

@@ -110,18 +110,17 @@ export const VEGETABLES: readonly NameGroup[] = [
       moschata, foo gwa, fu gua, dong gua, si gua, mo gwa, wax melon, burpless cucumber,
       telegraph cucumber, ridge cucumber, bur gherkin, candy roaster, rouge vif d'étampes,
       galeux d'eysines, marina di chioggia, ambercup, gold nugget squash, roly poly squash,
-      rond de nice, yard long bean, wing bean, four angled bean, gawar phali, gwar, avarekai,
-      papdi bean, poosanikai, vellai poosanikai, parangikai, pudalangai, kovakkai, sundakkai,
-      kothavarangai, murungakkai, chow chow squash, gilka, dodka, turiya, sangri, singhade,
-      singhada, singoda, primavera blend, normandy blend, winter blend, fajita blend,
-      gumbo vegetables`,
+      rond de nice, wing bean, four angled bean, gawar phali, gwar, avarekai, papdi bean,
+      poosanikai, vellai poosanikai, parangikai, pudalangai, kovakkai, sundakkai, kothavarangai,
+      murungakkai, chow chow squash, gilka, dodka, turiya, sangri, singhade, singhada, singoda,
+      primavera blend, normandy blend, winter blend, fajita blend, gumbo vegetables`,
   },
   {
     kindOf: 'potato',
     names: `
       spud, tattie, patata, kartoffel, pomme de terre, fingerling, maris piper, king edward,
-      kipfler, desiree, bintje, kennebec, red bliss potato, rooster potato, dutch cream potato,
-      marble potato, nicola potato, agria potato, papa amarilla, papa criolla, papa seca, chuño,
+      kipfler, desiree, bintje, kennebec, red bliss potato, dutch cream potato, marble potato,
+      nicola potato, agria potato, papa amarilla, papa criolla, papa seca, chuño,
       honey gold potato, sebago potato, anya potato, mashing potato, red skin potato,
       red skinned potato, vivaldi potato, burbank, norkotah, yukon, yellow finn,
       german butterball, la ratte, ratte, pink fir apple, russian banana potato, red bliss,
@@ -150,7 +149,7 @@ export const VEGETABLES: readonly NameGroup[] = [
       pomodori secchi, passata di pomodoro, domates, cherokee tomato, german johnson,
       mortgage lifter, big boy tomato, better boy, celebrity tomato, carmello, amish paste,
       cherub tomato, moneymaker, gardener's delight, ailsa craig, alicante tomato, datterino,
-      corbarino, pumate`,
+      corbarino, pumate, egg tomato`,
   },
   {
     tags: ['onion'],
@@ -192,7 +191,7 @@ export const VEGETABLES: readonly NameGroup[] = [
       cochayuyo, fat choy, algae, alga, chlorella, dashi konbu, rishiri kombu, hidaka kombu,
       rausu kombu, ma kombu, haidai, asakusa nori, tosaka, tengusa, funori, sloke, wrack,
       sea palm, gamet, lato, guso, black moss, hair moss, karengo, rockweed, nekombu, oboro kombu,
-      kizami kombu, gagome, rong bien, zicai, luche`,
+      kizami kombu, gagome, rong bien, zicai, luche, dashi kombu`,
   },
   {
     tags: ['mushroom'],
@@ -257,7 +256,7 @@ export const VEGETABLES: readonly NameGroup[] = [
     kindOf: 'sweet potato',
     names: `
       garnet sweet potato, jewel sweet potato, beauregard, covington sweet potato,
-      stokes sweet potato`,
+      stokes sweet potato, sweet potato puree`,
   },
   // Sliced, and fried or dried.
   {

@@ -4,13 +4,13 @@ const MEASURE_WORDS = `
   cup glass mug shot pint quart gallon pound gram spoon spoonful scoop ladle tub pot punnet pouch
   tube sleeve container envelope drop splash drizzle glug spritz squirt shake twist knob dollop
   pat lump hunk slab twig bar ball log round square ring nest bundle branch ear thumb length rack
-  side saddle few couple several plenty enough mix mixture one two three four five six seven eight
-  nine ten twelve dozen jigger cupful capful ladleful glassful fistful bowl bowlful basket bucket
-  bushel crate sack batch recipe lot pair cluster clump grinding turn rasp scattering smidgen
-  touch hint trace slug circle triangle disc disk coin finger heart end frond shard curl scrap
-  trimming pulp skin chiffonade julienne brunoise spray crystal pearl concentrate triple layer
-  blade floweret pony fifth hundred tray tablet smear bouquet posy tuft wisp spike point peeling
-  shred morsel paper cross golf tennis baseball dime dollar fist link dot skein yard hank crack
+  side saddle couple several plenty enough mix mixture five six seven eight nine ten twelve dozen
+  jigger cupful capful ladleful glassful bowl bowlful basket bucket bushel crate sack batch recipe
+  lot pair cluster clump grinding turn rasp scattering smidgen touch hint trace slug circle
+  triangle disc disk coin finger heart end frond shard curl scrap trimming pulp skin chiffonade
+  julienne brunoise spray crystal pearl concentrate triple layer blade floweret pony fifth hundred
+  tray tablet smear bouquet posy tuft wisp spike point peeling shred morsel paper cross golf
+  tennis baseball dime dollar fist link dot skein yard hank crack
 `;
 
 const SOURCE_WORDS = `

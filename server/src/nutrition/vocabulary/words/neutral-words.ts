@@ -34,14 +34,14 @@ const PREPARATION_WORDS = `
   banded blind whisk simmer steam pressure sieve uncook undrain unsweeten unsalt rinsed crimped
   pleated folded stacked quartering halving cubing coring pitting seeding stemming hulling
   deveining unrolled unfolded unpacked unopened unwashed untrimmed unpitted unhulled unpopped
-  unleavened unyeasted resealable injectable injected cured wetted softening cooling warming
-  reheating dissolve tenderised tenderizing deodorised crystallising homogenous combined blender
-  processor tamped smoothed steamable spent cookable bakeable grillable freezable washable
-  peelable poppable whippable drinkable chewable dissolvable refreshed revived rested risen
-  stiffened frothy foamed bottling picking harvesting foraging milling pressing cracking flaking
-  crushing pounding scraping cutting trimming cleaning butchered slaughtered gilled finned
-  dehulled dehusked degermed debittered decorticated denuded depitted destoned fanned feathered
-  notched slashed crosshatched tournéed turned balled
+  unleavened unyeasted resealable cured wetted softening cooling warming reheating dissolve
+  tenderised tenderizing deodorised crystallising homogenous combined blender processor tamped
+  smoothed steamable spent cookable bakeable grillable freezable washable peelable poppable
+  whippable drinkable chewable dissolvable refreshed revived rested risen stiffened frothy foamed
+  bottling picking harvesting foraging milling pressing cracking flaking crushing pounding
+  scraping cutting trimming cleaning butchered slaughtered gilled finned dehulled dehusked
+  degermed debittered decorticated denuded depitted destoned fanned feathered notched slashed
+  crosshatched tournéed turned balled knead break add take make smoke tempering roundel
 `;
 
 const PROPERTY_WORDS = `
@@ -54,8 +54,8 @@ const PROPERTY_WORDS = `
   tropical exotic forest hothouse greenhouse hydroponic micro deli rich sparkling granular country
   fashioned full bodied calorie spring family brand lake river blend medley selection assortment
   combination type kind sort similar equivalent desired required possible remaining purchased
-  bought supermarket home individual meaty fatty marbled rindless crustless stoneless headless
-  stemless stringless hulless pocketless odorless colorless sugarless saltless fatless live living
+  bought supermarket home individual fatty marbled rindless crustless stoneless headless stemless
+  stringless hulless pocketless odorless colorless sugarless saltless fatless live living
   sustainable crisp tart fluffy cloudy rustic woody smoky smokey salty peppery delicate dense
   chewy crumbly silky bright rough even narrow inner outer middle center centre central upper
   lower larger smaller bigger thinner thicker longer shorter darker lighter milder hotter sweeter
@@ -85,29 +85,28 @@ const PROPERTY_WORDS = `
   pesticidefree chemicalfree hormonefree antibioticfree sulfitefree msgfree gmofree oilfree
   pulpfree seedfree bpafree sugarfree saltfree fatfree diagonal innermost outermost crinkly
   frilled fuzzy clingstone freestone lightweight sliceable squeezable excess tight closed empty
-  famous signature premier ultimate reputable nontoxic ovenproof vinegary gingery fruitier sharper
-  paler deeper fattier meatier plumper juicier thinnish largish first second final last pricey
-  upscale commercially nonirradiated irradiated transitional conventionally unfermented aromatized
-  perfumed musky funky gamey stinky bloomy oily sinewy stringy tough leathery papery hairy prickly
-  spiky thorny redskinned thinskinned blushing rosy russeted sandy chalky pebbly lacy wispy
-  petalled stalky bulbed rooted potted growing unfertilized fertile male female adult juvenile
-  yearling suckling milkfed grainfed demi doux extrasharp minted gingered peppered interior
-  exterior varietal greater lesser vinegared cruciferous pithless peelless coreless shelless
-  thornless spineless burpless melty meltable stretchy osmotolerant barista format probiotic
-  leguminous glutinous flavorsome flavoursome wholesome nutritious refreshing vibrant vivid perky
-  sparse abundant ample liberal modest meager skimpy shy brimming rising seamless bottomed
-  gorgeous foolproof vertical horizontal bias metric multipurpose allpurpose extravirgin bitesized
-  semidry med lg lge lrg sm xl luxury distinctive economy entertaining weeknight branded friendly
-  safe numbing dayold supersweet yolkfree rbghfree rbstfree nitritefree sulfatefree phosphatefree
-  stemfree stonefree bonefree skinfree mature maturing adjustable flexible bendy chubby dainty
-  petit grande junior jumbo ripened relative recent thorough trio duo diy shortcut infant
-  originale italiano rustico naturale bio necked stemmed hearted capped bellied finned hued toned
-  edged rimmed ringed sided lobed seedy piquante noncitrus moonblush largeish smallish unfussy
-  respectable reliable trusted great superb exquisite affordable cheaper costly tastier nicer
-  crisper cooler warmer colder heavier looser tighter rounder flatter narrower taller slimmer
-  tinier richer weaker saltier spicier smokier greener redder whiter blacker browner darkish mauve
-  indigo ochre jade ebony unbruised unbroken undamaged unmarked flawless pristine impeccably
-  spanking sprightly springy bouncy squishy mushy
+  premier reputable nontoxic ovenproof vinegary gingery fruitier sharper paler deeper fattier
+  meatier plumper juicier thinnish largish first second final last pricey upscale commercially
+  nonirradiated irradiated transitional conventionally unfermented aromatized perfumed musky funky
+  gamey stinky bloomy oily sinewy stringy tough leathery papery hairy prickly spiky thorny
+  redskinned thinskinned blushing rosy russeted sandy chalky pebbly lacy wispy petalled stalky
+  bulbed rooted potted growing unfertilized fertile male female adult juvenile yearling suckling
+  milkfed grainfed demi doux extrasharp minted gingered peppered interior exterior varietal
+  greater lesser vinegared cruciferous pithless peelless coreless shelless thornless spineless
+  burpless meltable stretchy osmotolerant barista format probiotic leguminous glutinous flavorsome
+  flavoursome wholesome nutritious refreshing vibrant vivid perky sparse abundant ample liberal
+  modest meager skimpy shy brimming rising seamless bottomed gorgeous vertical horizontal bias
+  metric multipurpose allpurpose extravirgin bitesized semidry med lg lge lrg sm xl luxury
+  distinctive economy entertaining branded friendly safe numbing dayold supersweet yolkfree
+  rbghfree rbstfree nitritefree sulfatefree phosphatefree stemfree stonefree bonefree skinfree
+  mature maturing adjustable flexible bendy chubby dainty petit grande junior jumbo ripened
+  relative recent thorough trio duo diy shortcut infant originale italiano rustico naturale bio
+  necked stemmed hearted capped bellied hued toned edged rimmed ringed sided lobed seedy piquante
+  noncitrus moonblush largeish smallish unfussy respectable reliable trusted great superb
+  exquisite affordable cheaper costly tastier nicer crisper warmer colder heavier looser tighter
+  rounder flatter narrower taller slimmer tinier richer weaker saltier spicier smokier greener
+  redder whiter blacker browner darkish mauve indigo ochre jade ebony unbruised unbroken undamaged
+  unmarked flawless pristine impeccably spanking sprightly springy bouncy squishy mushy
 `;
 
 const UNIT_WORDS = `
@@ -116,7 +115,7 @@ const UNIT_WORDS = `
   millimeter millimetre degree percent percentage count ct minute hour week month year packet
   package pkg sachet jar can tin bottle bag box carton canister amount quantity content c t pt lbs
   gm gr cc tbl tblsp number x third sixth eighth pc pcs unit l ltr abv karat carat f fahrenheit
-  celsius dropperful coffeespoon pk doz
+  celsius dropperful coffeespoon pk doz min night fistful tablepoon teasoon teapsoon
 `;
 
 const FUNCTION_WORDS = `
@@ -129,9 +128,10 @@ const FUNCTION_WORDS = `
   per less least most much many around approx together apart aside away before after until when
   while once by through inside outside unavailable recommended from till added equally based minus
   instead otherwise alternatively else whether however although though since because here there
-  above below see following previous earlier ahead advance ingredient containing contain including
-  work surface preference choosing option person people between beforehand along angle instruction
-  direction requirement consistency purpose tm ever
+  above below see following previous earlier ahead advance ingredient containing contain work
+  surface preference choosing option person people between beforehand along angle instruction
+  direction requirement consistency purpose tm ever few one two three four i do so wise atleast
+  fork accompaniment
 `;
 
 /**

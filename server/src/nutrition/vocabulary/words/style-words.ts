@@ -24,5 +24,5 @@ export const STYLE_WORDS = createWordSet(`
   smokehouse bistro holiday christmas imitation halloween easter valentine thanksgiving fiesta pub
   party city louis st santa fe mangalorean maharashtrian rajasthani hyderabadi udupi bhutanese
   westphalian tyrolean swabian bohemian soul tavern diner cantina trattoria taqueria hibachi
-  skillet
+  skillet weeknight ultimate famous signature foolproof
 `);
