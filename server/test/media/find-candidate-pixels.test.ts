@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import {
   findCandidatePixels,
+  findStrokeRows,
   type FourSamples,
 } from '../../src/imports/media/frames/text/find-candidate-pixels.ts';
 
@@ -36,4 +37,22 @@ test('findCandidatePixels agrees with a pixel-by-pixel comparison', () => {
       expect(findCandidatePixels(samples, ROWS)).toEqual(expected);
     }),
   );
+});
+
+/** A black sample, 128 by 10 pixels, with a white upright line in each of `columns`. */
+function drawStrokes(columns: number[]) {
+  const pixels = new Uint8Array(1280).map((_, index) => (columns.includes(index % 128) ? 255 : 0));
+  return { width: 128, height: 10, pixels };
+}
+
+const LETTERS = [20, 28, 36];
+
+test.for([
+  ['strokes that appear', [[], LETTERS, LETTERS, LETTERS], [0, 5]],
+  ['strokes that vanish', [LETTERS, LETTERS, LETTERS, []], [0, 5]],
+  ['a watermark', [LETTERS, LETTERS, LETTERS, LETTERS], []],
+  ['strokes that move', [[], LETTERS, LETTERS, [23, 31, 39]], []],
+  ['strokes that are far apart', [[], [20, 60, 100], [20, 60, 100], [20, 60, 100]], []],
+])('findStrokeRows handles %s', ([, columnsBySample, expectedRows]) => {
+  expect(findStrokeRows(columnsBySample.map(drawStrokes), 5)).toEqual(expectedRows);
 });

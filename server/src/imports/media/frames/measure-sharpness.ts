@@ -1,10 +1,11 @@
 import type { GrayImage } from './gray-image.ts';
 
 /** A prime, so that the pixels read do not line up in columns. */
-const READ_STRIDE = 7;
+const READ_STRIDE = 19;
 
 /** Returns the root mean square gradient. Motion blur, fades and dissolves all lower it. */
 export function measureSharpness({ pixels, width }: GrayImage): number {
+  const readCount = pixels.length / READ_STRIDE;
   let squareSum = 0;
   for (let index = width; index < pixels.length; index += READ_STRIDE) {
     const luma = pixels[index] ?? 0;
@@ -12,5 +13,5 @@ export function measureSharpness({ pixels, width }: GrayImage): number {
     const vertical = luma - (pixels[index - width] ?? 0);
     squareSum += horizontal * horizontal + vertical * vertical;
   }
-  return Math.sqrt((squareSum * READ_STRIDE) / pixels.length);
+  return (squareSum / readCount) ** 0.5;
 }

@@ -10,6 +10,8 @@ import { correlateThumbnails, type Shift } from './thumbnail.ts';
 
 /** Below this correlation with the start of its shot, a sample shows something else. */
 const MIN_SHOT_CORRELATION = 0.55;
+/** From this correlation up, a sample is aligned well enough not to try other shifts. */
+const ALIGNED_CORRELATION = 0.9;
 /** Samples this close to a gradual transition may show both shots. */
 const TRANSITION_SAMPLES = Math.round(SAMPLES_PER_SECOND / 2);
 const NO_SHIFT: Shift = { x: 0, y: 0 };
@@ -46,6 +48,7 @@ function alignThumbnails(
   start: Shift,
 ): { shift: Shift; correlation: number } {
   let best = { shift: start, correlation: correlateThumbnails(reference, thumbnail, start) };
+  if (best.correlation >= ALIGNED_CORRELATION) return best;
   const { x, y } = start;
   for (const shift of [
     { x: x - 1, y },

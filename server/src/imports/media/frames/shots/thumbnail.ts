@@ -2,8 +2,8 @@ import type { GrayImage } from '../gray-image.ts';
 
 /** About 22 by 40 pixels: coarse enough to ignore text, noise and camera shake. */
 const THUMBNAIL_PIXELS = 900;
-/** Averaging every third pixel of every third row is accurate enough. */
-const READ_STRIDE = 3;
+/** Averaging every fourth pixel of every fourth row is accurate enough. */
+const READ_STRIDE = 4;
 /** Added to variances, so that two featureless images count as alike. */
 const VARIANCE_FLOOR = 4;
 

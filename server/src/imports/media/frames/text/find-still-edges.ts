@@ -48,13 +48,14 @@ function findNewEdge(samples: FourSamples, pixelIndex: number): Edge | undefined
     const neighborIndex = direction % 2 ? pixelIndex + step : pixelIndex - step;
     const contrast = getContrast(samples[2], pixelIndex, neighborIndex);
     if (Math.abs(contrast) <= bestStrength) continue;
-    const sign = contrast > 0 ? 1 : -1;
+    const lightIndex = contrast > 0 ? pixelIndex : neighborIndex;
+    const darkIndex = contrast > 0 ? neighborIndex : pixelIndex;
     const strength = Math.min(
-      sign * getContrast(samples[1], pixelIndex, neighborIndex),
-      sign * contrast,
-      sign * getContrast(samples[3], pixelIndex, neighborIndex),
+      getContrast(samples[1], lightIndex, darkIndex),
+      Math.abs(contrast),
+      getContrast(samples[3], lightIndex, darkIndex),
     );
-    const isNew = 2 * sign * getContrast(samples[0], pixelIndex, neighborIndex) < strength;
+    const isNew = 2 * getContrast(samples[0], lightIndex, darkIndex) < strength;
     if (isNew && strength > bestStrength) {
       bestStrength = strength;
       bestNeighborIndex = neighborIndex;

@@ -3,7 +3,7 @@ import { measureChangedShare } from '../measure-changed-share.ts';
 import { type Sample, SAMPLES_PER_SECOND } from '../sampling.ts';
 import { isWithinLine } from './bounds.ts';
 import { chooseRows } from './choose-rows.ts';
-import type { FourSamples } from './find-candidate-pixels.ts';
+import { findStrokeRows, type FourSamples } from './find-candidate-pixels.ts';
 import { type Edge, findStillEdges } from './find-still-edges.ts';
 import { groupEdges, type Region } from './group-edges.ts';
 import { hasShiftedEdges } from './match-edges.ts';
@@ -17,6 +17,9 @@ const HISTORY_SAMPLES = 5 * SAMPLES_PER_SECOND;
 
 /** How far the levels of one text vary. Compression blurs chroma more than luma. */
 const LEVEL_TOLERANCES = { luma: 18, chroma: 44 };
+
+/** The first pass reads one row in this many: the height of a small lowercase letter. */
+const STROKE_ROW_STRIDES = { luma: 5, chroma: 3 };
 
 /** Finds on-screen text in one channel of a stream of samples, without reading it. */
 export class TextDetector {
@@ -44,12 +47,14 @@ export class TextDetector {
 
     const [, third, second, first] = this.history;
     if (!first || !second || !third) return;
+    const samples: FourSamples = [first, second, third, sample];
     const rows = chooseRows(
       sample.height,
+      findStrokeRows(samples, STROKE_ROW_STRIDES[this.channel]),
       this.visibleTexts.map((text) => text.bounds),
     );
-    const { appeared, vanished } = findStillEdges([first, second, third, sample], rows);
-    this.startTracks(appeared, this.sampleIndex - 1, [first, second, third, sample]);
+    const { appeared, vanished } = findStillEdges(samples, rows);
+    this.startTracks(appeared, this.sampleIndex - 1, samples);
     this.startTracks(vanished, this.sampleIndex - 2, [sample, third, second, first]);
   }
 
