@@ -20,6 +20,15 @@ describe.skipIf(isFfmpegMissing)('probeVideo', () => {
     });
   });
 
+  test('measures keyframe times from the start of the file', async ({ options }) => {
+    const outputArguments = ['-g', '75', '-output_ts_offset', '20'];
+    const info = await createVideo(
+      { video: 'color=size=64x48:duration=10', outputArguments },
+      options,
+    );
+    expect(info.keyframeTimesSec).toEqual([0, 3, 6, 9]);
+  });
+
   test('reads a Matroska container', async ({ options }) => {
     expect((await createVideo({ video, extension: 'mkv' }, options)).durationSec).toBe(2);
   });

@@ -21,6 +21,30 @@ async function readTopLeftColor(frame: Frame) {
 /** Matches each channel within five levels. */
 const matchColor = (color: number[]) => color.map((level) => expect.closeTo(level, -1));
 
+/** The top rows have one white pixel for each elapsed frame. The rest cuts once a second. */
+function drawFrameCounter(frameRate: number) {
+  const counter = `geq=lum='if(lt(Y,8),255*lt(X,N),40+50*floor(T))':cb=128:cr=128`;
+  return `color=size=256x64:rate=${frameRate}:duration=4,${counter}`;
+}
+
+async function readFrameNumber({ jpeg }: Frame) {
+  const topRow = (await sharp(jpeg).grayscale().raw().toBuffer()).subarray(0, 256);
+  return topRow.filter((level) => level > 128).length;
+}
+
+/** Longer than one section on any machine, with a cut every 6 s. */
+const SECTIONED_VIDEO = `testsrc2=size=64x64:rate=30:duration=48,negate=enable='gte(mod(t,12),6)'`;
+const getShotIndexes = (frames: Frame[]) => [
+  ...new Set(frames.map(({ timeSec }) => Math.floor(timeSec / 6))),
+];
+
+/** Overwrites the picture data with zeros, from `startShare` of it to its end. */
+async function corruptPictureData(path: string, startShare: number) {
+  const file = await readFile(path);
+  const [start, end] = [file.indexOf('mdat') + 4, file.lastIndexOf('moov') - 4];
+  await writeFile(path, file.fill(0, Math.round(start + startShare * (end - start)), end));
+}
+
 describe.skipIf(isFfmpegMissing)('selectFrames', () => {
   test.for([
     ['portrait', 'size=1080x1920', { width: 540, height: 960 }],
@@ -60,19 +84,35 @@ describe.skipIf(isFfmpegMissing)('selectFrames', () => {
   test.for([2, 15, 25, 30, 60])(
     'returns the very frame at timeSec at %i fps',
     async (frameRate, { options }) => {
-      // The top rows have one white pixel for each elapsed frame. The rest cuts once a second.
-      const counter = "geq=lum='if(lt(Y,8),255*lt(X,N),40+50*floor(T))':cb=128:cr=128";
-      const video = `color=size=256x64:rate=${frameRate}:duration=4,${counter}`;
+      const video = drawFrameCounter(frameRate);
       const frames = await selectFrames(await createVideo({ video }, options), options);
       expect(frames).toHaveLength(4);
-      for (const { jpeg, timeSec } of frames) {
-        const topRow = (await sharp(jpeg).grayscale().raw().toBuffer()).subarray(0, 256);
-        expect(topRow.filter((level) => level > 128)).toHaveLength(
-          Math.floor(timeSec * frameRate + 0.001),
-        );
-      }
+      expect(await Promise.all(frames.map(readFrameNumber))).toEqual(
+        frames.map(({ timeSec }) => Math.floor(timeSec * frameRate + 0.001)),
+      );
     },
   );
+
+  test.for([
+    ['an MP4', {}],
+    ['a Matroska file', { extension: 'mkv' }],
+    ['a file whose clock starts late', { outputArguments: ['-output_ts_offset', '100'] }],
+    ['a slide show', { outputArguments: ['-r', '1/3', '-g', '1'] }],
+  ])(
+    'selects the same frames from %s in sections as in one piece',
+    async ([, encoding], { options }) => {
+      const video = await createVideo({ video: SECTIONED_VIDEO, ...encoding }, options);
+      const expectedFrames = await selectFrames({ ...video, keyframeTimesSec: [] }, options);
+      expect(video.keyframeTimesSec.length).toBeGreaterThan(4);
+      expect(await selectFrames(video, options)).toEqual(expectedFrames);
+    },
+  );
+
+  test('keeps the frames before a corrupt section', async ({ options }) => {
+    const video = await createVideo({ video: SECTIONED_VIDEO }, options);
+    await corruptPictureData(video.path, 0.2);
+    expect(getShotIndexes(await selectFrames(video, options))).toEqual([0, 1]);
+  });
 
   test('returns the frame of a one-frame video', async ({ options }) => {
     const video = await createVideo(
@@ -92,11 +132,7 @@ describe.skipIf(isFfmpegMissing)('selectFrames', () => {
 
   test('refuses a file whose picture data is corrupt', async ({ options }) => {
     const video = await createVideo({ video: 'testsrc2=duration=1' }, options);
-    const file = await readFile(video.path);
-    await writeFile(
-      video.path,
-      file.fill(0, file.indexOf('mdat') + 4, file.lastIndexOf('moov') - 4),
-    );
+    await corruptPictureData(video.path, 0);
     await expect(selectFrames(video, options)).rejects.toThrow(UnreadableVideoError);
   });
 

@@ -31,16 +31,17 @@ export function buildInputArguments(videoPath: string): string[] {
   ].flat();
 }
 
-/** Runs ffmpeg or ffprobe and yields its standard output. The process never outlives the iteration. */
-export async function* streamProcessOutput(
+/** Runs ffmpeg or ffprobe and returns its standard output. */
+export async function runProcess(
   executablePath: string,
   processArguments: string[],
   signal: AbortSignal,
-): AsyncGenerator<Buffer> {
+): Promise<string> {
   signal.throwIfAborted();
   const subprocess = execa(executablePath, ['-loglevel', 'error', ...processArguments], {
     stdin: 'ignore',
-    buffer: false,
+    // A corrupt file can log an error for every packet, so only the end of stderr is kept.
+    buffer: { stderr: false },
     reject: false,
     cancelSignal: signal,
     timeout: PROCESS_TIMEOUT_MS,
@@ -50,15 +51,6 @@ export async function* streamProcessOutput(
   subprocess.stderr.on('data', (chunk: Buffer) => {
     errorOutput = (errorOutput + chunk.toString()).slice(-MAX_ERROR_LENGTH);
   });
-
-  let isOutputComplete = false;
-  try {
-    yield* subprocess.stdout;
-    isOutputComplete = true;
-  } finally {
-    if (!isOutputComplete) subprocess.kill();
-    await subprocess;
-  }
 
   const result = await subprocess;
   signal.throwIfAborted();
@@ -72,4 +64,5 @@ export async function* streamProcessOutput(
       `${executablePath} exited with code ${result.exitCode}: ${errorOutput.trim()}`,
     );
   }
+  return result.stdout;
 }

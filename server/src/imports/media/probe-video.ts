@@ -1,14 +1,9 @@
 import { format, parse } from 'node:path';
-import { json } from 'node:stream/consumers';
 
 import { z } from 'zod';
 
-import {
-  buildInputArguments,
-  MAX_FRAME_PIXELS,
-  type MediaOptions,
-  streamProcessOutput,
-} from './ffmpeg.ts';
+import { buildInputArguments, MAX_FRAME_PIXELS, type MediaOptions, runProcess } from './ffmpeg.ts';
+import { getKeyframeTimes, KEYFRAME_ARGUMENTS, packetSchema } from './keyframes.ts';
 import { UnreadableVideoError } from './unreadable-video-error.ts';
 
 export interface VideoInfo {
@@ -22,6 +17,8 @@ export interface VideoInfo {
   frameRate: number;
   /** ffmpeg's name for the YUV matrix, such as "bt709". */
   colorSpace: string | undefined;
+  /** Some of the times, from the start of the file, at which decoding can begin. */
+  keyframeTimesSec: number[];
 }
 
 /** Parses "30000/1001" or "4:3". An unknown ratio ("0/0", "N/A") becomes 0. */
@@ -34,6 +31,7 @@ const ratioSchema = z
   .default(0);
 
 const streamSchema = z.object({
+  index: z.number(),
   codec_type: z.string().optional(),
   width: z.number().default(0),
   height: z.number().default(0),
@@ -45,22 +43,33 @@ const streamSchema = z.object({
 });
 
 const reportSchema = z.object({
+  packets: z.array(packetSchema),
   streams: z.array(streamSchema),
-  format: z.object({ duration: z.coerce.number().positive() }),
+  format: z.object({
+    duration: z.coerce.number().positive(),
+    start_time: z.coerce.number().default(0),
+  }),
 });
 
 export async function probeVideo(videoPath: string, options: MediaOptions): Promise<VideoInfo> {
-  const output = streamProcessOutput(
+  const output = await runProcess(
     getFfprobePath(options.ffmpegPath),
-    [...buildInputArguments(videoPath), '-show_format', '-show_streams', '-of', 'json'],
+    [
+      ...buildInputArguments(videoPath),
+      ...KEYFRAME_ARGUMENTS,
+      '-show_format',
+      '-show_streams',
+      '-of',
+      'json',
+    ],
     options.signal,
   );
-  const report = reportSchema.safeParse(await json(output));
+  const report = reportSchema.safeParse(JSON.parse(output));
   if (!report.success) {
     throw new UnreadableVideoError(`Incomplete ffprobe report: ${z.prettifyError(report.error)}`);
   }
 
-  const { streams } = report.data;
+  const { packets, streams } = report.data;
   const videoStream = streams.find(
     (stream) => stream.codec_type === 'video' && !stream.disposition.attached_pic,
   );
@@ -77,6 +86,9 @@ export async function probeVideo(videoPath: string, options: MediaOptions): Prom
     ...getDisplaySize(videoStream),
     frameRate: videoStream.avg_frame_rate,
     colorSpace: videoStream.color_space,
+    keyframeTimesSec: getKeyframeTimes(packets, videoStream.index).map(
+      (time) => time - report.data.format.start_time,
+    ),
   };
 }
 

@@ -1,27 +1,29 @@
+import { readFile } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
 import { LIMITS } from '@tamarindo/core';
 
-import { buildInputArguments, type MediaOptions, streamProcessOutput } from '../ffmpeg.ts';
+import { buildInputArguments, type MediaOptions, runProcess } from '../ffmpeg.ts';
 import type { VideoInfo } from '../probe-video.ts';
-import { readBlocks } from '../read-blocks.ts';
 import { BYTES_PER_SECOND, SAMPLE_RATE_HZ } from './wav.ts';
 
 /** Loudness is measured, and audio is cut, in blocks of 20 ms. */
 export const BLOCKS_PER_SECOND = 50;
 export const BYTES_PER_BLOCK = BYTES_PER_SECOND / BLOCKS_PER_SECOND;
 
+const SAMPLES_PER_BLOCK = SAMPLE_RATE_HZ / BLOCKS_PER_SECOND;
 const FULL_SCALE_AMPLITUDE = 2 ** 15;
 
 interface DecodedAudio {
   /** The whole track as headerless 16-bit mono PCM. */
-  pcmPath: string;
+  pcm: Buffer<ArrayBuffer>;
   /** Each block's mean power in the speech band, where full scale is 1. */
   speechPowers: number[];
 }
 
 export async function decodeAudio(video: VideoInfo, options: MediaOptions): Promise<DecodedAudio> {
   const pcmPath = resolve(options.workDirectory, 'audio.pcm');
+  const speechBandPath = resolve(options.workDirectory, 'speech-band.pcm');
   const decodeFilters = [
     // Pads a late start and gaps with silence, so that byte offsets match the video's clock.
     `aresample=${SAMPLE_RATE_HZ}:async=1:first_pts=0`,
@@ -30,27 +32,34 @@ export async function decodeAudio(video: VideoInfo, options: MediaOptions): Prom
   ].join(',');
   // Without bass and cymbals, a pause in the voice stands out from background music.
   const speechBandFilters = 'highpass=f=250,highpass=f=250,lowpass=f=3400';
-  const output = streamProcessOutput(
+  await runProcess(
     options.ffmpegPath,
     [
       buildInputArguments(video.path),
       '-filter_complex',
       `[0:a:0]${decodeFilters},asplit[full][copy];[copy]${speechBandFilters}[speech]`,
       ['-map', '[full]', '-f', 's16le', '-y', pcmPath],
-      ['-map', '[speech]', '-f', 's16le', 'pipe:1'],
+      ['-map', '[speech]', '-f', 's16le', '-y', speechBandPath],
     ].flat(),
     options.signal,
   );
 
-  const speechPowers: number[] = [];
-  for await (const block of readBlocks(output, BYTES_PER_BLOCK)) {
-    speechPowers.push(measurePower(new Int16Array(block.buffer)));
-  }
-  return { pcmPath, speechPowers };
+  const [pcm, speechBand] = await Promise.all([readFile(pcmPath), readFile(speechBandPath)]);
+  return { pcm, speechPowers: measureBlockPowers(speechBand) };
+}
+
+function measureBlockPowers(pcm: Buffer): number[] {
+  const amplitudes = new Int16Array(pcm.buffer, pcm.byteOffset, pcm.length / 2);
+  return Array.from({ length: pcm.length / BYTES_PER_BLOCK }, (_, index) =>
+    measurePower(amplitudes.subarray(index * SAMPLES_PER_BLOCK, (index + 1) * SAMPLES_PER_BLOCK)),
+  );
 }
 
 function measurePower(amplitudes: Int16Array): number {
   let squareSum = 0;
-  for (const amplitude of amplitudes) squareSum += amplitude * amplitude;
+  for (let index = 0; index < amplitudes.length; index++) {
+    const amplitude = amplitudes[index] ?? 0;
+    squareSum += amplitude * amplitude;
+  }
   return squareSum / amplitudes.length / FULL_SCALE_AMPLITUDE ** 2;
 }

@@ -1,8 +1,3 @@
-import { createReadStream, createWriteStream, openAsBlob } from 'node:fs';
-import { writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
-
 import type { MediaOptions } from '../ffmpeg.ts';
 import type { VideoInfo } from '../probe-video.ts';
 import { BLOCKS_PER_SECOND, BYTES_PER_BLOCK, decodeAudio } from './decode-audio.ts';
@@ -12,7 +7,7 @@ import { createWavHeader } from './wav.ts';
 export interface AudioSegment {
   startSec: number;
   endSec: number;
-  /** A WAV file in the work directory. It is readable until that directory is removed. */
+  /** 16-bit mono WAV. */
   file: File;
 }
 
@@ -22,21 +17,17 @@ export async function extractAudioSegments(
   options: MediaOptions,
 ): Promise<AudioSegment[]> {
   if (!video.hasAudio) return [];
-  const { pcmPath, speechPowers } = await decodeAudio(video, options);
-  return Promise.all(splitAtPauses(speechPowers).map((range) => writeSegment(pcmPath, range)));
+  const { pcm, speechPowers } = await decodeAudio(video, options);
+  return splitAtPauses(speechPowers).map((range) => createSegment(pcm, range));
 }
 
-async function writeSegment(pcmPath: string, { start, end }: BlockRange): Promise<AudioSegment> {
-  const fileName = `audio-${start}.wav`;
-  const wavPath = join(dirname(pcmPath), fileName);
-  await writeFile(wavPath, createWavHeader((end - start) * BYTES_PER_BLOCK));
-  await pipeline(
-    createReadStream(pcmPath, { start: start * BYTES_PER_BLOCK, end: end * BYTES_PER_BLOCK - 1 }),
-    createWriteStream(wavPath, { flags: 'a' }),
-  );
+function createSegment(pcm: Buffer<ArrayBuffer>, { start, end }: BlockRange): AudioSegment {
+  const data = pcm.subarray(start * BYTES_PER_BLOCK, end * BYTES_PER_BLOCK);
   return {
     startSec: start / BLOCKS_PER_SECOND,
     endSec: end / BLOCKS_PER_SECOND,
-    file: new File([await openAsBlob(wavPath)], fileName, { type: 'audio/wav' }),
+    file: new File([createWavHeader(data.length), data], `audio-${start}.wav`, {
+      type: 'audio/wav',
+    }),
   };
 }

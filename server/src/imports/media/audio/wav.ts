@@ -10,7 +10,7 @@ const PCM_FORMAT_CODE = 1;
 const CHANNEL_COUNT = 1;
 
 /** The header that turns `dataBytes` of 16-bit mono PCM into a WAV file. */
-export function createWavHeader(dataBytes: number): Buffer {
+export function createWavHeader(dataBytes: number): Buffer<ArrayBuffer> {
   const header = Buffer.alloc(HEADER_BYTES);
   header.write('RIFF', 0);
   header.writeUInt32LE(HEADER_BYTES - CHUNK_HEADER_BYTES + dataBytes, 4);

@@ -6,11 +6,11 @@ import type { VideoInfo } from '../probe-video.ts';
 import { UnreadableVideoError } from '../unreadable-video-error.ts';
 import { analyzeSamples } from './analyze-samples.ts';
 import { chooseSnapshots } from './choose-snapshots.ts';
-import { decodeSamples } from './decode-samples.ts';
+import { decodeSamples } from './decode/decode-samples.ts';
+import { listSnapshots } from './decode/snapshots.ts';
 import { getFrameBudget } from './frame-budget.ts';
 import { rankTargets } from './rank-targets.ts';
 import { SAMPLES_PER_SNAPSHOT } from './sampling.ts';
-import { listSnapshots } from './snapshots.ts';
 
 export interface Frame {
   timeSec: number;
