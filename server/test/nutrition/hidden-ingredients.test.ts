@@ -13,6 +13,10 @@ describe('isFoodAllowed with hidden ingredients', () => {
     expect(isFoodAllowed(name, diet)).toBeNull();
   });
 
+  it('reads a descriptor as a food when it stands alone', () => {
+    expect(isFoodAllowed('Whole wheat', 'gluten-free')).toBe(false);
+  });
+
   it('keeps the tags of the row when an alias is written as two words', () => {
     expect(isFoodAllowed('flat bread', 'gluten-free')).toBe(false);
   });

@@ -17,6 +17,7 @@ const SYNONYM_REPLACEMENTS: readonly Replacement[] = [
   [/\bin (their )?shells?(?=$|[,)])/g, 'shell'],
   // The first word of these would be skipped as a descriptor.
   [/\bdry fruits?\b/g, 'dryfruit'],
+  [/^whole ?wheat$/g, 'wheat'],
   [/\bshort (bread|crust)/g, 'short$1'],
   [/\byard long\b/g, 'yardlong'],
   [/\bsweet breads\b/g, 'sweetbreads'],
