@@ -18,8 +18,8 @@ const HISTORY_SAMPLES = 5 * SAMPLES_PER_SECOND;
 /** How far the levels of one text vary. Compression blurs chroma more than luma. */
 const LEVEL_TOLERANCES = { luma: 18, chroma: 44 };
 
-/** The first pass reads one row in this many: the height of a small lowercase letter. */
-const STROKE_ROW_STRIDES = { luma: 5, chroma: 3 };
+/** The first pass reads one row in this many. Chroma is half as high, and its strokes are fainter. */
+const STROKE_ROW_STRIDES = { luma: 6, chroma: 2 };
 
 /** Finds on-screen text in one channel of a stream of samples, without reading it. */
 export class TextDetector {
