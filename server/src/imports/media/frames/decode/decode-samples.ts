@@ -8,6 +8,9 @@ import { readGrowingFile } from './read-growing-file.ts';
 import { splitIntoSections } from './split-into-sections.ts';
 import { type Decoding, startDecoding } from './start-decoding.ts';
 
+/** The videos that this process is decoding. They share the cores, since more processes would only compete. */
+let activeVideoCount = 0;
+
 /**
  * Yields the video's samples in order, and writes its snapshots to `snapshotDirectory`.
  * Later sections decode while an earlier one is read. A sample's pixels are valid only until the next.
@@ -17,7 +20,8 @@ export async function* decodeSamples(
   snapshotDirectory: string,
   options: MediaOptions,
 ): AsyncGenerator<Sample> {
-  const { sections, processCount } = splitIntoSections(video, availableParallelism());
+  const coreCount = Math.max(1, Math.floor(availableParallelism() / (activeVideoCount + 1)));
+  const { sections, processCount } = splitIntoSections(video, coreCount);
   const controller = new AbortController();
   const signal = AbortSignal.any([options.signal, controller.signal]);
   const decodings: Decoding[] = [];
@@ -27,6 +31,7 @@ export async function* decodeSamples(
     }
   };
 
+  activeVideoCount++;
   try {
     startSections(processCount);
     // The loop also visits the decodings that it appends.
@@ -36,6 +41,7 @@ export async function* decodeSamples(
       startSections(1);
     }
   } finally {
+    activeVideoCount--;
     controller.abort();
     await Promise.allSettled(decodings.map((decoding) => decoding.completion));
   }

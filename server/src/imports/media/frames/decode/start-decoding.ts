@@ -53,7 +53,8 @@ export function startDecoding(
       ['-filter_complex_threads', '1'],
       ['-filter_complex', buildFilterGraph(video, section, sampleSize)],
       ['-map', '[samples]', '-fps_mode', 'passthrough', '-threads', '1'],
-      ['-f', 'rawvideo', '-y', samplesPath],
+      // The reader may have created the file, and ext4 flushes a truncated file to disk when it closes.
+      ['-f', 'rawvideo', '-truncate', '0', '-y', samplesPath],
       ['-map', '[snapshots]', '-fps_mode', 'passthrough', '-threads', String(section.threadCount)],
       buildSnapshotArguments(snapshotDirectory),
     ].flat(),
