@@ -14,6 +14,7 @@ import { recipes } from '../../src/recipes/tables.ts';
 import { putRecipe } from '../recipes/support/recipe-api.ts';
 import { waitUntil } from '../support/waits.ts';
 import {
+  cancelAllJobs,
   countPictures,
   countUsedRequests,
   listJobIds,
@@ -48,7 +49,7 @@ beforeEach(async () => {
   runner.mockReset().mockImplementation(async () => buildImportResult());
   client = await server.signIn();
 });
-afterEach(() => server.context.database.delete(importJobs));
+afterEach(() => cancelAllJobs(server));
 
 function waitForLogLine(job) {
   return waitUntil(() => logLines.find(({ importId }) => importId === job.id));

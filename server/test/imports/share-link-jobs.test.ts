@@ -5,10 +5,10 @@ import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vites
 
 import { startTestServer } from '../../../test/support/test-server.ts';
 import { ImportError } from '../../src/imports/import-error.ts';
-import { importJobs } from '../../src/imports/tables.ts';
 import { putRecipe } from '../recipes/support/recipe-api.ts';
 import { waitUntil } from '../support/waits.ts';
 import {
+  cancelAllJobs,
   countUsedRequests,
   listJobIds,
   listRecipes,
@@ -36,7 +36,7 @@ beforeEach(async () => {
   resolveShareLink.mockReset().mockResolvedValue(POST_LINK.url);
   client = await server.signIn();
 });
-afterEach(() => server.context.database.delete(importJobs));
+afterEach(() => cancelAllJobs(server));
 
 describe('a share link to a new post', () => {
   it('imports that post', async () => {

@@ -5,8 +5,9 @@ import { tmpdir } from 'node:os';
 import { buildPostUrl } from '@tamarindo/core';
 import { eq } from 'drizzle-orm';
 
+import { importJobs } from '../../../src/imports/tables.ts';
 import { pictures } from '../../../src/pictures/tables.ts';
-import { waitUntil } from '../../support/waits.ts';
+import { waitForEmptyQueue, waitUntil } from '../../support/waits.ts';
 
 /** Starts an import and returns its job. The default link is to a new post. */
 export async function startImport(client, body = {}) {
@@ -38,6 +39,12 @@ export async function listRecipes(client) {
 export async function runImport(client, body = {}) {
   const job = await waitForJobEnd(client, await startImport(client, body));
   return { job, recipe: (await listRecipes(client)).find(({ id }) => id === job.recipeId) };
+}
+
+/** Also waits for the worker, whose unfinished attempt would otherwise call the next test's mocks. */
+export async function cancelAllJobs(server) {
+  await server.context.database.delete(importJobs);
+  await waitForEmptyQueue(server);
 }
 
 export async function countUsedRequests(client) {
