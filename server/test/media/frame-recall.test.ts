@@ -98,6 +98,27 @@ describe.skipIf(isFfmpegMissing)('frame selection', () => {
     expect(await selectFrames(video, options)).toHaveLength(1);
   });
 
+  test.for([
+    ['a tripod', 0],
+    ['a drifting camera', 10],
+    ['a handheld camera', 40],
+  ] as const)(
+    'takes one frame of a patterned scene and a moving hand under %s',
+    async ([, sway], { options }) => {
+      const shots = [createShot({ end: 9, sway })];
+      const { frames } = await selectFromReel({ seconds: 9, shots }, options);
+      expect(frames).toHaveLength(1);
+    },
+  );
+
+  test('finds half a second of a list that fills the picture', async ({ options }) => {
+    const overlays = Array.from({ length: 20 }, (_, index) =>
+      createOverlays([`${index + 1} tbsp chopped parsley`], { y: 0.1 + 0.04 * index }),
+    ).flat();
+    const { times } = await selectFromReel({ overlays }, options);
+    expect(findMissedSpans(overlays, times)).toEqual([]);
+  });
+
   test('takes another frame after a lasting change within a shot', async ({ options }) => {
     const video = "smptebars=duration=16,drawbox=100:60:100:90:black:fill:enable='gte(t,8)'";
     const frames = await selectFrames(await createVideo({ video }, options), options);

@@ -1,3 +1,4 @@
+import type { Target } from './rank-targets.ts';
 import {
   countSamples,
   intersectRanges,
@@ -11,19 +12,21 @@ const OFF_CENTER_PENALTY = 0.1;
 /**
  * Returns at most `budget` snapshot indexes, in order, so that each target contains one.
  * A slot is the range that one frame may still come from. A target that overlaps a slot narrows
- * it and shares its frame; any other opens a new slot while the budget lasts.
+ * it and shares its frame; any other, unless optional, opens a new slot while the budget lasts.
  */
 export function chooseSnapshots(
-  rankedTargets: SampleRange[],
+  rankedTargets: Target[],
   sharpnessBySnapshot: number[],
   budget: number,
 ): number[] {
   const slots: SampleRange[] = [];
-  for (const target of rankedTargets.map(shrinkToSnapshots)) {
-    const overlaps = slots.map((slot) => countSamples(intersectRanges(slot, target)));
+  for (const target of rankedTargets) {
+    const range = shrinkToSnapshots(target);
+    const overlaps = slots.map((slot) => countSamples(intersectRanges(slot, range)));
     const bestSlot = slots[overlaps.indexOf(Math.max(1, ...overlaps))];
-    if (bestSlot) Object.assign(bestSlot, intersectRanges(bestSlot, target));
-    else if (slots.length < budget && countSamples(target) > 0) slots.push(target);
+    if (bestSlot) Object.assign(bestSlot, intersectRanges(bestSlot, range));
+    else if (!target.isOptional && slots.length < budget && countSamples(range) > 0)
+      slots.push(range);
   }
   return slots
     .map((slot) => findSharpestSnapshot(slot, sharpnessBySnapshot))

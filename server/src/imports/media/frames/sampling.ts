@@ -27,6 +27,10 @@ export function doRangesOverlap(left: SampleRange, right: SampleRange): boolean 
   return left.first <= right.last && right.first <= left.last;
 }
 
+export function widenRange({ first, last }: SampleRange, margin: number): SampleRange {
+  return { first: first - margin, last: last + margin };
+}
+
 export function intersectRanges(left: SampleRange, right: SampleRange): SampleRange {
   return { first: Math.max(left.first, right.first), last: Math.min(left.last, right.last) };
 }

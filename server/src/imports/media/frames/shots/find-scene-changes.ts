@@ -1,7 +1,8 @@
 import { getMedian } from '../../statistics.ts';
 import type { GrayImage } from '../gray-image.ts';
-import { measureChangedShare } from '../measure-changed-share.ts';
+import { MIN_LEVEL_CHANGE } from '../measure-changed-share.ts';
 import { countSamples, type SampleRange, SAMPLES_PER_SECOND } from '../sampling.ts';
+import { alignThumbnails, NO_SHIFT } from './align-thumbnails.ts';
 
 /** A part of a long shot that looks different from the parts before it. */
 export interface SceneChange extends SampleRange {
@@ -16,10 +17,10 @@ const MIN_CHANGED_SHARE = 0.05;
 export function findSceneChanges(shot: SampleRange, thumbnails: GrayImage[]): SceneChange[] {
   if (countSamples(shot) < 2 * PART_SAMPLES) return [];
   const changes: SceneChange[] = [];
-  let reference: Uint8Array | undefined;
+  let reference: GrayImage | undefined;
   for (let first = shot.first; first + PART_SAMPLES - 1 <= shot.last; first += PART_SAMPLES) {
-    const scene = getMedianPixels(thumbnails.slice(first, first + PART_SAMPLES));
-    const changedShare = reference ? measureChangedShare(reference, scene) : 1;
+    const scene = createMedianImage(thumbnails.slice(first, first + PART_SAMPLES));
+    const changedShare = reference ? measureSceneChange(reference, scene) : 1;
     if (changedShare < MIN_CHANGED_SHARE) continue;
     const previous = changes.at(-1);
     if (previous) previous.last = first - 1;
@@ -30,8 +31,34 @@ export function findSceneChanges(shot: SampleRange, thumbnails: GrayImage[]): Sc
 }
 
 /** Each pixel's median over time, which leaves out passing hands and short texts. */
-function getMedianPixels(thumbnails: GrayImage[]): Uint8Array {
-  return new Uint8Array(thumbnails[0]?.pixels.length ?? 0).map((_, index) =>
-    getMedian(thumbnails.map(({ pixels }) => pixels[index] ?? 0)),
+function createMedianImage(thumbnails: GrayImage[]): GrayImage {
+  const { width = 0, height = 0 } = thumbnails[0] ?? {};
+  const pixels = new Uint8Array(width * height).map((_, index) =>
+    getMedian(thumbnails.map((thumbnail) => thumbnail.pixels[index] ?? 0)),
   );
+  return { width, height, pixels };
+}
+
+/**
+ * Returns the share of `scene` that camera movement does not explain. The images align only to whole
+ * pixels, so a level between those of a reference pixel and its neighbours counts as unchanged.
+ */
+function measureSceneChange(reference: GrayImage, scene: GrayImage): number {
+  const { width, height } = reference;
+  const { shift } = alignThumbnails(reference, scene, NO_SHIFT);
+  let changedCount = 0;
+  for (let y = Math.max(0, -shift.y); y < Math.min(height, height - shift.y); y++) {
+    for (let x = Math.max(0, -shift.x); x < Math.min(width, width - shift.x); x++) {
+      const level = scene.pixels[(y + shift.y) * width + x + shift.x] ?? 0;
+      const nearbyLevels = [0, -1, 1, -width, width].flatMap(
+        (step) => reference.pixels[y * width + x + step] ?? [],
+      );
+      const distance = Math.max(
+        level - Math.max(...nearbyLevels),
+        Math.min(...nearbyLevels) - level,
+      );
+      if (distance >= MIN_LEVEL_CHANGE) changedCount++;
+    }
+  }
+  return changedCount / ((width - Math.abs(shift.x)) * (height - Math.abs(shift.y)));
 }

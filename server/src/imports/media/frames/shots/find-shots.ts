@@ -5,16 +5,15 @@ import {
   SAMPLES_PER_SECOND,
   SAMPLES_PER_SNAPSHOT,
 } from '../sampling.ts';
+import { alignThumbnails, NO_SHIFT } from './align-thumbnails.ts';
 import { findCuts } from './find-cuts.ts';
-import { correlateThumbnails, type Shift } from './thumbnail.ts';
 
 /** Below this correlation with the start of its shot, a sample shows something else. */
 const MIN_SHOT_CORRELATION = 0.55;
-/** From this correlation up, a sample is aligned well enough not to try other shifts. */
-const ALIGNED_CORRELATION = 0.9;
+/** From this correlation up, the parts before and after a gradual change are one shot. */
+const MIN_MERGE_CORRELATION = 0.6;
 /** Samples this close to a gradual transition may show both shots. */
 const TRANSITION_SAMPLES = Math.round(SAMPLES_PER_SECOND / 2);
-const NO_SHIFT: Shift = { x: 0, y: 0 };
 
 /** Splits the video at cuts, and where a dissolve, a fade or a pan has replaced the picture. */
 export function findShots(thumbnails: GrayImage[]): SampleRange[] {
@@ -38,26 +37,38 @@ export function findShots(thumbnails: GrayImage[]): SampleRange[] {
     cameraShift = NO_SHIFT;
   }
   shots.push({ first, last: thumbnails.length - 1 });
-  return shots.filter((shot) => countSamples(shot) > 0);
+  return mergeSimilarShots(
+    shots.filter((shot) => countSamples(shot) > 0),
+    thumbnails,
+    cutIndexes,
+  );
 }
 
-/** Follows the camera: climbs from the previous sample's shift to the best-correlated one. */
-function alignThumbnails(
-  reference: GrayImage,
-  thumbnail: GrayImage,
-  start: Shift,
-): { shift: Shift; correlation: number } {
-  let best = { shift: start, correlation: correlateThumbnails(reference, thumbnail, start) };
-  if (best.correlation >= ALIGNED_CORRELATION) return best;
-  const { x, y } = start;
-  for (const shift of [
-    { x: x - 1, y },
-    { x: x + 1, y },
-    { x, y: y - 1 },
-    { x, y: y + 1 },
-  ]) {
-    const correlation = correlateThumbnails(reference, thumbnail, shift);
-    if (correlation > best.correlation) best = { shift, correlation };
+/** Undoes a gradual split after which the picture is the same: a large text, or the end of a long dissolve. */
+function mergeSimilarShots(
+  shots: SampleRange[],
+  thumbnails: GrayImage[],
+  cutIndexes: Set<number>,
+): SampleRange[] {
+  const mergedShots: SampleRange[] = [];
+  for (const shot of shots) {
+    const previous = mergedShots.at(-1);
+    const isGradual = previous && !cutIndexes.has(shot.first);
+    if (isGradual && correlateShots(previous, shot, thumbnails) >= MIN_MERGE_CORRELATION) {
+      previous.last = shot.last;
+    } else {
+      mergedShots.push({ ...shot });
+    }
   }
-  return best.shift === start ? best : alignThumbnails(reference, thumbnail, best.shift);
+  return mergedShots;
+}
+
+/** Compares the shots' middle samples. */
+function correlateShots(left: SampleRange, right: SampleRange, thumbnails: GrayImage[]): number {
+  const [leftMiddle, rightMiddle] = [left, right].map(
+    ({ first, last }) => thumbnails[Math.floor((first + last) / 2)],
+  );
+  return leftMiddle && rightMiddle
+    ? alignThumbnails(leftMiddle, rightMiddle, NO_SHIFT).correlation
+    : 0;
 }

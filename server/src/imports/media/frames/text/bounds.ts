@@ -7,9 +7,13 @@ export interface Bounds {
 }
 
 /** True when the vertical middle of `bounds` lies within `line`. */
-export function isOnLine(bounds: Bounds, line: Bounds): boolean {
+function isOnLine(bounds: Bounds, line: Bounds): boolean {
   const middle = (bounds.top + bounds.bottom) / 2;
   return middle >= line.top && middle <= line.bottom;
+}
+
+export function areOnOneLine(first: Bounds, second: Bounds): boolean {
+  return isOnLine(first, second) || isOnLine(second, first);
 }
 
 /** A line's first or last character may lie this far outside the edges that were found. */
@@ -21,6 +25,13 @@ export function isWithinLine(bounds: Bounds, line: Bounds): boolean {
     bounds.left <= line.right + LINE_END_MARGIN &&
     bounds.right >= line.left - LINE_END_MARGIN
   );
+}
+
+/** One or two characters are at most this many times as wide as they are high. */
+const MAX_CHARACTER_ASPECT = 2;
+
+export function isCharacterSized({ left, top, right, bottom }: Bounds): boolean {
+  return right - left <= MAX_CHARACTER_ASPECT * (bottom - top);
 }
 
 /** `points` must not be empty. */

@@ -1,17 +1,26 @@
 import { countSamples, doRangesOverlap, SAMPLES_PER_SNAPSHOT } from '../sampling.ts';
-import { isWithinLine } from './bounds.ts';
-import { isClearText, type TextSpan } from './text-span.ts';
+import { isCharacterSized, isWithinLine } from './bounds.ts';
+import { needsFrame, type RatedSpan } from './rate-spans.ts';
 
-/** One or two characters are at most this many times as wide as they are high. */
-const MAX_CHARACTER_ASPECT = 2;
+/** When "5 g" becomes "6 g", the line's span runs on. Returns a span for each version of such lines. */
+export function findLineVersions(spans: RatedSpan[]): RatedSpan[] {
+  return [...spans.flatMap(splitAtCharacterChanges), ...findVersionsAroundCharacters(spans)];
+}
 
-/**
- * When "5 g" becomes "6 g", the line's span runs on, and only the stroke that the 6 adds has a span
- * of its own. Returns spans for the line as it was before and after each such character.
- */
-export function findLineVersions(spans: TextSpan[]): TextSpan[] {
-  const lines = spans.filter(isClearText);
-  return spans.filter(isCharacter).flatMap((character) => {
+function splitAtCharacterChanges(line: RatedSpan): RatedSpan[] {
+  if (line.characterChangeIndexes.length === 0) return [];
+  const starts = [line.first, ...line.characterChangeIndexes];
+  return starts.map((first, index) => {
+    const nextStart = starts[index + 1] ?? line.last + 1;
+    return { ...line, first, last: nextStart - 1 };
+  });
+}
+
+/** The stroke that a new digit adds has its own span. The line differs before and after it. */
+function findVersionsAroundCharacters(spans: RatedSpan[]): RatedSpan[] {
+  const lines = spans.filter(needsFrame);
+  const characters = spans.filter((span) => isCharacterSized(span.bounds));
+  return characters.flatMap((character) => {
     const [line] = lines
       .filter((candidate) => isPartOfLine(character, candidate))
       .sort((left, right) => countSamples(right) - countSamples(left));
@@ -23,10 +32,6 @@ export function findLineVersions(spans: TextSpan[]): TextSpan[] {
   });
 }
 
-function isCharacter({ bounds }: TextSpan): boolean {
-  return bounds.right - bounds.left <= MAX_CHARACTER_ASPECT * (bounds.bottom - bounds.top);
-}
-
-function isPartOfLine(character: TextSpan, line: TextSpan): boolean {
+function isPartOfLine(character: RatedSpan, line: RatedSpan): boolean {
   return doRangesOverlap(character, line) && isWithinLine(character.bounds, line.bounds);
 }

@@ -8,6 +8,7 @@ import { type Edge, findStillEdges } from './find-still-edges.ts';
 import { groupEdges, type Region } from './group-edges.ts';
 import { hasShiftedEdges } from './match-edges.ts';
 import { measureRegion } from './measure-region.ts';
+import { measureSurroundings } from './measure-surroundings.ts';
 import { BASE_SCORE, scoreFeatures } from './score-features.ts';
 import { isClearText, MIN_TEXT_SCORE, type TextSpan } from './text-span.ts';
 import { TextTrack } from './text-track.ts';
@@ -42,7 +43,7 @@ export class TextDetector {
     this.finishOldTracks();
     for (const track of this.activeTracks) track.observeSample(sample, this.sampleIndex);
     this.visibleTexts = this.activeTracks
-      .filter((track) => track.range.last === this.sampleIndex && isClearText(track.getSpan()))
+      .filter((track) => track.range.last === this.sampleIndex && isClearText(track.getScore()))
       .map((track) => track.region);
 
     const [, third, second, first] = this.history;
@@ -79,23 +80,31 @@ export class TextDetector {
 
   /** The first of `samples` lacks the edges. The middle one of the other three is at `middleIndex`. */
   private startTracks(edges: Edge[], middleIndex: number, samples: FourSamples): void {
-    const [sampleWithoutEdges, adjacentSample, middleSample] = samples;
+    const [sampleWithoutEdges, , middleSample] = samples;
     const regions = groupEdges(edges, middleSample, LEVEL_TOLERANCES[this.channel]);
-    if (regions.length === 0) return;
-    const cutShare =
-      measureChangedShare(sampleWithoutEdges.pixels, adjacentSample.pixels) -
-      measureChangedShare(adjacentSample.pixels, middleSample.pixels);
+    let cutShare: number | undefined;
 
     for (const region of regions) {
       const context = {
-        cutShare: Math.max(0, cutShare),
         isChroma: Number(this.channel === 'chroma'),
         isWithinText: Number(this.isWithinVisibleText(region)),
       };
-      const score =
+      const regionScore =
         BASE_SCORE + scoreFeatures(context) + scoreFeatures(measureRegion(region, middleSample));
+      if (regionScore < MIN_TEXT_SCORE) continue;
+      // A cut only lowers the score, so most samples are never measured for one.
+      cutShare ??= measureCutShare(samples);
+      const score = regionScore + scoreFeatures({ cutShare });
       if (score < MIN_TEXT_SCORE || hasShiftedEdges(sampleWithoutEdges, region.edges)) continue;
-      const track = new TextTrack(region, { first: middleIndex - 1, last: middleIndex + 1 }, score);
+      const track = new TextTrack(
+        region,
+        { first: middleIndex - 1, last: middleIndex + 1 },
+        {
+          channel: this.channel,
+          score,
+          surroundings: measureSurroundings(region, samples, this.channel),
+        },
+      );
       this.history.forEach((sample, age) => track.observeSample(sample, this.sampleIndex - age));
       this.activeTracks.push(track);
     }
@@ -108,6 +117,15 @@ export class TextDetector {
         Math.abs(level - text.level) <= LEVEL_TOLERANCES[this.channel],
     );
   }
+}
+
+/** Returns how much more of the picture changes from the first sample to the second than from the second to the third. */
+function measureCutShare([first, second, third]: FourSamples): number {
+  return Math.max(
+    0,
+    measureChangedShare(first.pixels, second.pixels) -
+      measureChangedShare(second.pixels, third.pixels),
+  );
 }
 
 function getLikelySpans(tracks: TextTrack[]): TextSpan[] {

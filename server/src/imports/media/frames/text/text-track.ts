@@ -1,6 +1,7 @@
 import { getMean, getShare } from '../../statistics.ts';
 import type { GrayImage } from '../gray-image.ts';
-import type { SampleRange } from '../sampling.ts';
+import { countSamples, type SampleRange } from '../sampling.ts';
+import { countErasedEdges, findCharacterChanges } from './find-character-changes.ts';
 import type { Edge } from './find-still-edges.ts';
 import type { Region } from './group-edges.ts';
 import { hasContrast, hasEdge, measureMatch, MIN_MATCH, pickProbes } from './match-edges.ts';
@@ -13,23 +14,29 @@ const MAX_MISSING_EDGES_IN_REPEAT = 1;
 const MAX_CHANCE_PERSISTENCE = 0.55;
 const PERSISTENCE_SAMPLE_STRIDE = 4;
 
+/** What was measured in the samples that the region was found in. */
+type Detection = Pick<TextSpan, 'channel' | 'score' | 'surroundings'>;
+
 /** Follows one region through the samples before and after those it was found in. */
 export class TextTrack {
   readonly range: SampleRange;
   readonly region: Region;
-  private readonly initialScore: number;
+  private readonly detection: Detection;
   private readonly probes: Edge[];
   /** The share of the edges that remain in the sample just before or after the range. */
   private matchPastSpan = 0;
   private hasRepeated = false;
   /** For samples outside the range, the share of the edges that remain at any gray level. */
   private readonly persistences: number[] = [];
+  /** For each sample of the range, how many of the edges are erased. */
+  private readonly erasedEdgeCounts: number[];
 
-  constructor(region: Region, range: SampleRange, initialScore: number) {
+  constructor(region: Region, range: SampleRange, detection: Detection) {
     this.range = range;
     this.region = region;
-    this.initialScore = initialScore;
+    this.detection = detection;
     this.probes = pickProbes(region.edges);
+    this.erasedEdgeCounts = new Array(countSamples(range)).fill(0);
   }
 
   /** On each side of the range, samples must be observed from the nearest to the farthest. */
@@ -44,28 +51,42 @@ export class TextTrack {
     }
   }
 
-  getSpan(): TextSpan {
+  getScore(): number {
     const features = {
       matchPastSpan: this.matchPastSpan,
       repeats: Number(this.hasRepeated),
       persistence: Math.max(0, getMean(this.persistences) - MAX_CHANCE_PERSISTENCE),
     };
+    return this.detection.score + scoreFeatures(features);
+  }
+
+  getSpan(): TextSpan {
     const { first, last } = this.range;
     return {
       first,
       last,
       bounds: this.region.bounds,
-      score: this.initialScore + scoreFeatures(features),
+      channel: this.detection.channel,
+      level: this.region.level,
+      score: this.getScore(),
+      surroundings: this.detection.surroundings,
+      peakPersistence: Math.max(0, ...this.persistences),
+      characterChangeIndexes: findCharacterChanges(this.erasedEdgeCounts).map(
+        (offset) => first + offset,
+      ),
     };
   }
 
   private extendRange(sample: GrayImage, sampleIndex: number): void {
     const match = measureMatch(sample, this.probes);
-    if (match >= MIN_MATCH) {
-      this.range.first = Math.min(this.range.first, sampleIndex);
-      this.range.last = Math.max(this.range.last, sampleIndex);
-    } else {
+    if (match < MIN_MATCH) {
       this.matchPastSpan = Math.max(this.matchPastSpan, match);
+    } else if (sampleIndex < this.range.first) {
+      this.range.first = sampleIndex;
+      this.erasedEdgeCounts.unshift(countErasedEdges(sample, this.region.edges));
+    } else {
+      this.range.last = sampleIndex;
+      this.erasedEdgeCounts.push(countErasedEdges(sample, this.region.edges));
     }
   }
 
