@@ -1,7 +1,12 @@
 import { getMedian } from '../../statistics.ts';
 import type { GrayImage } from '../gray-image.ts';
 import { MIN_LEVEL_CHANGE } from '../measure-changed-share.ts';
-import { countSamples, type SampleRange, SAMPLES_PER_SECOND } from '../sampling.ts';
+import {
+  countSamples,
+  type SampleRange,
+  SAMPLES_PER_SECOND,
+  SAMPLES_PER_SNAPSHOT,
+} from '../sampling.ts';
 import { alignThumbnails, NO_SHIFT } from './align-thumbnails.ts';
 
 /** A part of a long shot that looks different from the parts before it. */
@@ -22,9 +27,13 @@ export function findSceneChanges(shot: SampleRange, thumbnails: GrayImage[]): Sc
     const scene = createMedianImage(thumbnails.slice(first, first + PART_SAMPLES));
     const changedShare = reference ? measureSceneChange(reference, scene) : 1;
     if (changedShare < MIN_CHANGED_SHARE) continue;
+    // The change lies between the middles of this part and the one before, so neither range includes that.
+    const middle = first + PART_SAMPLES / 2;
     const previous = changes.at(-1);
-    if (previous) previous.last = first - 1;
-    changes.push({ first, last: shot.last, changedShare });
+    if (previous) {
+      previous.last = Math.max(middle - PART_SAMPLES, previous.first + SAMPLES_PER_SNAPSHOT) - 1;
+    }
+    changes.push({ first: previous ? middle : first, last: shot.last, changedShare });
     reference = scene;
   }
   return changes;
