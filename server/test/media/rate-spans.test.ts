@@ -17,6 +17,8 @@ const FAINT_TEXT = {
   channel: 'luma',
   level: 200,
   score: -3,
+  edgeCount: 100,
+  meanContrast: 60,
   surroundings: PLAIN_SURROUNDINGS,
   peakPersistence: 0,
   characterChangeIndexes: [],
@@ -38,6 +40,12 @@ test.each([
   ],
 ])('a faint span that %s needs no frame', (_, fields) => {
   expect(needsFrame(rateSpan({ ...FAINT_TEXT, ...fields }))).toBe(false);
+});
+
+test('half a second of a tall, high-contrast title needs a frame', () => {
+  const bounds = { ...LINE, top: 320 };
+  const title = { ...FAINT_TEXT, last: 22, bounds, score: 4, meanContrast: 200 };
+  expect(needsFrame(rateSpan(title))).toBe(true);
 });
 
 test('a preceding text in the same position and colour raises confidence', () => {

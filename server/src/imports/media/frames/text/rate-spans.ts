@@ -14,7 +14,7 @@ export interface RatedSpan
   confidence: number;
 }
 
-/** The weights come from a logistic regression; see docs/frame-selection.md. */
+/** The weights come from a logistic regression, adjusted to miss fewer texts; see docs/frame-selection.md. */
 const BASE_CONFIDENCE = -5.7;
 
 const WEIGHTS = {
@@ -32,11 +32,14 @@ const WEIGHTS = {
   peakPersistence: -4.7,
 
   // Texts follow each other in one position and colour, and seldom come and go during another.
-  isInSequence: 2.1,
+  isInSequence: 3.1,
   isDuringLongerText: -1.2,
 
-  // Chosen, not fitted: a missed digit makes a wrong amount, which is worse than an extra frame.
+  // A missed digit makes a wrong amount, which is worse than an extra frame.
   isChangedCharacter: 3.5,
+
+  // A scene seldom has many black-on-white edges, and a tall, boxed title does.
+  hasManyStrongEdges: 4,
 } as const;
 
 type FeatureName = keyof typeof WEIGHTS;
@@ -50,6 +53,8 @@ const MAX_RATED_SAMPLE_COUNT = SAMPLES_PER_SECOND;
 const NOISE_FLOORS = { similarEdges: 0.004, changes: 0.02, persistence: 0.4 };
 /** Only spans from this score up count as evidence about other spans. */
 const MIN_REFERENCE_SCORE = 3;
+const MIN_STRONG_EDGE_COUNT = 64;
+const MIN_STRONG_CONTRAST = 128;
 const LEVEL_TOLERANCE = 30;
 
 /** Tells whole texts apart from scenes that resemble text, and from fragments of another span's text. */
@@ -93,7 +98,14 @@ function measureContext(span: TextSpan, nearbyTexts: TextSpan[]): Record<Feature
     isInSequence: Number(nearbyTexts.some((text) => areInSequence(span, text))),
     isDuringLongerText: Number(nearbyTexts.some((text) => isDuringLongerText(span, text))),
     isChangedCharacter: Number(nearbyTexts.some((text) => isChangedCharacter(span, text))),
+    hasManyStrongEdges: Number(hasManyStrongEdges(span)),
   };
+}
+
+function hasManyStrongEdges({ channel, edgeCount, meanContrast }: TextSpan): boolean {
+  return (
+    channel === 'luma' && edgeCount >= MIN_STRONG_EDGE_COUNT && meanContrast >= MIN_STRONG_CONTRAST
+  );
 }
 
 function areInSequence(span: TextSpan, text: TextSpan): boolean {

@@ -10,6 +10,8 @@ export interface TextSpan extends SampleRange {
   level: number;
   /** How much the edges resemble text, roughly as log-odds. */
   score: number;
+  edgeCount: number;
+  meanContrast: number;
   surroundings: Surroundings;
   /** The largest share of the edges that a sample outside the span has, at any gray level. */
   peakPersistence: number;

@@ -69,6 +69,8 @@ export class TextTrack {
       channel: this.detection.channel,
       level: this.region.level,
       score: this.getScore(),
+      edgeCount: this.region.edges.length,
+      meanContrast: getMean(this.probes.map((edge) => Math.abs(edge.contrast))),
       surroundings: this.detection.surroundings,
       peakPersistence: Math.max(0, ...this.persistences),
       characterChangeIndexes: findCharacterChanges(this.erasedEdgeCounts).map(
