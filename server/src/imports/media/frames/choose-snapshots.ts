@@ -25,8 +25,9 @@ export function chooseSnapshots(
     const overlaps = slots.map((slot) => countSamples(intersectRanges(slot, range)));
     const bestSlot = slots[overlaps.indexOf(Math.max(1, ...overlaps))];
     if (bestSlot) Object.assign(bestSlot, intersectRanges(bestSlot, range));
-    else if (!target.isOptional && slots.length < budget && countSamples(range) > 0)
+    else if (!target.isOptional && slots.length < budget && countSamples(range) > 0) {
       slots.push(range);
+    }
   }
   return slots
     .map((slot) => findSharpestSnapshot(slot, sharpnessBySnapshot))

@@ -36,8 +36,9 @@ export function measureSurroundings(
   let changedWhileStillCount = 0;
   for (const index of indexes) {
     if (isSimilarEdge(second, index, region)) similarEdgeCount++;
-    if (hasPixelChanged(sampleWithoutRegion.pixels, first.pixels, index))
+    if (hasPixelChanged(sampleWithoutRegion.pixels, first.pixels, index)) {
       changedAtTransitionCount++;
+    }
     if (hasPixelChanged(second.pixels, third.pixels, index)) changedWhileStillCount++;
   }
   // A region as high as the sample has no bands.
