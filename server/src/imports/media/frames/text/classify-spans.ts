@@ -1,5 +1,5 @@
 import { countSamples, doRangesOverlap, SAMPLES_PER_SECOND, widenRange } from '../sampling.ts';
-import { areOnOneLine } from './bounds.ts';
+import { areOnOneLine, type Bounds } from './bounds.ts';
 import type { RatedSpan } from './rate-spans.ts';
 import { isClearText } from './text-span.ts';
 
